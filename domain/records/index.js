@@ -1,0 +1,38 @@
+import { card, deck } from './vocabulary.js';
+import { essayChoices, essayGrade, savedCorrection } from './essay.js';
+import { companion, mood } from './journal.js';
+import { keptText } from './keptText.js';
+import { plan } from './plan.js';
+import { questionSet } from './questionSet.js';
+import { reflection, resultReport } from './reflection.js';
+import { review, reviewSummary, weeklyReport } from './review.js';
+import { followUp, session, subject } from './session.js';
+
+/**
+ * Every type of record, `{type, id, updatedAt, deleted?, data}`. Each says:
+ * - `schema`: the yup schema of its `data`, for forms and the server alike;
+ * - `orderBy`: the field of `data` that its list is sorted by, ascending;
+ * - `keptFields`: the fields whose text is kept when an edit loses to another device's.
+ *
+ * A record with `data.sourceId` was made from that record, and is deleted with it.
+ */
+export const RECORD_TYPES = {
+  subject,
+  session,
+  followUp,
+  plan,
+  review,
+  reviewSummary,
+  weeklyReport,
+  mood,
+  reflection,
+  resultReport,
+  companion,
+  deck,
+  card,
+  questionSet,
+  essayGrade,
+  essayChoices,
+  savedCorrection,
+  keptText,
+};

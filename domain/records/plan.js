@@ -1,0 +1,13 @@
+import { object } from 'yup';
+import { choice, day, id, requiredText, whole } from './fields.js';
+
+export const plan = {
+  orderBy: 'endDate',
+  schema: object({
+    title: requiredText(100),
+    subjectId: id().required(),
+    weeklyTargetMin: whole(10, 3000).required(),
+    endDate: day().required(),
+    status: choice(['active', 'done', 'archived']).required(),
+  }),
+};

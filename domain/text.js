@@ -1,0 +1,21 @@
+const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_TO_HIRAGANA = 0x60;
+
+/** The length that every limit counts: Unicode code points. */
+export const textLength = (text) => text.replace(SURROGATE_PAIRS, '_').length;
+
+/** Two names are the same name when their keys match. Upper then lower case folds "ß" and "ς" too. */
+export const nameKey = (name) => name.normalize('NFKC').trim().toUpperCase().toLowerCase();
+
+/** What a search compares: width, letter case and the two kana scripts make no difference. */
+export const searchKey = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+
+export const searchTerms = (query) => searchKey(query).split(/\s+/).filter(Boolean);
+
+/** Whether a `searchKey` holds every one of the `searchTerms`. */
+export const holdsTerms = (key, terms) => terms.every((term) => key.includes(term));
