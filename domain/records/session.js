@@ -11,7 +11,6 @@ export const subject = {
     name: requiredText(SESSION_LIMITS.name),
     color: text(30),
     archived: boolean(),
-    mergedInto: id().nullable(),
   }),
 };
 
