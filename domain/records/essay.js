@@ -1,17 +1,7 @@
 import { object } from 'yup';
-import { id, instant, requiredText, text, whole } from './fields.js';
+import { id, instant } from './fields.js';
 
-export const ESSAY_LIMIT = 3000;
-
-export const essayGrade = {
-  orderBy: 'createdAt',
-  schema: object({
-    prompt: text(1000),
-    essay: requiredText(ESSAY_LIMIT),
-    score: whole(0, 100).required(),
-    createdAt: instant().required(),
-  }),
-};
+export { essayGrade } from './essayGrade.js';
 
 /** Which of a grade's corrections the student accepted or dismissed. */
 export const essayChoices = { schema: object({ sourceId: id().required() }) };
