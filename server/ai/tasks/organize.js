@@ -1,0 +1,79 @@
+import { object } from 'yup';
+import { costOf } from '#domain/quota.js';
+import { day, id, list, text, whole } from '#domain/records/fields.js';
+import { REVIEW_LIMIT } from '#domain/records/review.js';
+import { SESSION_LIMITS } from '#domain/records/session.js';
+import { invalidReply, refusal } from '../errors.js';
+import { fields, listOf, words } from '../replySchema.js';
+import { LANGUAGE_NAMES } from '../wording.js';
+import { sortDay } from './organize/sortDay.js';
+
+const session = object({
+  subject: text(SESSION_LIMITS.name).default(''),
+  content: text(SESSION_LIMITS.content).default(''),
+  notes: text(SESSION_LIMITS.notes).default(''),
+});
+
+const textsOf = ({ wentWell, improve, sessions }) => [
+  wentWell,
+  improve,
+  ...sessions.flatMap(({ content, notes }) => [content, notes]),
+];
+
+const reply = fields({
+  done: listOf(words(200, 'something that the student finished or did well'), 0, 8),
+  open: listOf(words(200, 'something that is unfinished or still hard'), 0, 8),
+  tomorrow: listOf(words(200, 'a small, concrete thing to do tomorrow'), 0, 3),
+});
+
+export default {
+  path: 'organize',
+  input: object({
+    reviewId: id(),
+    date: day(),
+    wentWell: text(REVIEW_LIMIT).default(''),
+    improve: text(REVIEW_LIMIT).default(''),
+    mood: whole(1, 5).nullable(),
+    sessions: list(session.required(), 50).default([]),
+  }),
+  cost: () => costOf('organize'),
+
+  screen(input) {
+    if (!/[\p{L}\p{N}]/u.test(textsOf(input).join(''))) {
+      throw refusal('nothing_to_organize', 'Write a line about the day first.');
+    }
+  },
+
+  builtIn: (input, { language }) => ({ crisis: false, ...sortDay(input, language) }),
+
+  async model({ wentWell, improve, sessions }, { ask, language }) {
+    const sorted = await ask({
+      instructions: `Sort a student's end-of-day review and session notes into done, still open, and tomorrow.
+Keep their own words where you can and add nothing that they did not write. Be brief and kind, and never scold.
+Write in ${LANGUAGE_NAMES[language]}.`,
+      data: { wentWell, improve, sessions },
+      reply,
+      maxTokens: 600,
+    });
+    if (Object.values(sorted).flat().length === 0) throw invalidReply();
+    return { crisis: false, ...sorted };
+  },
+
+  standIn: () => ({
+    crisis: false,
+    done: ['Read chapter 3'],
+    open: ['Question 7'],
+    tomorrow: ['Try question 7 again'],
+  }),
+
+  record: ({ reviewId }, { done, open, tomorrow, engine }) => ({
+    type: 'reviewSummary',
+    data: { sourceId: reviewId, done, open, tomorrow, engine },
+  }),
+
+  sample: {
+    wentWell: 'Finished the quadratic equations worksheet.',
+    improve: 'I still mix up the past perfect. Tomorrow I will reread that page.',
+    sessions: [{ subject: 'Math', content: 'Chapter 3', notes: 'Ask about question 7' }],
+  },
+};

@@ -1,0 +1,57 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { nameKey } from '#domain/text.js';
+import { wording } from '../../wording.js';
+import { cueOf } from './cues.js';
+import en from './en.json' with { type: 'json' };
+import ja from './ja.json' with { type: 'json' };
+
+const MOST_IN_A_LIST = 100;
+const phrases = wording({ en, ja });
+
+// A full stop ends a sentence only before a word, and not after an abbreviation: "p. 42" and "3.14" stay whole.
+const SENTENCE_END =
+  /\n|(?<=[。！？])(?![」』）！？])|(?<=[.!?])(?<!\b(?:pp?|ch|no|ex|vs|mrs?|ms|dr|e\.g|i\.e)\.)\s+(?=\p{L})/iu;
+const TURN = /[,;]?\s(?:but|so|though|however),?\s+|;\s+|(?:けど|けれども?|ので|(?<=[ただすいる])が)、\s*/i;
+const BULLET = /^(?:[-*•]\s+|[・●]\s*|\d+[.)]\s+)/;
+
+const tidy = (text) =>
+  text
+    .trim()
+    .replace(BULLET, '')
+    .replace(/(?<![.。])[.。]$/, '')
+    .replace(/^[a-z](?=[a-z']+\s)/, (letter) => letter.toUpperCase());
+
+/** A sentence is split at a "but" or a "so" only when its halves belong in different lists. */
+function sortSentence(sentence, usualList) {
+  const parts = sentence.split(TURN).map((text) => ({ text, list: cueOf(text) ?? usualList }));
+  const mixed = parts.some(({ list }) => list !== parts[0].list);
+  return mixed ? parts : [{ text: sentence, list: parts[0].list }];
+}
+
+const sortText = (text, usualList) =>
+  text
+    .split(SENTENCE_END)
+    .flatMap((sentence) => sortSentence(sentence, usualList))
+    .map((item) => ({ ...item, text: tidy(item.text) }))
+    .filter((item) => /[\p{L}\p{N}]/u.test(item.text));
+
+/** The student's own lines under done, open and tomorrow. A line with no cue goes where its field suggests. */
+export function sortDay({ wentWell, improve, sessions }, language) {
+  const say = phrases(language);
+  const fromSessions = sessions.flatMap(({ subject, content, notes }) =>
+    [{ text: content.trim(), list: 'done' }, ...sortText(notes, 'open')]
+      .filter(({ text }) => text)
+      .map(({ text, list }) => ({ list, text: subject ? say('inSubject', { subject, text }) : text })),
+  );
+  const items = uniqBy([...sortText(wentWell, 'done'), ...sortText(improve, 'open'), ...fromSessions], ({ text }) =>
+    nameKey(text),
+  );
+  const [done, open, tomorrow] = ['done', 'open', 'tomorrow'].map((name) =>
+    items
+      .filter(({ list }) => list === name)
+      .map(({ text }) => text)
+      .slice(0, MOST_IN_A_LIST),
+  );
+  if (tomorrow.length === 0 && open.length > 0) tomorrow.push(say('startWith', { text: open[0] }));
+  return { done, open, tomorrow };
+}
