@@ -1,10 +1,12 @@
 import { object } from 'yup';
 import { choice, day, id, requiredText, whole } from './fields.js';
 
+export const PLAN_TITLE_LIMIT = 100;
+
 export const plan = {
   orderBy: 'endDate',
   schema: object({
-    title: requiredText(100),
+    title: requiredText(PLAN_TITLE_LIMIT),
     subjectId: id().required(),
     weeklyTargetMin: whole(10, 3000).required(),
     endDate: day().required(),

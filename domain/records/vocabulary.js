@@ -1,19 +1,28 @@
 import { number, object } from 'yup';
 import { id, instant, list, requiredText, text, whole } from './fields.js';
 
-export const deck = { schema: object({ name: requiredText(60), language: requiredText(40) }) };
+export const DECK_LIMITS = { name: 60, language: 40 };
+export const CARD_LIMITS = { term: 300, reading: 300, meaning: 1000, line: 1000, lines: 20 };
+export const MIN_EASE = 1.3;
+export const MAX_INTERVAL_DAYS = 36500;
+
+export const deck = {
+  schema: object({ name: requiredText(DECK_LIMITS.name), language: requiredText(DECK_LIMITS.language) }),
+};
 
 export const card = {
   orderBy: 'dueAt',
   schema: object({
     deckId: id().required(),
-    term: requiredText(200),
-    reading: text(200).nullable(),
-    meaning: requiredText(1000),
-    examples: list(text(1000), 20),
-    collocations: list(text(200), 20),
-    ease: number().min(1.3).required(),
-    intervalDays: whole(1, 36500).required(),
+    /** The deck again, so that a card edited offline does not outlive a deck deleted elsewhere. */
+    sourceId: id(),
+    term: requiredText(CARD_LIMITS.term),
+    reading: text(CARD_LIMITS.reading).nullable(),
+    meaning: requiredText(CARD_LIMITS.meaning),
+    examples: list(text(CARD_LIMITS.line).defined(), CARD_LIMITS.lines),
+    collocations: list(text(CARD_LIMITS.line).defined(), CARD_LIMITS.lines),
+    ease: number().typeError('${path} must be a number').min(MIN_EASE).required(),
+    intervalDays: whole(1, MAX_INTERVAL_DAYS).required(),
     dueAt: instant().required(),
   }),
 };

@@ -1,0 +1,57 @@
+import countBy from 'lodash/countBy.js';
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { nameKey } from '../text.js';
+import { CORRECTIONS_DECK_ID } from '../vocabulary/corrections.js';
+
+/** Five cards give every question its wrong options and, asked both ways, a full set of ten. */
+export const MIN_CARDS = 5;
+
+// Whole names only: "English history" and "Mathematical logic" are not subjects that the built-in engine knows.
+const NAMES = {
+  math: ['math', 'maths', 'mathematics', '数学', '算数'],
+  arithmetic: ['arithmetic', '計算', '四則計算'],
+  algebra: ['algebra', 'equations', '代数', '方程式'],
+  charts: ['chart reading', 'charts', 'graphs', 'グラフ', 'グラフの読み取り'],
+  reading: ['english reading', 'english', 'reading', 'toeic', '英語', '英語読解', '英文読解'],
+  cards: ['vocabulary', 'my cards', '単語', '語彙', '単語カード'],
+};
+
+export const BUILT_IN_TOPICS = Object.keys(NAMES);
+
+export const EXAM_STYLES = ['school', 'entrance', 'toeic'];
+
+/** The API takes any words for a style, and those it does not know count as a school exam. */
+export function examStyleOf(style) {
+  if (/toeic/.test(nameKey(style))) return 'toeic';
+  return /entrance|入試|受験/.test(nameKey(style)) ? 'entrance' : 'school';
+}
+
+const keysOf = ({ term, meaning }) => uniq([term, ...meaning.split(/[,;、，；/\n]/)].map(nameKey).filter(Boolean));
+
+/** Cards that share a term or a sense with another are left out, as either could then be the right option. */
+function unambiguous(cards) {
+  const distinct = uniqBy(cards, ({ term, meaning }) => `${nameKey(term)}\n${nameKey(meaning)}`);
+  const keyed = distinct.map((card) => ({ card, keys: uniq([...keysOf(card), nameKey(card.meaning)]) }));
+  const uses = countBy(keyed.flatMap(({ keys }) => keys));
+  return keyed.filter(({ keys }) => keys.every((key) => uses[key] === 1)).map(({ card }) => card);
+}
+
+function fromCards(decks, cards) {
+  const deckIds = new Set(decks.map(({ id }) => id));
+  const usable = unambiguous(cards.map(({ data }) => data).filter(({ deckId }) => deckIds.has(deckId)));
+  return usable.length >= MIN_CARDS ? { topic: 'cards', cards: usable } : { refusal: 'too_few_cards' };
+}
+
+/**
+ * What the built-in engine would make of a subject: `{topic, cards?}`, or `{refusal}`. The app asks before
+ * Generate, and the server before it reserves credits. A topic's name comes before a deck's.
+ */
+export function builtInTopic(subject, { decks, cards }) {
+  const key = nameKey(subject);
+  const wordDecks = decks.filter(({ id }) => id !== CORRECTIONS_DECK_ID);
+  const topic = BUILT_IN_TOPICS.find((name) => NAMES[name].includes(key));
+  if (topic) return topic === 'cards' ? fromCards(wordDecks, cards) : { topic };
+  const named = wordDecks.filter(({ data }) => nameKey(data.name) === key);
+  return named.length ? fromCards(named, cards) : { refusal: 'unsupported_subject' };
+}

@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { card } from '../records/vocabulary.js';
+import { correctionCard } from './corrections.js';
+
+test('a correction becomes its own sentence, before and after', () => {
+  const fields = { before: 'Hello. 😀 I ', quote: 'has', after: ' a pen. It is red.', replacement: 'have' };
+  assert.deepEqual(correctionCard({ ...fields, reason: 'Use "have" after "I".' }), {
+    term: '😀 I has a pen.',
+    meaning: '😀 I have a pen.\nUse "have" after "I".',
+  });
+});
+
+test('a removed word leaves no gap', () => {
+  const fields = { before: 'We discussed ', quote: 'about', after: ' it.', replacement: '', reason: 'No preposition.' };
+  assert.equal(correctionCard(fields).meaning, 'We discussed it.\nNo preposition.');
+});
+
+test('the longest correction still makes a valid card', () => {
+  const long = 'word '.repeat(600);
+  const fields = correctionCard({ before: long, quote: long, after: long, replacement: long, reason: long });
+  assert.ok(card.schema.pick(['term', 'meaning']).isValidSync(fields));
+});
