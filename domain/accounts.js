@@ -1,0 +1,62 @@
+import { object, string } from 'yup';
+import { text } from './records/fields.js';
+import { textLength } from './text.js';
+
+export const PASSWORD_MIN = 8;
+export const NAME_MAX = 50;
+
+const EMAIL = /^[^\s@\p{C}]+@[^\s@\p{C}]+$/u;
+
+/** Two emails are the same when their keys match. NFKC takes the full-width letters of a Japanese keyboard. */
+export const emailKey = (email) => email.normalize('NFKC').trim().toLowerCase();
+
+/** A recovery code as it is compared: case, width, spaces and hyphens make no difference. */
+export const recoveryCodeKey = (code) =>
+  code
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '');
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const filled = (max) => text(max).required('${path} is required');
+
+const email = filled(254).test('email', '${path} must be an email address', (value) =>
+  value ? EMAIL.test(emailKey(value)) : true,
+);
+
+const password = filled(256);
+
+const newPassword = password.test({
+  name: 'tooShort',
+  message: '${path} must be at least ${min} characters',
+  params: { min: PASSWORD_MIN },
+  test: (value) => !value || textLength(value) >= PASSWORD_MIN,
+});
+
+const form = (fields) => object(fields).strict().required('The request needs a JSON body');
+
+export const signInSchema = form({ email, password });
+
+export const signUpSchema = form({
+  email,
+  password: newPassword,
+  displayName: text(NAME_MAX)
+    .nullable()
+    .matches(/^\P{Cc}*$/u, { name: 'oneLine', message: '${path} must be one line of text' }),
+  timeZone: string()
+    .nullable()
+    .test('timeZone', '${path} must be a time zone such as Asia/Tokyo', (value) => !value || isTimeZone(value)),
+});
+
+export const recoverSchema = form({ email, code: filled(64), newPassword });
+
+export const passwordSchema = form({ password });
+
+export const newPasswordSchema = form({ newPassword });

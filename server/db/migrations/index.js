@@ -1,0 +1,6 @@
+import * as accounts from './001-accounts.js';
+import * as sync from './002-sync.js';
+import * as ai from './003-ai.js';
+
+/** Each runs once, in name order, on SQLite and PostgreSQL alike. Times are `bigint` milliseconds. */
+export const migrations = { '001-accounts': accounts, '002-sync': sync, '003-ai': ai };

@@ -1,0 +1,13 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+// Counts and times in milliseconds fit a number, which is also what SQLite gives.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function createDialect({ databaseUrl }) {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 5000, keepAlive: true });
+  // A dropped connection fails its query and leaves the pool. Unheard, the event would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}

@@ -1,0 +1,38 @@
+import { buildServer } from '../app.js';
+import { readConfig } from '../config.js';
+import { openDatabase } from '../db/index.js';
+import { apiClient, byInjection } from './client.js';
+import { createTestDatabase } from './database.js';
+
+export { apiClient, overHttp, PASSWORD } from './client.js';
+export { createTestDatabase, onPostgres } from './database.js';
+export { CLI, spawnServer } from './process.js';
+
+const FAULTS_ONLY = { level: 'error' };
+
+/**
+ * The real server on a throw-away database: an `apiClient` (by injection) with `app`, `db`, `env`, `listen()`, which
+ * gives its address, and `close()`. `env` holds settings, `config` overrides what they are read into, and
+ * `database` shares one that the caller made and removes. Rate limits are off unless `env` sets them.
+ */
+export async function createTestServer({ env, config: overrides, database, now, logger = FAULTS_ONLY } = {}) {
+  const own = database ? null : await createTestDatabase();
+  const settings = { RATE_LIMIT: '0', ...(database ?? own).env, ...env };
+  const config = { ...readConfig(settings), ...overrides };
+  const db = await openDatabase(config);
+  const app = buildServer({ config, db, now, logger });
+  await app.ready();
+
+  return {
+    ...apiClient(byInjection(app)),
+    app,
+    db,
+    env: settings,
+    listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
+    async close() {
+      await app.close();
+      await db.destroy();
+      await own?.remove();
+    },
+  };
+}
