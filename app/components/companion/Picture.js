@@ -1,0 +1,50 @@
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { SvgXml } from 'react-native-svg';
+import { atRest, svgOf } from './art/svg';
+import { MOTIONS } from './motions';
+import { useReducedMotion } from './useReducedMotion';
+
+function Layer({ drawing, within, unit, id }) {
+  if (typeof drawing === 'string') {
+    const xml = svgOf(drawing, within).replace(/ID/g, id);
+    return (
+      <View style={StyleSheet.absoluteFill}>
+        <SvgXml xml={xml} width={within[2] * unit} height={within[3] * unit} />
+      </View>
+    );
+  }
+
+  const { parts, motion, pivot = [0, 0], box = within } = drawing;
+  const [x, y, width, height] = box;
+  const frame = {
+    position: 'absolute',
+    left: (x - within[0]) * unit,
+    top: (y - within[1]) * unit,
+    width: width * unit,
+    height: height * unit,
+    // Whole pixels: a phone's parser for this style does not read decimals.
+    transformOrigin: `${Math.round((pivot[0] - x) * unit)}px ${Math.round((pivot[1] - y) * unit)}px`,
+  };
+  return (
+    <Animated.View style={[frame, MOTIONS[motion]]}>
+      {parts.map((part, index) => (
+        <Layer key={index} drawing={part} within={box} unit={unit} id={id} />
+      ))}
+    </Animated.View>
+  );
+}
+
+/** A square drawing. It is decoration, so screen readers and touches pass it by. */
+export const Picture = memo(function Picture({ drawing, box, size, still, testID }) {
+  const id = useId().replace(/\W/g, '');
+  const motionless = useReducedMotion() || still;
+  return (
+    <View aria-hidden testID={testID} style={[styles.picture, { width: size, height: size }]}>
+      <Layer drawing={motionless ? atRest(drawing) : drawing} within={box} unit={size / box[2]} id={id} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

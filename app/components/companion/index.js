@@ -1,0 +1,3 @@
+export { NIGHT } from './art/fire';
+export { Campfire } from './Campfire';
+export { Companion } from './Companion';
