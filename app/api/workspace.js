@@ -1,0 +1,38 @@
+import { takeTurns } from '#domain/turns.js';
+import { eraseRecordStorage, openRecordStorage } from '../device/recordStorage';
+import { currentAccountKey } from '../stores/account';
+import { eraseDeviceValues } from '../stores/deviceValues';
+import { closeRecords, openRecords } from '../stores/records';
+
+let open = null;
+
+// Opening and closing take turns, so that a quick change of account cannot leave the wrong one open.
+const inTurn = takeTurns();
+
+async function close() {
+  open = null;
+  await closeRecords();
+}
+
+/** Loads the current account's records and starts syncing them. */
+export const openWorkspace = () =>
+  inTurn(async () => {
+    const accountKey = currentAccountKey();
+    if (open?.accountKey === accountKey) return;
+    await close();
+    if (!accountKey) return;
+    await openRecords(await openRecordStorage(accountKey));
+    open = { accountKey };
+  });
+
+export const closeWorkspace = () => inTurn(close);
+
+/** Removes all that this device holds of an account: records, unsent edits, drafts and the timer. */
+export const eraseWorkspace = (accountKey) =>
+  inTurn(async () => {
+    if (open?.accountKey === accountKey) await close();
+    await Promise.all([eraseRecordStorage(accountKey), eraseDeviceValues(`${accountKey}/`)]);
+  });
+
+/** Resolves once a sync has ended, well or not. It never rejects. */
+export const syncNow = async () => open?.sync?.now();

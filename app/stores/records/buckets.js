@@ -1,0 +1,105 @@
+import attempt from 'lodash/attempt.js';
+
+// Rows are packed into buckets of JSON text: few enough to load fast, small enough to rewrite on each save, and far
+// below Android's 2 MB a value. A bucket is never changed. A write adds new ones and then replaces the head, which
+// lists those in use, so it is atomic even where the storage writes key by key.
+
+const BUCKET_LENGTH = 48_000;
+const HEAD = 'head';
+
+const isHead = (head) => Array.isArray(head?.buckets) && Array.isArray(head.setAside) && head.next > 0 && head.state;
+const isBucket = (rows) => Array.isArray(rows) && rows.every((row) => row?.record?.id && row.record.data);
+const serialsOn = async (disk) => (await disk.keys()).filter((key) => key !== HEAD).map(Number);
+
+async function readHead(disk) {
+  const head = attempt(JSON.parse, (await disk.get([HEAD]))[0]);
+  if (isHead(head)) return head;
+  const buckets = (await serialsOn(disk)).sort((a, b) => a - b);
+  return { buckets, setAside: [], next: (buckets.at(-1) ?? 0) + 1, state: buckets.length ? { damaged: true } : {} };
+}
+
+function pack(rows, firstSerial) {
+  const buckets = [];
+  let length = Infinity;
+  for (const row of rows) {
+    const text = JSON.stringify(row);
+    if (length + text.length > BUCKET_LENGTH) {
+      buckets.push({ serial: firstSerial + buckets.length, rows: [], texts: [] });
+      length = 0;
+    }
+    buckets.at(-1).rows.push(row);
+    buckets.at(-1).texts.push(text);
+    length += text.length;
+  }
+  return buckets;
+}
+
+/** The layout of one account's rows in a storage. Each method takes the `disk` of a storage transaction. */
+export function createBuckets() {
+  const contents = new Map();
+  const homes = new Map();
+  let head;
+
+  function adopt(nextHead, buckets) {
+    head = nextHead;
+    for (const { serial, rows } of buckets) {
+      contents.set(serial, rows);
+      for (const row of rows) homes.set(row.record.id, serial);
+    }
+    const inUse = new Set(head.buckets);
+    for (const serial of contents.keys()) if (!inUse.has(serial)) contents.delete(serial);
+  }
+
+  return {
+    /** What sync remembers beside the rows. `damaged` is set when rows may be missing. */
+    state: () => head.state,
+
+    /** The rows not seen yet: all at first, then what other tabs wrote. An unreadable bucket is set aside. */
+    async readNew(disk) {
+      const stored = await readHead(disk);
+      const unseen = stored.buckets.filter((serial) => !contents.has(serial));
+      const texts = unseen.length ? await disk.get(unseen.map(String)) : [];
+      const read = unseen.map((serial, index) => ({ serial, rows: attempt(JSON.parse, texts[index]) }));
+      const bad = read.filter(({ rows }) => !isBucket(rows)).map(({ serial }) => serial);
+      if (bad.length) {
+        stored.buckets = stored.buckets.filter((serial) => !bad.includes(serial));
+        stored.setAside.push(...bad);
+        stored.state.damaged = true;
+      }
+      const good = read.filter(({ serial }) => !bad.includes(serial));
+      adopt(stored, good);
+      return good.flatMap(({ rows }) => rows);
+    },
+
+    /** Removes what an interrupted write left behind. */
+    async sweep(disk) {
+      const kept = new Set([...head.buckets, ...head.setAside]);
+      const strays = (await serialsOn(disk)).filter((serial) => !kept.has(serial));
+      if (strays.length) await disk.remove(strays.map(String));
+    },
+
+    /** Writes rows and the state. Call the function that it gives once the transaction has committed. */
+    async write(disk, rows, state) {
+      // The newest bucket is the only one with room, so it takes part in every write.
+      const touched = rows.length ? [...rows.map((row) => homes.get(row.record.id)), head.buckets.at(-1)] : [];
+      const replaced = new Set(touched.filter((serial) => contents.has(serial)));
+      const merged = new Map();
+      for (const serial of replaced) {
+        for (const row of contents.get(serial)) if (homes.get(row.record.id) === serial) merged.set(row.record.id, row);
+      }
+      for (const row of rows) merged.set(row.record.id, row);
+
+      const added = pack(merged.values(), head.next);
+      const nextHead = {
+        buckets: [...head.buckets.filter((serial) => !replaced.has(serial)), ...added.map(({ serial }) => serial)],
+        setAside: head.setAside,
+        next: head.next + added.length,
+        state,
+      };
+      if (added.length) await disk.set(added.map(({ serial, texts }) => [String(serial), `[${texts.join(',')}]`]));
+      await disk.set([[HEAD, JSON.stringify(nextHead)]]);
+      if (replaced.size) await disk.remove([...replaced].map(String));
+      return () => adopt(nextHead, added);
+    },
+  };
+}

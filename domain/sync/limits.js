@@ -1,0 +1,16 @@
+const KB = 1024;
+
+export const LIMITS = {
+  recordBytes: 256 * KB,
+  recordDepth: 32,
+  pushRecords: 1000,
+  pushBytes: 8 * KB * KB,
+  liveRecords: 500_000,
+};
+
+const encoder = new TextEncoder();
+
+export const byteLength = (text) => encoder.encode(text).length;
+
+/** Whether a record's `data`, as JSON text, is over the limit. A UTF-16 unit takes three bytes at most. */
+export const isTooLarge = (json) => json.length * 3 > LIMITS.recordBytes && byteLength(json) > LIMITS.recordBytes;
