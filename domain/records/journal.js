@@ -1,17 +1,27 @@
 import { object } from 'yup';
-import { day, instant, requiredText, text, whole } from './fields.js';
+import { FEELINGS } from '../journal/feelings.js';
+import { choice, day, id, instant, list, requiredText, text, whole } from './fields.js';
 
 export const ENTRY_LIMIT = 2000;
+export const COMPANION_NAME_LIMIT = 20;
 
+/** A journal entry. */
 export const mood = {
   orderBy: 'createdAt',
   keptFields: ['text'],
   schema: object({
     createdAt: instant().required(),
+    // The date and `HH:mm` on the writer's own clock, so that they read the same in any time zone.
     date: day(),
+    clock: text(5).nullable(),
     text: text(ENTRY_LIMIT),
     mood: whole(1, 5).nullable(),
+    feelings: list(choice(FEELINGS), FEELINGS.length),
+    // The reflection whose question it answers, and the session that it follows. Neither is a `sourceId`: the
+    // student's own words outlive them.
+    replyTo: id().nullable(),
+    sessionId: id(),
   }).test('textOrMood', 'an entry needs text or a mood', (entry) => Boolean(entry?.mood || entry?.text?.trim?.())),
 };
 
-export const companion = { schema: object({ name: requiredText(20) }) };
+export const companion = { schema: object({ name: requiredText(COMPANION_NAME_LIMIT) }) };

@@ -1,0 +1,66 @@
+import meanBy from 'lodash/meanBy.js';
+import { clockOf, dayOf, toInstant } from '../dates.js';
+import { holdsTerms, searchKey, searchTerms } from '../text.js';
+
+export const MOODS = [1, 2, 3, 4, 5];
+
+/** The date on which an entry was written, wherever it is read. One that came without it falls on the local day. */
+export const entryDay = ({ data }) => data.date ?? dayOf(data.createdAt);
+
+/** The `HH:mm` at which it was written, or null when it is about another day. */
+export const entryClock = ({ data }) => (data.date ? (data.clock ?? null) : clockOf(data.createdAt));
+
+/** The `data` of a new entry. It is about today unless `date` names another day. */
+export function newEntry({ text = '', date, ...fields }, now) {
+  const today = dayOf(now);
+  const about = date ?? today;
+  return {
+    ...fields,
+    text: text.trim(),
+    createdAt: toInstant(now),
+    date: about,
+    clock: about === today ? clockOf(now) : null,
+  };
+}
+
+/** What an edit changes of an entry's `data`. */
+export const editedEntry = (entry, { text, mood, feelings, date }) => ({
+  text: text.trim(),
+  mood,
+  feelings,
+  date,
+  clock: date === entryDay(entry) ? entryClock(entry) : null,
+});
+
+/** The average over those records that have a mood, or null when none has. */
+export function averageMood(records) {
+  const rated = records.filter(({ data }) => data.mood);
+  return rated.length ? meanBy(rated, ({ data }) => data.mood) : null;
+}
+
+/** `{day, entries}` for each day, the latest day first. `entries` come and stay in the order of writing. */
+export function journalDays(entries) {
+  const byDay = new Map();
+  for (const entry of entries) {
+    const day = entryDay(entry);
+    if (byDay.has(day)) byDay.get(day).push(entry);
+    else byDay.set(day, [entry]);
+  }
+  return [...byDay.keys()]
+    .sort()
+    .reverse()
+    .map((day) => ({ day, entries: byDay.get(day) }));
+}
+
+/**
+ * A search over entries. `wordsOf(entry)` is all that an entry can be found by. It is folded once for each version
+ * of an entry, so that later keystrokes only compare.
+ */
+export function entrySearch(wordsOf) {
+  const keys = new WeakMap();
+  const keyOf = (entry) => keys.get(entry) ?? keys.set(entry, searchKey(wordsOf(entry))).get(entry);
+  return (entries, query) => {
+    const terms = searchTerms(query);
+    return terms.length ? entries.filter((entry) => holdsTerms(keyOf(entry), terms)) : entries;
+  };
+}

@@ -1,0 +1,24 @@
+import { THREAD_TURNS } from '../records/reflection.js';
+
+/** The turns that an entry answers, oldest first. They end where a reflection or an entry has been deleted. */
+function threadOf(entry, recordOf) {
+  const turns = [];
+  let answer = entry;
+  while (answer.data.replyTo && turns.length < THREAD_TURNS) {
+    const reflection = recordOf(answer.data.replyTo);
+    answer = reflection && recordOf(reflection.data.sourceId);
+    if (!answer?.data.text?.trim()) break;
+    turns.unshift({ text: answer.data.text, question: reflection.data.question, step: reflection.data.step });
+  }
+  return turns;
+}
+
+/** Everything that leaves the device when the student asks for a reflection. `recordOf(id)` finds a live record. */
+export function reflectionRequestFor(entry, recordOf) {
+  const { text, mood = null, feelings = [] } = entry.data;
+  return { entryId: entry.id, text, mood, feelings, thread: threadOf(entry, recordOf) };
+}
+
+/** Each entry's latest reflection by the entry's id, from reflections in the order of their making. */
+export const latestReflections = (reflections) =>
+  new Map(reflections.map((reflection) => [reflection.data.sourceId, reflection]));
