@@ -1,0 +1,43 @@
+import minBy from 'lodash/minBy.js';
+import range from 'lodash/range.js';
+
+export const percent = (fraction) => `${fraction * 100}%`;
+
+/** The point at `turn` (0 to 1, clockwise from the top) on a circle around the origin. */
+export const around = (turn, radius) => ({
+  x: Math.sin(turn * 2 * Math.PI) * radius,
+  y: -Math.cos(turn * 2 * Math.PI) * radius,
+});
+
+/** A top for an axis that is at least `value` and halves into a round number. */
+export function roundTop(value) {
+  if (value <= 2) return 2;
+  const unit = 10 ** Math.floor(Math.log10(value));
+  return [1, 2, 3, 4, 6, 8, 10].map((step) => step * unit).find((top) => top >= value && top % 2 === 0);
+}
+
+/** A slice as two arcs, since one arc that ends where it starts draws nothing. */
+export function slicePath(from, to, radius) {
+  const [start, middle, end] = [from, (from + to) / 2, to].map((turn) => around(turn, radius));
+  const arc = ({ x, y }) => `A${radius} ${radius} 0 0 1 ${x} ${y}`;
+  return `${to - from < 1 ? 'M0 0 L' : 'M'}${start.x} ${start.y} ${arc(middle)} ${arc(end)} Z`;
+}
+
+/** Roughly how many ems a text takes. Kana, kanji and emoji are about twice as wide as Latin letters. */
+export const emsOf = (text) => [...text].reduce((ems, letter) => ems + (letter > '\u2E7F' ? 1 : 0.58), 0);
+
+const SPOTS_ACROSS = 4;
+const SPOTS = range(SPOTS_ACROSS).flatMap((column) =>
+  range(SPOTS_ACROSS).map((row) => ({ x: (column + 0.5) / SPOTS_ACROSS, y: (row + 0.5) / SPOTS_ACROSS })),
+);
+
+/** Moves each point (0 to 1 both ways) to the nearest free spot of a grid, so that equal points stay apart. */
+export function spread(points) {
+  const free = new Set();
+  return points.map((point) => {
+    if (!free.size) SPOTS.forEach((spot) => free.add(spot));
+    const spot = minBy([...free], ({ x, y }) => Math.hypot(x - point.x, y - point.y));
+    free.delete(spot);
+    return { ...point, ...spot };
+  });
+}
