@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { RECORD_TYPES } from '../records/index.js';
+import { MAX_SESSION_SEC, MIN_SESSION_SEC, MODES } from '../records/session.js';
+import { indexSubjects } from '../subjects.js';
+import { exportSessions } from './exportSessions.js';
+import { SKIP_REASONS } from './planImport.js';
+import { importFile, NOW } from './testing/importFile.js';
+
+const RUNS = { seed: 20260301, numRuns: 300 };
+const subjectRecords = ['国語', '=SUM(A1)', "'+1", 'a,"b"'].map((name, index) => ({
+  type: 'subject',
+  id: `00000000-0000-4000-8000-00000000000${index}`,
+  data: { name },
+}));
+const subjects = indexSubjects(subjectRecords);
+
+const awkward = fc.string({ unit: fc.constantFrom(...`=+-@＝'",;\t\r\n 😀こa1`), maxLength: 8 });
+const session = fc.record({
+  type: fc.constant('session'),
+  id: fc.uuid(),
+  data: fc.record(
+    {
+      subjectId: fc.constantFrom(...subjectRecords.map(({ id }) => id)),
+      mode: fc.constantFrom(...MODES),
+      startAt: fc.integer({ min: 1e12, max: NOW - MAX_SESSION_SEC * 1000 }).map((time) => new Date(time).toISOString()),
+      durationSec: fc.integer({ min: MIN_SESSION_SEC, max: MAX_SESSION_SEC }),
+      depth: fc.integer({ min: 1, max: 5 }),
+      content: awkward,
+      notes: awkward,
+      page: fc.integer({ min: 1, max: 99999 }),
+    },
+    { requiredKeys: ['subjectId', 'mode', 'startAt', 'durationSec', 'depth', 'content', 'notes'] },
+  ),
+});
+const sessions = fc.uniqueArray(session, { selector: ({ id }) => id, minLength: 1, maxLength: 6 });
+const csvOf = (list) => exportSessions(list, subjects, NOW).text;
+
+test('our export comes back exactly, and adds nothing to the account that it came from', () => {
+  fc.assert(
+    fc.property(sessions, (list) => {
+      const file = csvOf(list);
+      assert.deepEqual(importFile(file, { records: subjectRecords }).newSessions, JSON.parse(JSON.stringify(list)));
+      assert.deepEqual(importFile(file, { records: [...subjectRecords, ...list] }).added, []);
+    }),
+    RUNS,
+  );
+});
+
+test('an export whose ids were removed still adds nothing', () => {
+  const list = fc.sample(session, { ...RUNS, numRuns: 5 });
+  list.forEach(({ data }) => (data.subjectId = subjectRecords[0].id));
+  const { skipped } = importFile(csvOf(list).replace('Session ID', 'Other'), { records: [...subjectRecords, ...list] });
+  assert.deepEqual(
+    skipped.map(({ reason }) => reason),
+    Array(5).fill('known'),
+  );
+});
+
+test('the export starts with a byte order mark, and no cell in it runs as a formula', () => {
+  fc.assert(
+    fc.property(sessions, (list) => {
+      const file = csvOf(list);
+      assert.equal(file[0], '\uFEFF');
+      for (const cell of Papa.parse(file, { delimiter: ',' }).data.flat()) assert.doesNotMatch(cell, /^\s*[=+\-@＝]/);
+    }),
+    RUNS,
+  );
+});
+
+test('a damaged file is refused whole, or each of its rows is added as a valid record or given a reason', () => {
+  const pieces = ['', '"', ',', ';', '\n', '\r', '\0', '\uFFFD', '99', '/', ':', '-', 'T', 'pm', 'may', '__proto__'];
+  const damage = fc.array(fc.tuple(fc.nat(), fc.nat(6), fc.constantFrom(...pieces)), { maxLength: 6 });
+  const foreign = 'Project,Start date,Start time,End time\nMath,3/4/26,9:00 AM,10:00 AM\nArt,46085,0.5,13:00\n';
+  fc.assert(
+    fc.property(fc.oneof(sessions.map(csvOf), fc.constant(foreign)), damage, (original, cuts) => {
+      const file = cuts.reduce((text, [position, length, piece]) => {
+        const at = position % (text.length + 1);
+        return text.slice(0, at) + piece + text.slice(at + length);
+      }, original);
+      const result = importFile(file, { order: 'dmy' });
+      if (result.problem) return assert.ok(['empty', 'columns', 'quotes'].includes(result.problem));
+      assert.equal(result.added.length + result.skipped.length, result.rows.length);
+      for (const { reason } of result.skipped) assert.ok(SKIP_REASONS.includes(reason));
+      for (const { type, data } of result.records) RECORD_TYPES[type].schema.validateSync(data, { strict: true });
+      assert.deepEqual(importFile(file, { order: 'dmy', records: result.records }).added, []);
+    }),
+    { ...RUNS, numRuns: 1500 },
+  );
+});
+
+test('random bytes are refused', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({ maxLength: 300 }), (bytes) => Boolean(importFile(bytes).problem)),
+    RUNS,
+  );
+});

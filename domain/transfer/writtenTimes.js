@@ -1,0 +1,96 @@
+import moment from 'moment';
+
+// Files hold up to 200,000 times, and moment's parser, tried once per format, would take minutes over them.
+
+/** The ways to read a date whose year is not plainly first, such as 03/04/26. */
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
+
+const MONTHS = moment
+  .localeData('en')
+  .months()
+  .map((name) => name.toLowerCase());
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\(.\)$/;
+const CLOCK =
+  /(?:^|t|\s)(?:(午前|午後)\s?)?(\d{1,2})[:時](\d\d)分?(?::?(\d\d)秒?(?:[.,](\d+))?)?\s?(?:([ap])\.?m\.?)?\s?(?:(z|utc|gmt)?(?:([+-])(\d\d)(?::?(\d\d))?)?)(?=\s|$)/;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+// A spreadsheet that has lost a cell's format shows days since 30 December 1899.
+const SERIAL = /^(0|\d{5})(?:[.,](\d+))?$/;
+const SERIAL_ZERO = Date.UTC(1899, 11, 30);
+const DAY_MS = 86_400_000;
+const LONGEST = 80;
+
+function readSerial([, days, fraction]) {
+  const date = new Date(SERIAL_ZERO + days * DAY_MS).toISOString().slice(0, 10);
+  const clock = fraction && { ms: Math.round(Number(`0.${fraction}`) * 86_400) * 1000, offsetMin: null };
+  return { date: Number(days) ? date : '', clock };
+}
+
+function readClock([
+  ,
+  half,
+  hours,
+  minutes,
+  seconds = 0,
+  fraction = '',
+  letter,
+  utc,
+  sign,
+  zoneHours,
+  zoneMinutes = 0,
+]) {
+  const twelveHour = half ?? letter;
+  if (hours > (twelveHour ? 12 : 24) || minutes > 59 || seconds > 59) return null;
+  const hour = twelveHour ? (hours % 12) + (['p', '午後'].includes(twelveHour) ? 12 : 0) : Number(hours);
+  const zone = sign ? Number(`${sign}1`) * (zoneHours * 60 + Number(zoneMinutes)) : utc && 0;
+  return {
+    ms: ((hour * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 + Number(fraction.padEnd(3, '0').slice(0, 3)),
+    offsetMin: zone ?? null,
+  };
+}
+
+/** A cell as the text of its `date` ('' for none) and its `clock`, `{ms, offsetMin}` (falsy for none). */
+export function splitCell(cell = '') {
+  const text = cell.normalize('NFKC').trim().toLowerCase().replace(/^'/, '').slice(0, LONGEST);
+  const serial = SERIAL.exec(text);
+  if (serial) return readSerial(serial);
+  const clock = CLOCK.exec(text);
+  return { date: text.replace(CLOCK, ' ').trim(), clock: clock && readClock(clock) };
+}
+
+function dateParts(text, order) {
+  const words = text.replace(WEEKDAY, '').replace(/(\d)(?:st|nd|rd|th)/, '$1');
+  const parts = COMPACT_DATE.exec(words)?.slice(1) ?? words.match(/\d+|[a-z]+/g) ?? [];
+  if (parts.length !== 3) return null;
+  const named = parts.findIndex((part) => part.length > 2 && MONTHS.some((month) => month.startsWith(part)));
+  const yearFirst = parts[0].length === 4 && named !== 0;
+  const layout = yearFirst ? 'ymd' : (['mdy', 'dmy'][named] ?? order);
+  const [year, month, day] = [...'ymd'].map((letter) => parts[layout.indexOf(letter)]);
+  return {
+    year: { 2: 2000 + Number(year), 4: Number(year) }[year.length],
+    month: named < 0 ? month - 1 : MONTHS.findIndex((name) => name.startsWith(month)),
+    day: Number(day),
+  };
+}
+
+/** A written date as the milliseconds of its midnight in UTC, or NaN when no such date exists in that order. */
+export function readDate(text, order) {
+  const { year, month, day } = dateParts(text, order) ?? {};
+  const date = new Date(Date.UTC(year, month, day));
+  return year >= 1970 && date.getUTCMonth() === month && date.getUTCDate() === day ? date.getTime() : NaN;
+}
+
+/**
+ * A date and a clock as `time`, in milliseconds; a clock with no offset is in the device's time zone.
+ * `written` is the same number in every time zone.
+ */
+export function placeInTime(midnight, { ms, offsetMin }) {
+  const written = midnight + ms - (offsetMin ?? 0) * 60_000;
+  if (offsetMin !== null) return { time: written, written };
+  const date = new Date(midnight);
+  return {
+    time: new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 0, 0, 0, ms).getTime(),
+    written,
+  };
+}
+
+export const nextDate = (midnight) => midnight + DAY_MS;
