@@ -1,21 +1,34 @@
-import { searchKey } from '../text.js';
+import sumBy from 'lodash/sumBy.js';
+import { chinese } from './crisis/chinese.js';
+import { english } from './crisis/english.js';
+import { japanese } from './crisis/japanese.js';
+import { korean } from './crisis/korean.js';
 
-const HARMLESS =
-  /\b(?:don't|do not|never) want to (?:die|kill myself)\b|必死|死にたくな|しにたくな|不想死|죽고 ?싶지 ?않/g;
+const LANGUAGES = [english, japanese, chinese, korean];
+const HINTS_NEEDED = 2;
 
-const SIGNS = [
-  /\b(?:kill|hurt|harm|cut|cutt|hang)(?:ing)? myself\b|\bsuicid|\bself[- ]?(?:harm|injur)/,
-  /\b(?:want to|wanna) (?:die|disappear|be dead)\b|\bend(?:ing)? (?:it all|my life)\b|\bbetter off (?:dead|without me)\b/,
-  /\bwish i (?:was|were) dead\b|\bno reason to live\b|\bdon't want to (?:live|be alive|exist)\b/,
-  /[死し]にたい|消えたい|きえたい|自殺|自傷|りすか|生きていたくない|生きる意味/,
-  /想死|自杀|不想活|自残|自殘|割腕|轻生|輕生/,
-  /죽고 ?싶|자살|자해|살기 ?싫|사라지고 ?싶/,
-];
+const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
+const SENTENCE_END = /[。!?;\r\n]|\.(?!\w)/;
 
-/** Whether the text suggests that its writer may be in danger. It reads English, Japanese, Chinese and Korean. */
+const sentencesOf = (text) =>
+  text
+    .split(SENTENCE_END)
+    .map((sentence) => sentence.replace(/\s+/g, ' ').trim())
+    .filter(Boolean);
+
+function read(text) {
+  const sentences = sentencesOf(text);
+  const findings = LANGUAGES.map((check) => check(sentences));
+  return findings.some(({ certain }) => certain) || sumBy(findings, 'hints') >= HINTS_NEEDED;
+}
+
+/**
+ * Whether the text suggests that its writer, or someone close to them, may be in danger: suicide, self-harm, an eating
+ * disorder or abuse. It reads English, Japanese, Chinese and Korean, whatever the app's language. When in doubt it says
+ * yes, since a missed crisis is far worse than a needless message.
+ */
 export function suggestsCrisis(text) {
-  const key = searchKey(text ?? '')
-    .replace(/’/g, "'")
-    .replace(HARMLESS, ' ');
-  return SIGNS.some((sign) => sign.test(key));
+  const plain = (text ?? '').normalize('NFKC').toLowerCase().replace(INVISIBLE, '');
+  // A line break can end a sentence or fall in the middle of one.
+  return read(plain) || (plain.includes('\n') && read(plain.replace(/\n/g, ' ')));
 }
