@@ -17,6 +17,19 @@ export const recoveryCodeKey = (code) =>
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '');
 
+const SERVER = /^(https?:\/\/)?([a-z\d]([a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(:\d{1,5})?\/*$/;
+const LOCAL_HOST = /^([\d.]+|\[.*|[^.]+|.*\.local)$/;
+
+/**
+ * A typed server address in its one spelling, or null. With no scheme, a domain gets https, and an address on the
+ * local network, which cannot have a certificate, gets http.
+ */
+export function serverOrigin(address) {
+  const [, scheme, host, , port = ''] = SERVER.exec(address.normalize('NFKC').trim().toLowerCase()) ?? [];
+  if (!host) return null;
+  return `${scheme ?? (LOCAL_HOST.test(host) ? 'http://' : 'https://')}${host}${port}`;
+}
+
 function isTimeZone(timeZone) {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
@@ -60,3 +73,11 @@ export const recoverSchema = form({ email, code: filled(64), newPassword });
 export const passwordSchema = form({ password });
 
 export const newPasswordSchema = form({ newPassword });
+
+export const serverSchema = form({
+  address: filled(200).test(
+    'address',
+    '${path} must be a web address',
+    (value) => !value || Boolean(serverOrigin(value)),
+  ),
+});

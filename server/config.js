@@ -1,9 +1,9 @@
 import { join, resolve } from 'node:path';
 import { number, object, string } from 'yup';
 
-const count = (initial, max = 1e9) => {
-  const message = `\${path} must be a whole number from 0 to ${max}`;
-  return number().typeError(message).integer(message).min(0, message).max(max, message).default(initial);
+const count = (initial, { min = 0, max = 1e9 } = {}) => {
+  const message = `\${path} must be a whole number from ${min} to ${max}`;
+  return number().typeError(message).integer(message).min(min, message).max(max, message).default(initial);
 };
 
 const ON = ['on', 'true', '1'];
@@ -22,12 +22,13 @@ const address = (...protocols) =>
 
 const settings = object({
   HOST: string().default('127.0.0.1'),
-  PORT: count(3000, 65535),
+  PORT: count(3000, { max: 65535 }),
   DATA_DIR: string().default('data'),
   DATABASE_URL: address('postgres', 'postgresql'),
   MODEL_URL: address('http', 'https'),
   MODEL_NAME: string(),
   MODEL_KEY: string(),
+  MODEL_CONCURRENCY: count(2, { min: 1 }),
   AI_ENGINE: string().oneOf(['standin'], '${path} must be standin, or not set'),
   FREE_CREDITS: count(5),
   SUBSCRIBER_CREDITS: count(200),
@@ -35,6 +36,15 @@ const settings = object({
   TEST_PURCHASES: toggle('off'),
   SIGNUP: toggle('on'),
   ADS: toggle('on'),
+  TRUST_PROXY: string(),
+  IOS_APP_ID: string().matches(/^\w{10}\.[\w.-]+$/, '${path} must be a team id, a dot and a bundle id'),
+  ANDROID_APP_ID: string().matches(/^\w+(\.\w+)+$/, '${path} must be a package name'),
+  ANDROID_CERT_SHA256: string()
+    .uppercase()
+    .matches(
+      /^(([\dA-F]{2}:){31}[\dA-F]{2}(,|$))+$/,
+      '${path} must be SHA-256 fingerprints (AB:CD:…), split by commas',
+    ),
 });
 
 /** The server's settings from environment variables. An empty one counts as not set; a wrong one throws. */
@@ -49,6 +59,7 @@ export function readConfig(env) {
     modelUrl: values.MODEL_URL,
     modelName: values.MODEL_NAME,
     modelKey: values.MODEL_KEY,
+    modelConcurrency: values.MODEL_CONCURRENCY,
     aiEngine: values.AI_ENGINE,
     freeCredits: values.FREE_CREDITS,
     subscriberCredits: values.SUBSCRIBER_CREDITS,
@@ -56,6 +67,10 @@ export function readConfig(env) {
     testPurchases: ON.includes(values.TEST_PURCHASES),
     signup: ON.includes(values.SIGNUP),
     ads: ON.includes(values.ADS),
+    trustProxy: values.TRUST_PROXY ?? false,
+    iosAppId: values.IOS_APP_ID,
+    androidAppId: values.ANDROID_APP_ID,
+    androidFingerprints: values.ANDROID_CERT_SHA256?.split(',').filter(Boolean) ?? [],
     webDir: join(import.meta.dirname, '../dist/web'),
   };
 }

@@ -1,5 +1,5 @@
 import { ValidationError } from 'yup';
-import { isDatabaseAway, isStorageFull } from './db/faults.js';
+import { isDatabaseAway, isMissingParent, isStorageFull } from './db/faults.js';
 
 /** A refusal that the caller is told about, as `{error: {code, message, ...details}}`. */
 export class ApiError extends Error {
@@ -8,6 +8,10 @@ export class ApiError extends Error {
     Object.assign(this, { statusCode, code, details });
   }
 }
+
+export const unauthorized = () => new ApiError(401, 'unauthorized', 'Sign in to continue.');
+
+export const notFound = () => new ApiError(404, 'not_found', 'There is nothing at this address.');
 
 const sizeOf = (bytes) => (bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} KB`);
 
@@ -23,6 +27,8 @@ function toApiError(error, request) {
     return new ApiError(413, 'too_large', `This request must be at most ${sizeOf(request.routeOptions.bodyLimit)}.`);
   if (error.statusCode >= 400 && error.statusCode < 500)
     return new ApiError(error.statusCode, 'invalid', error.message);
+  // The account was deleted while this request was under way.
+  if (isMissingParent(error)) return unauthorized();
   if (isStorageFull(error)) return new ApiError(507, 'storage_full', 'The server’s disk is full. Nothing was saved.');
   if (isDatabaseAway(error)) return new ApiError(503, 'unavailable', 'The database is not answering. Try again soon.');
   return new ApiError(500, 'internal', 'Something went wrong on the server.');
@@ -38,5 +44,6 @@ export const loggable = (error) => ({
 export function sendError(error, request, reply) {
   const { statusCode, code, message, details } = toApiError(error, request);
   if (statusCode >= 500) request.log.error({ route: request.routeOptions.url, fault: loggable(error) }, code);
+  if (details.retryAfter) reply.header('Retry-After', details.retryAfter);
   return reply.code(statusCode).send({ error: { code, message, ...details } });
 }

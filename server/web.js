@@ -1,5 +1,5 @@
 import fastifyStatic from '@fastify/static';
-import { ApiError } from './errors.js';
+import { notFound } from './errors.js';
 
 const API_PATH = /^\/(ai|auth|sync|account|health|\.well-known)([/?]|$)/;
 const FILE_PATH = /^[^?]*\.\w+(\?|$)/;
@@ -20,6 +20,6 @@ export async function webApp(app) {
 
   app.setNotFoundHandler((request, reply) => {
     if (isAppLink(request)) return reply.sendFile('index.html');
-    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
+    throw notFound();
   });
 }

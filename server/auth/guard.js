@@ -1,4 +1,4 @@
-import { ApiError } from '../errors.js';
+import { unauthorized } from '../errors.js';
 import { findTokenOwner } from './tokens.js';
 import { toUser } from './users.js';
 
@@ -12,6 +12,6 @@ export async function requireUser(request) {
   if (request.routeOptions.config.public) return;
   const token = bearerToken(request);
   const row = token && (await findTokenOwner(request.server.db, token));
-  if (!row) throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
+  if (!row) throw unauthorized();
   request.user = toUser(row);
 }

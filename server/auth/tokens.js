@@ -16,3 +16,8 @@ export const findTokenOwner = (db, token) =>
     .selectAll('users')
     .where('tokens.hash', '=', digest(token))
     .executeTakeFirst();
+
+export const revokeToken = (db, token) => db.deleteFrom('tokens').where('hash', '=', digest(token)).execute();
+
+export const revokeTokens = (db, userId, { except = '' } = {}) =>
+  db.deleteFrom('tokens').where('user_id', '=', userId).where('hash', '!=', digest(except)).execute();

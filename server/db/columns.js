@@ -1,5 +1,7 @@
 /** For `addColumn('user_id', 'text', ownedByUser)`: the row goes when its account is deleted. */
-export const ownedByUser = (column) => column.notNull().references('users.id').onDelete('cascade');
+export const ownedByUser = (column) => maybeOwnedByUser(column).notNull();
+
+export const maybeOwnedByUser = (column) => column.references('users.id').onDelete('cascade');
 
 export const required = (column) => column.notNull();
 

@@ -1,5 +1,5 @@
-// PostgreSQL's classes: 08 connection, 57P shutting down or starting, 53300 too many connections.
-const AWAY_CODE = /^(08|57P|53300|SQLITE_BUSY|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN))/;
+// PostgreSQL's classes: 08 connection, 57P shutting down or starting, 53300 too many connections, 40 a deadlock.
+const AWAY_CODE = /^(08|57P|53300|40|SQLITE_BUSY|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN))/;
 
 // pg gives these no code.
 const AWAY_MESSAGE = /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;

@@ -6,9 +6,10 @@ import { migrations } from './migrations/index.js';
  * SQLite has one connection, so inside a transaction use only the transaction: `db` would wait for it forever.
  */
 export async function openDatabase(config) {
-  const { createDialect } = await (config.databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
+  const { createDialect, ownMigrations } = await (config.databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
   const db = new Kysely({ dialect: createDialect(config) });
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const provider = { getMigrations: async () => ({ ...migrations, ...ownMigrations }) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (!error) return db;
   await db.destroy();
   throw error;

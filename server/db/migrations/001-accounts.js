@@ -1,4 +1,4 @@
-import { ownedByUser, primaryKey, required } from '../columns.js';
+import { maybeOwnedByUser, ownedByUser, primaryKey, required } from '../columns.js';
 
 export async function up({ schema }) {
   await schema
@@ -41,6 +41,7 @@ export async function up({ schema }) {
   await schema
     .createTable('challenges')
     .addColumn('challenge', 'text', primaryKey)
+    .addColumn('user_id', 'text', maybeOwnedByUser)
     .addColumn('expires_at', 'bigint', required)
     .execute();
   await schema.createIndex('challenges_by_expiry').on('challenges').column('expires_at').execute();
