@@ -23,7 +23,7 @@ const zones = [
 
 // Node and Chromium have these and Hermes does not, so no test would notice them.
 const missingOnHermes = [
-  ...['toSorted', 'toArray', 'drop', 'take'].map((property) => ({ property })),
+  { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({ object: 'Intl', property })),
@@ -31,7 +31,7 @@ const missingOnHermes = [
 
 const missingSyntaxOnHermes = [
   'Literal[regex.flags=/v/]',
-  "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach)$/]",
+  "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]",
 ].map((selector) => ({ selector, message: 'Hermes lacks this.' }));
 
 const tests = ['**/*.test.js', '**/testing/**'];

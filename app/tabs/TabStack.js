@@ -1,0 +1,54 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useT } from '../ui';
+import { FaultBoundary } from '../ui/FaultBoundary';
+import { RouteInfo } from '../ui/Screen';
+
+const Stack = createStackNavigator();
+
+// Without `flex: 1` a card on the web grows with its content, and nothing inside it scrolls.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Two sessions are two screens, but two tabs of Stats (an optional part of the path) are one. */
+const identity = (path) => {
+  const names = [...path.matchAll(/:(\w+)(?=\/|$)/g)].map(([, name]) => name);
+  return ({ params }) => names.map((name) => params?.[name]).join('/') || undefined;
+};
+
+function Routed({ info, screen: Screen, ...props }) {
+  return (
+    <RouteInfo value={info}>
+      <FaultBoundary>
+        <Screen {...props} />
+      </FaultBoundary>
+    </RouteInfo>
+  );
+}
+
+/** One tab's stack. It opens on the tab's root, and can show any screen that is not another tab's root. */
+export function TabStack({ tab, tabs }) {
+  const t = useT();
+  const screens = useMemo(
+    () =>
+      [tab.routes[0], ...tabs.flatMap(({ routes }) => routes.slice(1))].map(({ path, title, screen }, index) => {
+        const info = { title, root: index === 0, tabs: tabs.length > 1 };
+        return {
+          path,
+          title,
+          getId: identity(path),
+          draw: (props) => <Routed info={info} screen={screen} {...props} />,
+        };
+      }),
+    [tab, tabs],
+  );
+
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {screens.map(({ path, title, getId, draw }) => (
+        <Stack.Screen key={path} name={path} getId={getId} options={() => ({ title: t(title) })}>
+          {draw}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+import { HomeScreen } from '../../components/home';
+
+export default [{ path: '/', title: 'tabs.home', screen: HomeScreen }];

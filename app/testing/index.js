@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { account } from '../stores/account';
+import { loadDeviceValues } from '../stores/deviceValues';
+import { openTestRecords } from '../stores/records/testing';
+import { Navigation } from '../tabs/Navigation';
+import { SIGNED_IN, SIGNED_OUT } from '../tabs/table';
+import { go } from '../ui';
+import { UiProvider } from '../ui/UiProvider';
+
+export const USER = { id: '0b0f6c0e-8f5d-4c53-9d0a-3a1f5b7c9e21', email: 'student@example.com', tier: 'free' };
+
+/** A fresh device with `user` signed in and these records in the real store. Nothing syncs. */
+export async function setUpDevice({ records = [], user = USER } = {}) {
+  await AsyncStorage.clear();
+  await loadDeviceValues();
+  await account.merge({ user });
+  return openTestRecords(records);
+}
+
+/** Draws the app's real navigation, on the device as it stands, and opens a link. */
+export async function renderApp(link) {
+  const queries = new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
+  });
+  render(
+    <SafeAreaProvider>
+      <QueryClientProvider client={queries}>
+        <UiProvider>
+          <Navigation tabs={account.get().user ? SIGNED_IN : SIGNED_OUT} />
+        </UiProvider>
+      </QueryClientProvider>
+    </SafeAreaProvider>,
+  );
+  await act(async () => {});
+  if (link) await act(async () => go(link));
+}

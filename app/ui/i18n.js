@@ -1,0 +1,14 @@
+import { I18n } from 'i18n-js';
+import memoize from 'lodash/memoize.js';
+import { currentLanguage, useLanguage } from '../stores/language';
+import { translations } from './translations';
+
+const i18n = new I18n(translations, { defaultLocale: 'en' });
+
+export const translator = memoize((locale) => (key, values) => i18n.t(key, { ...values, locale }));
+
+/** `t('timer.round', {count})`, for components: they redraw when the language changes. */
+export const useT = () => translator(useLanguage());
+
+/** The same, for a message that is made at one moment, such as an alert. */
+export const translate = (key, values) => translator(currentLanguage())(key, values);

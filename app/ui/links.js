@@ -1,0 +1,62 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  StackActions,
+} from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+export const navigationRef = createNavigationContainerRef();
+
+let resolve;
+
+/**
+ * React Navigation's `linking` for `[{name, routes}]`, where a tab's first route is its root and a route is named by
+ * its path. Every stack can show every screen, so a link opens in the tab that the student is in and Back returns to
+ * where they were. Only a reload, or a link from outside, opens a screen in the tab that it belongs to.
+ */
+export function createLinking(tabs) {
+  const routes = tabs.flatMap((tab) => tab.routes.map(({ path }) => ({ path, tab })));
+  const config = { screens: Object.fromEntries(routes.map(({ path }) => [path, path.slice(1)])) };
+
+  const locate = (link) => {
+    const { name, params } = getStateFromPath(link, config)?.routes[0] ?? tabs[0].routes[0];
+    const { path, tab } = routes.find((route) => route.path === name) ?? routes[0];
+    return { screen: { name: path, params }, tab: tab.name, root: tab.routes[0].path };
+  };
+
+  resolve = locate;
+  return {
+    prefixes: [createURL('/')],
+    getStateFromPath(link) {
+      const { screen, tab, root } = locate(link);
+      const stack = screen.name === root ? [screen] : [{ name: root }, screen];
+      return { routes: [{ name: tab, state: { index: stack.length - 1, routes: stack } }] };
+    },
+    getPathFromState(state) {
+      const { name, params } = findFocusedRoute(state);
+      const tab = tabs.find((candidate) => candidate.name === name);
+      // A tab that has not drawn its stack yet is itself the focused route.
+      const screen = tab ? { name: params?.screen ?? tab.routes[0].path, params: params?.params } : { name, params };
+      return getPathFromState({ routes: [screen] }, config);
+    },
+  };
+}
+
+/** Opens a link such as `/sessions/ID?x=1`. A screen that is already in the stack is returned to. */
+export function go(link, { replace } = {}) {
+  const { screen, tab, root } = resolve(link);
+  const { name, params } = screen;
+  if (name === root) {
+    if (replace && navigationRef.getCurrentRoute().name !== root) navigationRef.dispatch(StackActions.pop());
+    navigationRef.navigate(tab, { screen: name, params, pop: true });
+  } else {
+    navigationRef.dispatch(
+      replace ? StackActions.replace(name, params) : CommonActions.navigate(name, params, { pop: true }),
+    );
+  }
+}
+
+export const goBack = () => navigationRef.goBack();

@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { Button } from './Button';
+import { Inline, Stack } from './Card';
+import { translate } from './i18n';
+import { useLayout } from './layout';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Palette, PALETTES } from './theme';
+
+const host = {};
+
+/** Asks a question and resolves to the chosen `{value, label, kind?, destructive?}`'s value, or null if dismissed. */
+export const ask = (question) => new Promise((resolve) => host.setQuestion({ ...question, resolve }));
+
+/** Resolves to whether the student chose `action`. */
+export const confirm = async ({ title, message, action, cancel = translate('common.cancel'), destructive }) =>
+  (await ask({
+    title,
+    message,
+    choices: [
+      { value: true, label: action, destructive },
+      { value: false, label: cancel, kind: destructive ? 'filled' : 'outlined' },
+    ],
+  })) === true;
+
+/** A short message at the foot of the screen. With `undo` it stays longer and offers Undo. */
+export const toast = (message, { undo } = {}) => host.setNote({ message, undo, key: Date.now() });
+
+/** Runs a write to the device's store. If it fails the student is told, and the result is undefined. */
+export async function trySaving(write) {
+  try {
+    return await write();
+  } catch {
+    toast(translate('errors.saveFailed'));
+  }
+}
+
+export function MessageHost() {
+  const [question, setQuestion] = useState(null);
+  const [note, setNote] = useState(null);
+  const { rail } = useLayout();
+  useEffect(() => void Object.assign(host, { setQuestion, setNote }), []);
+
+  const answer = (value) => {
+    setQuestion(null);
+    question.resolve(value);
+  };
+  const undo = () => {
+    setNote(null);
+    trySaving(note.undo);
+  };
+
+  return (
+    <>
+      {note && (
+        <Snackbar
+          key={note.key}
+          visible
+          duration={note.undo ? 10000 : 4000}
+          onDismiss={() => setNote(null)}
+          wrapperStyle={[styles.toastArea, !rail && styles.aboveTabs]}
+          style={styles.toast}
+        >
+          <Palette value={PALETTES.dark}>
+            <Inline spread wrap>
+              <Text variant="callout">{note.message}</Text>
+              {note.undo && <Button kind="plain" label={translate('common.undo')} onPress={undo} style={styles.undo} />}
+            </Inline>
+          </Palette>
+        </Snackbar>
+      )}
+      {question && (
+        <Sheet title={question.title} onClose={() => answer(null)}>
+          {question.message ? (
+            <Text center variant="callout" tone="secondary">
+              {question.message}
+            </Text>
+          ) : null}
+          <Stack gap={8}>
+            {question.choices.map(({ value, ...choice }) => (
+              <Button key={choice.label} {...choice} onPress={() => answer(value)} />
+            ))}
+          </Stack>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastArea: { alignItems: 'center' },
+  aboveTabs: { bottom: 120 },
+  toast: { width: '92%', maxWidth: 480, borderRadius: 12 },
+  undo: { marginVertical: -12 },
+});
