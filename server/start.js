@@ -1,16 +1,21 @@
 import { buildServer } from './app.js';
 import { openDatabase } from './db/index.js';
 
-/** Opens the database and listens. Closing the server finishes its requests, then closes the database. */
-export async function startServer(config) {
+/** The server on its database. Closing it, as SIGTERM does, finishes its requests and then closes the database. */
+export async function openServer(config) {
   const db = await openDatabase(config);
-  const app = buildServer({ config, db });
-  app.addHook('onClose', () => db.destroy());
-  const url = await app.listen({ host: config.host, port: config.port });
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => app.close());
+  const app = buildServer({ config, db }).addHook('onClose', () => db.destroy());
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => app.close());
+  return app;
+}
 
-  const engine = config.modelUrl ? `the model ${config.modelName ?? 'at MODEL_URL'}` : 'built-in';
-  console.log(`Reading Timer is at ${url}`);
-  console.log(`AI engine: ${config.aiEngine === 'standin' ? 'stand-in (canned answers)' : engine}`);
-  return { app, url };
+export async function listen(app) {
+  const { host, port, modelUrl, modelName, aiEngine } = app.config;
+  const url = await app.listen({ host, port }).catch((error) => {
+    throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
+  });
+  const engine = modelUrl ? `the model ${modelName ?? 'at MODEL_URL'}` : 'built-in';
+  console.log(
+    `Reading Timer is at ${url}\nAI engine: ${aiEngine === 'standin' ? 'stand-in (canned answers)' : engine}`,
+  );
 }

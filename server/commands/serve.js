@@ -1,8 +1,8 @@
-import { startServer } from '../start.js';
+import { listen, openServer } from '../start.js';
 
 export const usage = 'serve';
 export const summary = 'Serve the API and the web app';
 
 export async function run({ config }) {
-  await startServer(config);
+  await listen(await openServer(config));
 }
