@@ -1,6 +1,6 @@
 import isPlainObject from 'lodash/isPlainObject.js';
 import { ValidationError } from 'yup';
-import { LIMITS } from '../sync/limits.js';
+import { isTooLarge, LIMITS } from '../sync/limits.js';
 import { isId, isInstant } from './fields.js';
 import { RECORD_TYPES } from './index.js';
 
@@ -9,8 +9,8 @@ const OPTIONS = { strict: true, disableStackTrace: true };
 
 const RESERVED_KEYS = ['__proto__', 'prototype'];
 
-function check(holds, path, message) {
-  if (!holds) throw new ValidationError(message, undefined, path, 'record');
+function check(holds, path, message, type = 'record') {
+  if (!holds) throw new ValidationError(message, undefined, path, type);
 }
 
 /** Unknown fields are kept, so they too must be safe to copy, to turn into JSON and to send. */
@@ -33,5 +33,6 @@ export function validateRecord(record) {
   check(isPlainObject(data), 'data', 'data must be an object');
   check(data.sourceId == null || isId(data.sourceId), 'sourceId', 'sourceId must be a UUID');
   checkNesting(data, 1);
+  check(!isTooLarge(JSON.stringify(data)), 'data', `data must be at most ${LIMITS.recordBytes / 1024} KB`, 'tooLarge');
   RECORD_TYPES[type].schema.validateSync(data, OPTIONS);
 }

@@ -10,17 +10,25 @@ export function textVersion(record) {
   return fields && derivedId(...fields.map((field) => record.data[field] ?? ''));
 }
 
-/** The record that keeps a losing edit's text, or undefined when the winner leaves none of that text out. */
-export function keptTextOf(loser, winner, stamp) {
-  const lost = keptFieldsOf(loser).filter(
-    (field) => loser.data[field]?.trim() && loser.data[field] !== winner.data[field],
-  );
+/** Whether a change and the stored version are texts from two devices. It needs no `data`. */
+export const mayCollide = (change, stored) =>
+  Boolean(change.device && change.device !== stored.device && keptFieldsOf(change) && keptFieldsOf(stored));
+
+/**
+ * The record that keeps the losing text when a change meets another device's version. There is none if the winner's
+ * author had seen that text, or if a losing change had left the text alone.
+ */
+export function keptTextOf(change, stored, changeWins) {
+  const [winner, loser] = changeWins ? [change, stored] : [stored, change];
+  const version = textVersion(loser);
+  if (version === winner.base || version === change.base) return undefined;
+  const lost = keptFieldsOf(loser).filter((name) => loser.data[name]?.trim() && loser.data[name] !== winner.data[name]);
   if (!lost.length) return undefined;
   return {
     type: 'keptText',
     // A change that is sent twice must not be offered back twice.
-    id: derivedId('keptText', loser.id, loser.updatedAt, textVersion(loser)),
-    updatedAt: stamp,
+    id: derivedId('keptText', loser.id, loser.updatedAt, version),
+    updatedAt: winner.updatedAt,
     data: { sourceId: loser.id, createdAt: loser.updatedAt, fields: pick(loser.data, lost) },
   };
 }

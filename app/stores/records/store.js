@@ -1,6 +1,5 @@
 import { toInstant } from '#domain/dates.js';
 import { validateRecord } from '#domain/records/validate.js';
-import { isTooLarge, LIMITS } from '#domain/sync/limits.js';
 import { editedRow, resentRow, tombstoneOf } from '#domain/sync/rows.js';
 import castArray from 'lodash/castArray.js';
 import groupBy from 'lodash/groupBy.js';
@@ -8,13 +7,7 @@ import { ValidationError } from 'yup';
 import { openTable } from './table.js';
 
 /** A private copy of `data`, exactly as a restart or another device will read it. */
-function asStored(data) {
-  const json = JSON.stringify(data);
-  if (isTooLarge(json)) {
-    throw new ValidationError(`a record holds at most ${LIMITS.recordBytes / 1024} KB`, undefined, 'data', 'tooLarge');
-  }
-  return JSON.parse(json);
-}
+const asStored = (data) => JSON.parse(JSON.stringify(data));
 
 /** Opens one account's records. It is given its storage, clock and ids, so that Node can run it. */
 export async function openRecordStore({ storage, now, newId }) {
