@@ -1,1 +1,3 @@
-export default [];
+import { NameScreen } from '../../components/companion';
+
+export default [{ path: '/companion/name', title: 'companion.title', screen: NameScreen }];

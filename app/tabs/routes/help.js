@@ -1,1 +1,3 @@
-export default [];
+import { HelpScreen } from '../../components/help';
+
+export default [{ path: '/help', title: 'help.title', screen: HelpScreen }];

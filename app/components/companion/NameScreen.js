@@ -1,0 +1,35 @@
+import { companion, COMPANION_NAME_LIMIT } from '#domain/records/journal.js';
+import { StyleSheet } from 'react-native';
+import { records } from '../../stores/records';
+import { Button, Field, goBack, Screen, Stack, Text, useForm, useT } from '../../ui';
+import { Companion } from './Companion';
+import { COMPANION_ID, useCompanionName } from './useCompanionName';
+
+export function NameScreen() {
+  const t = useT();
+  const name = useCompanionName();
+  const form = useForm({
+    initialValues: { name },
+    schema: companion.schema,
+    toData: (values) => ({ name: values.name.trim() }),
+    draft: 'companion-name',
+    async onSubmit(data) {
+      await records.save({ type: 'companion', id: COMPANION_ID, data });
+      goBack();
+    },
+  });
+
+  return (
+    <Screen footer={<Button label={t('common.save')} onPress={form.submit} />}>
+      <Stack style={styles.centre}>
+        <Companion pose={form.dirty ? 'glad' : 'idle'} size={160} />
+        <Text center variant="callout" tone="secondary">
+          {t('companion.about', { name })}
+        </Text>
+      </Stack>
+      <Field label={t('companion.name')} limit={COMPANION_NAME_LIMIT} onSubmit={form.submit} {...form.field('name')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { alignItems: 'center' } });

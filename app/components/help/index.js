@@ -1,0 +1,2 @@
+export { CrisisMessage, CrisisSheet } from './CrisisMessage';
+export { HelpScreen } from './HelpScreen';

@@ -1,0 +1,3 @@
+export { useJournalLocked } from '../../stores/pin';
+export { PinGate } from './PinGate';
+export { PinScreen } from './PinScreen';
