@@ -1,0 +1,38 @@
+import { parseNumber } from '../numbers.js';
+import { isAnotherAttempt } from './attempts.js';
+import { PROMPTS } from './prompts.js';
+import { SAMPLE } from './sample.js';
+
+/** What is typed on the essay screen. `gradeId` is the result that is shown under it. */
+export const EMPTY_DRAFT = { prompt: '', essay: '', min: '', max: '', gradeId: null };
+
+/** A prompt and its word range as a draft's fields. */
+export const taskFields = ({ prompt = '', wordRange }) => ({
+  prompt,
+  min: String(wordRange?.min ?? ''),
+  max: String(wordRange?.max ?? ''),
+});
+
+export function wordRangeOf({ min, max }) {
+  const bound = (typed) => (typed.trim() ? parseNumber(typed) : null);
+  return min.trim() || max.trim() ? { min: bound(min), max: bound(max) } : null;
+}
+
+/** The body of `POST /ai/essay`. It is linked to the `shown` grade when it is another attempt at that essay. */
+export const requestOf = (draft, shown) => ({
+  prompt: draft.prompt,
+  essay: draft.essay,
+  wordRange: wordRangeOf(draft),
+  previousId: shown && isAnotherAttempt(shown.data, draft) ? shown.id : null,
+});
+
+/** Whether these fields would overwrite typed text that is in no grade, and is not one of the app's own. */
+export function losesText(draft, fields, grades) {
+  const kept = [SAMPLE, ...PROMPTS, ...grades.map(({ data }) => data)];
+  return ['prompt', 'essay'].some(
+    (name) =>
+      name in fields &&
+      draft[name].trim() !== '' &&
+      ![fields, ...kept].some((other) => other[name]?.trim() === draft[name].trim()),
+  );
+}
