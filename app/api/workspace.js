@@ -3,6 +3,7 @@ import { eraseRecordStorage, openRecordStorage } from '../device/recordStorage';
 import { currentAccountKey } from '../stores/account';
 import { eraseDeviceValues } from '../stores/deviceValues';
 import { closeRecords, openRecords } from '../stores/records';
+import { startSync } from './sync';
 
 let open = null;
 
@@ -10,6 +11,7 @@ let open = null;
 const inTurn = takeTurns();
 
 async function close() {
+  open?.sync.stop();
   open = null;
   await closeRecords();
 }
@@ -21,8 +23,8 @@ export const openWorkspace = () =>
     if (open?.accountKey === accountKey) return;
     await close();
     if (!accountKey) return;
-    await openRecords(await openRecordStorage(accountKey));
-    open = { accountKey };
+    const table = await openRecords(await openRecordStorage(accountKey));
+    open = { accountKey, sync: startSync(table, accountKey) };
   });
 
 export const closeWorkspace = () => inTurn(close);
@@ -35,4 +37,4 @@ export const eraseWorkspace = (accountKey) =>
   });
 
 /** Resolves once a sync has ended, well or not. It never rejects. */
-export const syncNow = async () => open?.sync?.now();
+export const syncNow = async () => open?.sync.now();

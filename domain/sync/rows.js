@@ -1,10 +1,12 @@
+import isEqual from 'lodash/isEqual.js';
 import { textVersion } from './keptTexts.js';
+import { finalStamp } from './stamps.js';
 
-// A device keeps each record in a row, `{record, unsent?}`. `unsent` is there until the server has answered:
-// - `fresh`: the stamp is still this device's own reading of the time;
-// - `after`: the stamp of the version edited, which this one must follow;
+// A device keeps each record in a row, `{record, unsent?}`. `unsent` is there until the server has taken it:
 // - `own`: it was edited here, rather than being the server's version sent back;
-// - `base`: the version of the text that the edit started from.
+// - `base`: the version of the text that the edit started from;
+// - `fresh`: the stamp is still this device's own reading of the time;
+// - `after`: the stamp of the version edited, which a fresh one must follow.
 
 export const tombstoneOf = ({ type, id }, updatedAt) => ({ type, id, updatedAt, deleted: true, data: {} });
 
@@ -14,15 +16,33 @@ export function editedRow(previous, record, opened = previous?.record) {
   return {
     record,
     unsent: {
-      fresh: true,
-      after: unsent?.fresh ? unsent.after : previous?.record.updatedAt,
       own: true,
       base: unsent?.own ? unsent.base : textVersion(opened),
+      fresh: true,
+      after: unsent?.fresh ? unsent.after : previous?.record.updatedAt,
     },
   };
 }
 
-/** The row for a version that the server once had, and may have lost. Its stamp never changes. */
+/** A fresh row with the stamp that it keeps from now on, so that sending it twice is the same as sending it once. */
+export function stampedRow({ record, unsent: { fresh: _fresh, after, ...unsent } }, clock) {
+  return { record: { ...record, updatedAt: finalStamp({ updatedAt: record.updatedAt, after }, clock) }, unsent };
+}
+
+/** The row for a version that the server once had, and may have lost. */
 export const resentRow = (record) => ({ record, unsent: {} });
 
 export const isWaiting = (row) => Boolean(row.unsent) && !row.record.rejected;
+
+export const changeOf = ({ record, unsent }, device) =>
+  unsent.own ? { ...record, device, base: unsent.base } : record;
+
+/** Whether the row still holds this version, with no edit since. */
+export const holds = (row, record) => !row.unsent?.fresh && isEqual(row.record, record);
+
+/** Whether a pulled record replaces the row. An unsent edit stays, and the server decides when it arrives. */
+export const takesPulled = (row, record) => !row?.unsent || holds(row, record);
+
+/** The row once the server has answered, with a `reason` if it refused. */
+export const answeredRow = ({ record, unsent }, reason) =>
+  reason ? { record: { ...record, rejected: reason }, unsent } : { record };

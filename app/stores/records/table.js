@@ -14,6 +14,7 @@ export async function openTable(storage) {
   const rejected = new Set();
   const listeners = new Set();
   const inTurn = takeTurns();
+  let closed = false;
 
   function remember(changed) {
     for (const row of changed) {
@@ -37,6 +38,8 @@ export async function openTable(storage) {
    */
   const commit = (decide) =>
     inTurn(async () => {
+      // A reply that comes late must not write into the storage of an account that has been erased.
+      if (closed) throw new Error('These records are closed.');
       let change, settle;
       await storage.transact(async (disk) => {
         remember(await buckets.readNew(disk));
@@ -69,6 +72,10 @@ export async function openTable(storage) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => inTurn(storage.close),
+    close: () =>
+      inTurn(() => {
+        closed = true;
+        storage.close();
+      }),
   };
 }

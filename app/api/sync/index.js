@@ -1,0 +1,49 @@
+import { AppState } from 'react-native';
+import { onReconnect } from '../../device/network';
+import { newId } from '../../device/newId';
+import { errorCode, http } from '../http';
+import { createSyncClient } from './client';
+import { syncRequests } from './requests';
+import { scheduleSync } from './scheduler';
+import { updateSyncStatus } from './status';
+
+export { syncStatus, useSyncStatus } from './status';
+
+/** Keeps an account's table in sync: now, on each edit, on reconnecting and on return to the app. */
+export function startSync(table, accountKey) {
+  const cancel = new AbortController();
+  const requests = syncRequests(http, { accountKey, signal: cancel.signal });
+  const sync = createSyncClient({ table, requests, now: () => Date.now(), newId });
+
+  const counts = () => ({
+    waiting: table.waiting.size,
+    rejected: table.rejected.size,
+    hasPulled: Boolean(table.state().cursor),
+  });
+  function onChange() {
+    updateSyncStatus(counts());
+    if (table.waiting.size) schedule.soon();
+  }
+
+  const schedule = scheduleSync(sync, ({ running, error }) => {
+    updateSyncStatus({ ...counts(), running, ...(!running && { failure: error ? errorCode(error) : null }) });
+    // An edit can land in the instant between a run's last look at the queue and its end.
+    if (!running && !error) onChange();
+  });
+  const stopOnChange = table.subscribe(onChange);
+  const stopOnReconnect = onReconnect(schedule.now);
+  const onReturn = AppState.addEventListener('change', (state) => state === 'active' && schedule.now());
+  schedule.now();
+
+  return {
+    now: schedule.now,
+    stop() {
+      schedule.stop();
+      cancel.abort();
+      stopOnChange();
+      stopOnReconnect();
+      onReturn?.remove();
+      updateSyncStatus();
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { change, entry, LineDropped, losePushReplies, newAccount, session, syncInTurn } from './testing/world.js';
+
+const keptOn = (device) => device.store.list('keptText').map(({ data }) => data.fields);
+
+/** Two devices share a record, and then each edits it offline, the second a minute later. */
+async function editedOnBoth(record, first, second) {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  await one.store.save(record);
+  await syncInTurn(one, two);
+  account.wait(1);
+  await change(one, record, first);
+  account.wait(1);
+  await change(two, record, second);
+  return { account, one, two };
+}
+
+for (const order of [
+  ['one', 'two'],
+  ['two', 'one'],
+]) {
+  test(`the losing text is kept on both devices when device ${order[0]} reconnects first`, async () => {
+    const record = entry();
+    const devices = await editedOnBoth(record, { text: 'On the train' }, { text: 'At home' });
+    await syncInTurn(...[...order, ...order].map((name) => devices[name]));
+    for (const device of [devices.one, devices.two]) {
+      assert.equal(device.store.get(record.id).data.text, 'At home');
+      assert.deepEqual(keptOn(device), [{ text: 'On the train' }]);
+    }
+  });
+
+  test(`nothing is kept of a losing edit that left the text alone (device ${order[0]} first)`, async () => {
+    const devices = await editedOnBoth(session(), { depth: 1 }, { content: 'Chapter 4' });
+    await syncInTurn(...[...order, ...order].map((name) => devices[name]));
+    assert.deepEqual(keptOn(devices.one), []);
+  });
+}
+
+test('notes are kept when a later edit of the depth alone would undo them', async () => {
+  const { one, two } = await editedOnBoth(session(), { notes: 'Ask about 7' }, { depth: 1 });
+  await syncInTurn(one, two);
+  assert.deepEqual(keptOn(two), [{ notes: 'Ask about 7' }]);
+});
+
+test('edits that follow each other keep nothing', async () => {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  const record = await one.store.save(entry());
+  for (const [index, device] of [one, one, two, one].entries()) {
+    await device.sync();
+    await change(device, record, { text: `Version ${index}` });
+    await device.sync();
+  }
+  assert.deepEqual(keptOn(one), []);
+});
+
+test('text that arrives while a form is open is kept when the form is saved', async () => {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  const opened = await one.store.save(entry());
+  await syncInTurn(one, two);
+  await change(two, opened, { text: 'From the tablet' });
+  await syncInTurn(two, one);
+  await one.store.save({ ...opened, data: { text: 'From the form' }, opened });
+  await one.sync();
+  assert.deepEqual(keptOn(one), [{ text: 'From the tablet' }]);
+});
+
+test('one record made on two devices, as a day’s review is, keeps the losing text', async () => {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  const review = { type: 'review', id: entry().id };
+  await change(one, review, { date: '2026-03-02', wentWell: 'Algebra' });
+  account.wait(1);
+  await change(two, review, { date: '2026-03-02', improve: 'Sleep' });
+  await syncInTurn(one, two);
+  assert.deepEqual(keptOn(two), [{ wentWell: 'Algebra' }]);
+});
+
+test('a kept text is offered once however often its change is sent, and goes with its record', async () => {
+  const record = entry();
+  const { one, two } = await editedOnBoth(record, { text: 'Lost' }, { text: 'Won' });
+  await two.sync();
+  one.around = losePushReplies;
+  await assert.rejects(one.sync(), LineDropped);
+  one.around = (_name, send) => send();
+  await one.sync();
+  assert.equal(keptOn(one).length, 1);
+  await two.store.remove(record.id);
+  await syncInTurn(two, one);
+  assert.deepEqual(one.store.all(), []);
+});

@@ -1,0 +1,27 @@
+import isEqual from 'lodash/isEqual.js';
+import { useSyncExternalStore } from 'react';
+
+const CLOSED = { running: false, failure: null, waiting: 0, rejected: 0, hasPulled: false };
+const listeners = new Set();
+let status = CLOSED;
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function updateSyncStatus(fields = CLOSED) {
+  const next = { ...status, ...fields };
+  if (isEqual(next, status)) return;
+  status = next;
+  listeners.forEach((listener) => listener());
+}
+
+/**
+ * `running`; the last run's `failure`, as an error code; how many records are `waiting` or were `rejected`; and
+ * `hasPulled`, which is false until this device has heard what the account holds.
+ */
+export const syncStatus = () => status;
+
+/** Redraws only when what `select` picks has changed. */
+export const useSyncStatus = (select = (all) => all) => useSyncExternalStore(subscribe, () => select(status));
