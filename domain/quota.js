@@ -1,6 +1,9 @@
 export const ADS_PER_DAY = 5;
 const QUESTIONS_PER_CREDIT = 5;
 
+/** What the local `Billing` gives in place of a store's receipt. */
+export const TEST_RECEIPT = 'test-purchase';
+
 /** What a call costs, in credits, by its path under /ai. */
 export function costOf(path, input) {
   if (path === 'essay') return 2;

@@ -1,6 +1,19 @@
-const failure = (statusCode, code, message) => Object.assign(new Error(message), { statusCode, code });
+import { ApiError } from '../errors.js';
 
 /** A request that is understood and will not be done. It is free, and the app shows its own words for `code`. */
-export const refusal = (code, message) => failure(422, code, message);
+export const refusal = (code, message) => new ApiError(422, code, message);
 
-export const invalidReply = () => failure(502, 'invalid_reply', 'The model gave an answer that cannot be used.');
+/** `why` is our own wording: a model's text may hold the user's, and goes into no error. */
+export const invalidReply = (why = 'it is of no use') =>
+  new ApiError(502, 'invalid_reply', `The model’s answer was dropped: ${why}.`);
+
+export const timedOut = () => new ApiError(504, 'timeout', 'That took too long. Nothing was charged.');
+
+export const cancelled = () => new ApiError(409, 'cancelled', 'This request was cancelled. Nothing was charged.');
+
+export const busy = () => new ApiError(503, 'busy', 'Too many AI requests are waiting. Nothing was charged.');
+
+export const idReused = () => new ApiError(409, 'request_id_reused', 'This requestId belongs to a different request.');
+
+export const sourceDeleted = () =>
+  new ApiError(410, 'source_deleted', 'What this was for has been deleted. Nothing was charged.');

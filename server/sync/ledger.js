@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk.js';
 import { LIMITS } from '#domain/sync/limits.js';
 import { tombstoneOf } from '#domain/sync/rows.js';
 import { justAfter } from '#domain/sync/stamps.js';
+import { forgetResults } from '../ai/forget.js';
 import { FIRST_HEAD } from './cursor.js';
 import { findOrphans } from './orphans.js';
 import { readRecord, recordsOf, rowFromVersion, toVersion, VERSION_COLUMNS, versionFromRow } from './rows.js';
@@ -39,6 +40,7 @@ export async function openLedger(trx, userId) {
             .doUpdateSet((row) => Object.fromEntries(REPLACED.map((name) => [name, row.ref(`excluded.${name}`)]))),
         )
         .execute();
+      await forgetResults(trx, userId, some);
     }
   }
 

@@ -16,9 +16,11 @@ import { readdirSync } from 'node:fs';
  *   may be async, and may throw a `refusal`. A failure of any kind costs nothing. The path adds `engine` to the result.
  * - `record(input, result, context)`: the `{type, data}` to store. The path adds the id and `data.createdAt`.
  * - `sample`: an input for `reading-timer check-model`.
+ * - `close()`, optional: stops any worker when the server closes.
  *
- * `context` is `{language, engine, now, signal}`: "en" or "ja" by Accept-Language; "model", "built-in" or "stand-in";
- * the time in milliseconds; and an AbortSignal that fires on a cancel or at the time limit.
+ * `context` is `{language, engine, now, signal, readRecords}`: "en" or "ja" by Accept-Language; "model", "built-in" or
+ * "stand-in"; the time in milliseconds; an AbortSignal that fires on a cancel or at the time limit; and
+ * `await readRecords(type)`, the user's live records of one type.
  *
  * `model` also gets `context.ask({instructions, data, reply, maxTokens})`, which resolves to the model's valid reply.
  * `instructions` is our own text and never holds the user's; `data` is any JSON, and is given to the model as data;

@@ -1,8 +1,9 @@
 import { object } from 'yup';
 import { costOf } from '#domain/quota.js';
-import { day, id, list, text, whole } from '#domain/records/fields.js';
+import { id, list, text } from '#domain/records/fields.js';
 import { REVIEW_LIMIT } from '#domain/records/review.js';
 import { SESSION_LIMITS } from '#domain/records/session.js';
+import { canOrganize, reviewSuggestsCrisis, SESSIONS_IN_A_REVIEW } from '#domain/reviews/day.js';
 import { invalidReply, refusal } from '../errors.js';
 import { fields, listOf, words } from '../replySchema.js';
 import { LANGUAGE_NAMES } from '../wording.js';
@@ -14,12 +15,6 @@ const session = object({
   notes: text(SESSION_LIMITS.notes).default(''),
 });
 
-const textsOf = ({ wentWell, improve, sessions }) => [
-  wentWell,
-  improve,
-  ...sessions.flatMap(({ content, notes }) => [content, notes]),
-];
-
 const reply = fields({
   done: listOf(words(200, 'something that the student finished or did well'), 0, 8),
   open: listOf(words(200, 'something that is unfinished or still hard'), 0, 8),
@@ -30,18 +25,15 @@ export default {
   path: 'organize',
   input: object({
     reviewId: id(),
-    date: day(),
     wentWell: text(REVIEW_LIMIT).default(''),
     improve: text(REVIEW_LIMIT).default(''),
-    mood: whole(1, 5).nullable(),
-    sessions: list(session.required(), 50).default([]),
+    sessions: list(session.required(), SESSIONS_IN_A_REVIEW).default([]),
   }),
   cost: () => costOf('organize'),
 
   screen(input) {
-    if (!/[\p{L}\p{N}]/u.test(textsOf(input).join(''))) {
-      throw refusal('nothing_to_organize', 'Write a line about the day first.');
-    }
+    if (reviewSuggestsCrisis(input)) return { crisis: true, done: [], open: [], tomorrow: [] };
+    if (!canOrganize(input)) throw refusal('nothing_to_organize', 'Write a line about the day first.');
   },
 
   builtIn: (input, { language }) => ({ crisis: false, ...sortDay(input, language) }),
