@@ -1,1 +1,3 @@
-export default [];
+import { ToolsScreen } from '../../components/ai';
+
+export default [{ path: '/tools', title: 'tabs.tools', screen: ToolsScreen }];

@@ -1,0 +1,64 @@
+import { costOf } from '#domain/quota.js';
+import { useOnline } from '../../device/network';
+import { Button, ButtonRow, Stack, Text, useT } from '../../ui';
+import { useQuota } from './useQuota';
+
+const WORTH_RETRYING = [
+  'timeout',
+  'offline',
+  'busy',
+  'unavailable',
+  'model_unavailable',
+  'model_error',
+  'invalid_reply',
+  'cancelled',
+  'internal',
+  'unknown',
+];
+
+/** A refusal's words are `errors.<its code>`, or else the server's own. */
+function wordsFor({ code, message }, t) {
+  const other = t(`errors.${code}`, { defaultValue: message ?? t('ai.problems.unknown') });
+  return t(`ai.problems.${code}`, { defaultValue: other });
+}
+
+/**
+ * The button of a `useAiTask`: its cost, "Needs connection", Cancel while it works, and what went wrong. `onPress`
+ * calls `task.run`, for "Try again" too. Too few credits do not disable it, since some answers are free: keep a
+ * `QuotaBanner` near it. Other props go to the Button.
+ */
+export function AiButton({ task, label, busyLabel, cost = costOf(task.path), disabled, ...props }) {
+  const t = useT();
+  const online = useOnline();
+  const { quota } = useQuota();
+
+  if (task.busy) {
+    return (
+      <ButtonRow>
+        <Button busy kind={props.kind} label={busyLabel ?? t('ai.working')} />
+        <Button kind="outlined" label={t('common.cancel')} onPress={task.cancel} />
+      </ButtonRow>
+    );
+  }
+
+  const toppedUp = task.problem?.code === 'quota_exhausted' && quota?.creditsLeft >= cost;
+  const problem = online && !toppedUp && task.problem;
+  const action = WORTH_RETRYING.includes(problem?.code) ? t('common.tryAgain') : label;
+  const priced = cost ? t('ai.priced', { action, cost: t('ai.credits', { count: cost }) }) : action;
+  return (
+    <Stack gap={8}>
+      {problem ? (
+        <Text role="alert" variant="callout" tone="error">
+          {wordsFor(problem, t)}
+        </Text>
+      ) : null}
+      <Button
+        icon={online ? 'sparkles-outline' : 'cloud-offline-outline'}
+        label={online ? priced : t('common.needsConnection')}
+        name={online ? undefined : `${label}, ${t('common.needsConnection')}`}
+        disabled={disabled || !online}
+        {...props}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,47 @@
+import { adsNeeded } from '#domain/quota.js';
+import { useOnline } from '../../device/network';
+import { Button, ButtonRow, go, Icon, Inline, Notice, Text, useFormat, useT } from '../../ui';
+import { useAdBonus } from './useAdBonus';
+import { useQuota } from './useQuota';
+
+function Offers({ quota, cost }) {
+  const t = useT();
+  const format = useFormat();
+  const online = useOnline();
+  const ad = useAdBonus();
+  const needed = adsNeeded(quota.creditsLeft, cost);
+  const byAds = needed <= quota.adsLeftToday ? t('ai.ad.needed', { count: needed }) : t('ai.ad.tomorrow');
+  const renews = t('ai.renews', { count: quota.limit, date: format.shortDay(quota.renewsOn) });
+  const message = [quota.ads && byAds, quota.limit > 0 && renews].filter(Boolean).join('\n');
+
+  return (
+    <Notice icon="sparkles-outline" title={t('ai.left', { count: quota.creditsLeft })} message={message}>
+      {quota.tier === 'free' && (
+        <ButtonRow>
+          {quota.adsLeftToday > 0 && (
+            <Button kind="outlined" label={t('ai.ad.watch')} disabled={!online} busy={ad.busy} onPress={ad.watch} />
+          )}
+          <Button kind="outlined" label={t('ai.subscribe')} onPress={() => go('/settings/subscription')} />
+        </ButtonRow>
+      )}
+    </Notice>
+  );
+}
+
+/** The balance, as one quiet line. Below `cost` it adds the offers: ads, with how many it would take, and a subscription. */
+export function QuotaBanner({ cost = 1 }) {
+  const t = useT();
+  const online = useOnline();
+  const { quota, failed } = useQuota();
+  if (quota && quota.creditsLeft < cost) return <Offers quota={quota} cost={cost} />;
+
+  const unknown = t(failed || !online ? 'ai.leftUnknown' : 'ai.leftLoading');
+  return (
+    <Inline gap={6}>
+      <Icon name="sparkles-outline" size={15} tone="secondary" />
+      <Text variant="footnote" tone="secondary">
+        {quota ? t('ai.left', { count: quota.creditsLeft }) : unknown}
+      </Text>
+    </Inline>
+  );
+}
