@@ -74,6 +74,8 @@ export const passwordSchema = form({ password });
 
 export const newPasswordSchema = form({ newPassword });
 
+export const changePasswordSchema = form({ password, newPassword });
+
 export const serverSchema = form({
   address: filled(200).test(
     'address',

@@ -1,12 +1,17 @@
+import noop from 'lodash/noop.js';
+import { defaultServerUrl } from '../device/server';
 import { readToken } from '../device/token';
 import { account, currentAccountKey } from '../stores/account';
 import { errorCode, http } from './http';
 import { beginSession, endSession } from './session';
 
-/** Takes the server's view of the user, whose tier may have changed on another device. */
+// A `proof` is `{password}` or `{passkey}`.
+
+/** Takes the server's view of the user, whose tier may have changed elsewhere. Gives `{user, recoveryCodesLeft}`. */
 export async function refreshUser() {
   const { data } = await http.get('/account');
   if (account.get().user?.id === data.user.id) await account.merge({ user: data.user });
+  return data;
 }
 
 /** Call it at start, after the device values have loaded. It does not wait for the network. */
@@ -15,15 +20,23 @@ export async function restoreSession() {
   if (!key) return;
   if (!readToken(key)) return endSession({ refused: true });
   // Offline, the stored user stands. A refused token is handled by `http`.
-  refreshUser().catch(() => {});
+  refreshUser().catch(noop);
 }
 
 export const signIn = async (credentials) => beginSession((await http.post('/auth/signin', credentials)).data);
+
+export const recover = async (fields) => beginSession((await http.post('/auth/recover', fields)).data);
 
 /** Gives `{token, user, recoveryCodes}`. Show the codes, then pass it to `beginSession`. */
 export async function signUp(fields) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   return (await http.post('/auth/signup', { ...fields, timeZone })).data;
+}
+
+/** Works offline too: the device forgets its token whether or not the server hears of it. */
+export function signOut() {
+  http.post('/auth/signout', {}).catch(noop);
+  return endSession();
 }
 
 /** Whether this is the signed-in user's password. Rejects when the server cannot say. */
@@ -35,4 +48,17 @@ export async function verifyPassword(password) {
     if (errorCode(error) === 'wrong_password') return false;
     throw error;
   }
+}
+
+export const changePassword = (passwords) => http.post('/account/password', passwords);
+
+export const renewRecoveryCodes = async (proof) =>
+  (await http.post('/account/recovery-codes', proof)).data.recoveryCodes;
+
+/** Points the app at the server at `origin` if one answers there, and resolves to whether it does. */
+export async function chooseServer(origin) {
+  const reply = await http.get('/health', { baseURL: origin, timeout: 10_000 }).catch(noop);
+  if (reply?.data?.status !== 'ok') return false;
+  await account.merge({ serverUrl: origin === defaultServerUrl ? null : origin });
+  return true;
 }

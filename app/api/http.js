@@ -11,6 +11,8 @@ import { endSession } from './session';
  */
 export const http = axios.create({ timeout: 30_000, transitional: { clarifyTimeoutError: true } });
 
+export const serverUrl = () => account.get().serverUrl ?? defaultServerUrl;
+
 function bearerOf(key) {
   const token = key && readToken(key);
   return token ? `Bearer ${token}` : undefined;
@@ -20,7 +22,7 @@ http.interceptors.request.use(
   (request) => {
     const key = currentAccountKey();
     if ((request.accountKey ?? key) !== key) request.signal = abortedSignal();
-    request.baseURL ??= account.get().serverUrl ?? defaultServerUrl;
+    request.baseURL ??= serverUrl();
     request.headers.set({ Authorization: bearerOf(key), 'Accept-Language': currentLanguage() });
     return Object.assign(request, { accountKey: key });
   },

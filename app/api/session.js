@@ -15,8 +15,8 @@ export async function beginSession({ token, user }) {
   await account.merge({ user, refused: false });
 }
 
-/** Goes back to Sign in. The account's records and their queue stay on the device. */
+/** Goes back to Sign in, which says so if the server `refused` the token. The account's records and their queue stay on the device. */
 export async function endSession({ refused = false } = {}) {
   const key = currentAccountKey();
-  await Promise.all([account.merge({ user: null, refused }), removeToken(key)]);
+  await Promise.all([account.merge({ user: null, refused }), key && removeToken(key)]);
 }

@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { chromiumPath } from '../../e2e/support/browser.js';
 import { findPostgres, startPostgres } from '../../server/testing/postgres.js';
 import { browserTests, check, jestTests, nodeTests, scratch } from './runners.js';
 
@@ -44,7 +45,7 @@ export const suites = {
   screens: { run: jestTests },
   browser: {
     run: browserTests,
-    lacks: !onPath('chromium') && 'put chromium on PATH',
+    lacks: !chromiumPath && 'put chromium on PATH, or set CHROMIUM',
   },
   bundles: { run: () => check(['npx', ...EXPORT, `--output-dir=${join(scratch, 'bundles')}`], { EXPO_OFFLINE: '1' }) },
   kotlin: {

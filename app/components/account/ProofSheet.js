@@ -1,0 +1,39 @@
+import { passwordSchema } from '#domain/accounts.js';
+import { passkeysWork } from '../../api/passkeys';
+import { Button, Sheet, Stack, useT } from '../../ui';
+import { PasswordField, Problem } from './fields';
+import { useAccountForm } from './useAccountForm';
+import { usePasskeys } from './usePasskeys';
+
+/** Asks for the password or a passkey, and hands it to `send` as `{password}` or `{passkey}`. */
+export function ProofSheet({ title, action, destructive, send, onClose }) {
+  const t = useT();
+  const hasPasskey = usePasskeys().data?.length > 0 && passkeysWork();
+  const form = useAccountForm({ initialValues: { password: '' }, schema: passwordSchema, send });
+
+  return (
+    <Sheet title={title ?? t('account.proof.title')} onClose={onClose}>
+      <PasswordField {...form.field('password')} autoFocus onSubmit={form.submit} />
+      <Problem form={form} />
+      <Stack gap={8}>
+        <Button
+          label={action ?? t('account.proof.action')}
+          destructive={destructive}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+        {hasPasskey && (
+          <Button
+            kind="outlined"
+            icon="key-outline"
+            label={t('account.usePasskey')}
+            destructive={destructive}
+            busy={form.prompting}
+            onPress={form.sendPasskey}
+          />
+        )}
+        <Button kind="plain" label={t('common.cancel')} onPress={onClose} />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { Platform, StyleSheet } from 'react-native';
+import { copyText } from '../../device/clipboard';
+import { shareFile } from '../../device/files';
+import { Button, ButtonRow, Card, Screen, Text, toast, trySaving, useT } from '../../ui';
+
+/** A whole screen, as this is the one time that the codes can be shown. */
+export function RecoveryCodes({ codes, email, onDone }) {
+  const t = useT();
+  const text = [t('account.codes.fileTitle', { email }), '', ...codes, ''].join('\n');
+  const copy = async () => toast(t((await copyText(text)) ? 'account.codes.copied' : 'account.codes.notCopied'));
+  const save = () =>
+    trySaving(() => shareFile({ name: 'reading-timer-recovery-codes.txt', mimeType: 'text/plain', text }));
+
+  return (
+    <Screen title={t('account.codes.title')} footer={<Button label={t('account.codes.done')} onPress={onDone} />}>
+      <Text>{t('account.codes.intro')}</Text>
+      <Card>
+        {codes.map((code) => (
+          <Text key={code} center selectable style={styles.code}>
+            {code}
+          </Text>
+        ))}
+      </Card>
+      <ButtonRow>
+        <Button kind="outlined" icon="copy-outline" label={t('account.codes.copy')} onPress={copy} />
+        <Button kind="outlined" icon="download-outline" label={t('account.codes.save')} onPress={save} />
+      </ButtonRow>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) } });

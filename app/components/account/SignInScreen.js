@@ -1,0 +1,72 @@
+import { signInSchema } from '#domain/accounts.js';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { signIn } from '../../api/auth';
+import { passkeysWork } from '../../api/passkeys';
+import { localAccounts } from '../../api/session';
+import { canChooseServer } from '../../device/server';
+import { account } from '../../stores/account';
+import { useDeviceValue } from '../../stores/deviceValues';
+import { Button, go, Inline, Notice, Screen, Stack, Text, useT } from '../../ui';
+import { Companion } from '../companion';
+import { EmailField, PasswordField, Problem } from './fields';
+import { LocalAccounts } from './LocalAccounts';
+import { ServerSection } from './ServerSection';
+import { useAccountForm } from './useAccountForm';
+
+export function SignInScreen() {
+  const t = useT();
+  const { refused } = useDeviceValue(account);
+  const password = useRef();
+  const form = useAccountForm({
+    initialValues: { email: (refused && localAccounts.get()[0]?.email) || '', password: '' },
+    schema: signInSchema,
+    send: signIn,
+  });
+
+  return (
+    <Screen>
+      <Stack gap={20} style={styles.column}>
+        <Stack gap={4} style={styles.welcome}>
+          <Companion pose="reading" size={112} />
+          <Text heading center variant="title">
+            {t('common.appName')}
+          </Text>
+          <Text center variant="callout" tone="secondary">
+            {t('account.tagline')}
+          </Text>
+        </Stack>
+        {refused && <Notice message={t('account.signIn.refused')} />}
+        <Stack>
+          <EmailField {...form.field('email')} enterKeyHint="next" onSubmit={() => password.current.focus()} />
+          <PasswordField {...form.field('password')} ref={password} enterKeyHint="go" onSubmit={form.submit} />
+        </Stack>
+        <Stack gap={8}>
+          <Problem form={form} />
+          <Button label={t('account.signIn.title')} busy={form.isSubmitting} onPress={form.submit} />
+          {passkeysWork() && (
+            <Button
+              kind="outlined"
+              icon="key-outline"
+              label={t('account.usePasskey')}
+              busy={form.prompting}
+              onPress={form.sendPasskey}
+            />
+          )}
+          <Inline wrap style={styles.links}>
+            <Button kind="plain" label={t('account.signUp.link')} onPress={() => go('/sign-up')} />
+            <Button kind="plain" label={t('account.recover.link')} onPress={() => go('/recover')} />
+          </Inline>
+        </Stack>
+        {canChooseServer && <ServerSection />}
+        <LocalAccounts />
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  welcome: { alignItems: 'center' },
+  links: { justifyContent: 'space-evenly' },
+});

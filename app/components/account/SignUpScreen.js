@@ -1,0 +1,35 @@
+import { NAME_MAX, signUpSchema } from '#domain/accounts.js';
+import { useState } from 'react';
+import { signUp } from '../../api/auth';
+import { beginSession } from '../../api/session';
+import { Button, Field, Screen, Text, trySaving, useT } from '../../ui';
+import { EmailField, PasswordField, Problem } from './fields';
+import { RecoveryCodes } from './RecoveryCodes';
+import { useAccountForm } from './useAccountForm';
+
+export function SignUpScreen() {
+  const t = useT();
+  const [created, setCreated] = useState(null);
+  const form = useAccountForm({
+    initialValues: { displayName: '', email: '', password: '' },
+    schema: signUpSchema,
+    send: async (values) => setCreated(await signUp(values)),
+  });
+
+  if (created) {
+    const enter = () => trySaving(() => beginSession(created));
+    return <RecoveryCodes codes={created.recoveryCodes} email={created.user.email} onDone={enter} />;
+  }
+
+  return (
+    <Screen footer={<Button label={t('account.signUp.action')} busy={form.isSubmitting} onPress={form.submit} />}>
+      <Text variant="callout" tone="secondary">
+        {t('account.signUp.intro')}
+      </Text>
+      <Problem form={form} />
+      <Field {...form.field('displayName')} label={t('account.signUp.name')} limit={NAME_MAX} autoComplete="nickname" />
+      <EmailField {...form.field('email')} />
+      <PasswordField {...form.field('password')} isNew enterKeyHint="go" onSubmit={form.submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { settings } from '../../stores/settings';
+import { trySaving } from '../../ui';
+
+export const changeSettings = (fields) => trySaving(() => settings.merge(fields));
