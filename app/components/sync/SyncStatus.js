@@ -1,0 +1,75 @@
+import uniq from 'lodash/uniq.js';
+import { StyleSheet } from 'react-native';
+import { useSyncStatus } from '../../api/sync';
+import { syncNow } from '../../api/workspace';
+import { useOnline } from '../../device/network';
+import { records } from '../../stores/records';
+import { confirm, Icon, Tap, Text, TOUCH, translate, trySaving, useT } from '../../ui';
+
+const ICONS = {
+  synced: 'cloud-done-outline',
+  syncing: 'cloud-upload-outline',
+  fetching: 'cloud-download-outline',
+  offline: 'cloud-offline-outline',
+  offlineWaiting: 'cloud-offline-outline',
+  failed: 'cloud-offline-outline',
+  failedWaiting: 'cloud-offline-outline',
+  rejected: 'alert-circle-outline',
+};
+
+/** A routine pull is not shown, so that the line stays still while nothing is happening. */
+function stateOf({ waiting, rejected, failure, hasPulled }, online) {
+  if (!online) return waiting ? 'offlineWaiting' : 'offline';
+  if (failure) return waiting ? 'failedWaiting' : 'failed';
+  if (waiting) return 'syncing';
+  if (rejected) return 'rejected';
+  return hasPulled ? 'synced' : 'fetching';
+}
+
+async function offerRetry() {
+  const refused = records.all().filter((record) => record.rejected);
+  const again = await confirm({
+    title: translate('sync.status.rejected', { count: refused.length }),
+    message: translate('sync.rejectedWhy', {
+      reasons: uniq(refused.map(({ rejected }) => rejected))
+        .slice(0, 3)
+        .join('\n'),
+    }),
+    action: translate('common.tryAgain'),
+    cancel: translate('common.close'),
+  });
+  const stillThere = refused.filter(({ id }) => records.get(id));
+  if (again) await trySaving(() => records.save(stillThere.map(({ type, id }) => ({ type, id, data: {} }))));
+}
+
+/** One quiet line on where the student's records stand. A tap syncs now. */
+export function SyncStatus() {
+  const t = useT();
+  const status = useSyncStatus();
+  const state = stateOf(status, useOnline());
+  const refused = state === 'rejected';
+  const tone = refused ? 'warning' : 'secondary';
+  const words = t(`sync.status.${state}`, { count: refused ? status.rejected : status.waiting });
+
+  return (
+    <Tap accessibilityHint={t('sync.now')} onPress={refused ? offerRetry : syncNow} style={styles.line}>
+      <Icon name={ICONS[state]} size={16} tone={tone} />
+      <Text variant="footnote" tone={tone}>
+        {words}
+      </Text>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: TOUCH,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: TOUCH / 2,
+  },
+});

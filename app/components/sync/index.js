@@ -1,0 +1,3 @@
+export { KeptTexts } from './KeptTexts';
+export { RejectedMark } from './RejectedMark';
+export { SyncStatus } from './SyncStatus';
