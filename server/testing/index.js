@@ -11,8 +11,9 @@ export { CLI, spawnServer } from './process.js';
 const FAULTS_ONLY = { level: 'error' };
 
 /**
- * The real server on a throw-away database: an `apiClient` (by injection) with `app`, `db`, `env`, `listen()`, which
- * gives its address, and `close()`. `env` holds settings, `config` overrides what they are read into, and
+ * The real server on a throw-away database: an `apiClient` (by injection) with `app`, `db`, `env`, its
+ * `routes`, `listen()`, which gives its address, and `close()`.
+ * `env` holds settings, `config` overrides what they are read into, and
  * `database` shares one that the caller made and removes. Rate limits are off unless `env` sets them.
  */
 export async function createTestServer({ env, config: overrides, database, now, logger = FAULTS_ONLY } = {}) {
@@ -21,12 +22,17 @@ export async function createTestServer({ env, config: overrides, database, now, 
   const config = { ...readConfig(settings), ...overrides };
   const db = await openDatabase(config);
   const app = buildServer({ config, db, now, logger });
+  const routes = [];
+  app.addHook('onRoute', ({ method, url, config }) => {
+    if (method !== 'HEAD' && !url.includes('*')) routes.push({ method, url, open: Boolean(config?.public) });
+  });
   await app.ready();
 
   return {
     ...apiClient(byInjection(app)),
     app,
     db,
+    routes,
     env: settings,
     listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     async close() {

@@ -1,7 +1,7 @@
 import { changePasswordSchema } from '#domain/accounts.js';
 import { changePassword } from '../../api/auth';
-import { Button, goBack, Screen, Text, toast, useT } from '../../ui';
-import { PasswordField, Problem } from './fields';
+import { goBack, Screen, Text, toast, useT } from '../../ui';
+import { PasswordField, Submit } from './fields';
 import { useAccountForm } from './useAccountForm';
 
 export function PasswordScreen() {
@@ -17,8 +17,7 @@ export function PasswordScreen() {
   });
 
   return (
-    <Screen footer={<Button label={t('account.change.action')} busy={form.isSubmitting} onPress={form.submit} />}>
-      <Problem form={form} />
+    <Screen footer={<Submit form={form} label={t('account.change.action')} />}>
       <PasswordField {...form.field('password')} label={t('account.change.current')} />
       <PasswordField {...form.field('newPassword')} isNew label={t('account.newPassword')} onSubmit={form.submit} />
       <Text variant="callout" tone="secondary">

@@ -1,7 +1,7 @@
 import { passwordSchema } from '#domain/accounts.js';
 import { passkeysWork } from '../../api/passkeys';
 import { Button, Sheet, Stack, useT } from '../../ui';
-import { PasswordField, Problem } from './fields';
+import { PasswordField, Submit } from './fields';
 import { useAccountForm } from './useAccountForm';
 import { usePasskeys } from './usePasskeys';
 
@@ -14,14 +14,8 @@ export function ProofSheet({ title, action, destructive, send, onClose }) {
   return (
     <Sheet title={title ?? t('account.proof.title')} onClose={onClose}>
       <PasswordField {...form.field('password')} autoFocus onSubmit={form.submit} />
-      <Problem form={form} />
       <Stack gap={8}>
-        <Button
-          label={action ?? t('account.proof.action')}
-          destructive={destructive}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <Submit form={form} label={action ?? t('account.proof.action')} destructive={destructive} />
         {hasPasskey && (
           <Button
             kind="outlined"

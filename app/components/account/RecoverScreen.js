@@ -1,7 +1,7 @@
 import { recoverSchema } from '#domain/accounts.js';
 import { recover } from '../../api/auth';
-import { Button, Field, Screen, Text, useT } from '../../ui';
-import { EmailField, PasswordField, Problem, VERBATIM } from './fields';
+import { Field, Screen, Text, useT } from '../../ui';
+import { EmailField, PasswordField, Submit, VERBATIM } from './fields';
 import { useAccountForm } from './useAccountForm';
 
 export function RecoverScreen() {
@@ -13,11 +13,10 @@ export function RecoverScreen() {
   });
 
   return (
-    <Screen footer={<Button label={t('account.recover.action')} busy={form.isSubmitting} onPress={form.submit} />}>
+    <Screen footer={<Submit form={form} label={t('account.recover.action')} />}>
       <Text variant="callout" tone="secondary">
         {t('account.recover.intro')}
       </Text>
-      <Problem form={form} />
       <EmailField {...form.field('email')} />
       <Field
         {...form.field('code')}

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
 import { copyText } from '../../device/clipboard';
 import { shareFile } from '../../device/files';
-import { Button, ButtonRow, Card, Screen, Text, toast, trySaving, useT } from '../../ui';
+import { Button, ButtonRow, Screen, Section, Text, toast, trySaving, useT } from '../../ui';
 
 /** A whole screen, as this is the one time that the codes can be shown. */
 export function RecoveryCodes({ codes, email, onDone }) {
@@ -14,13 +14,13 @@ export function RecoveryCodes({ codes, email, onDone }) {
   return (
     <Screen title={t('account.codes.title')} footer={<Button label={t('account.codes.done')} onPress={onDone} />}>
       <Text>{t('account.codes.intro')}</Text>
-      <Card>
+      <Section>
         {codes.map((code) => (
           <Text key={code} center selectable style={styles.code}>
             {code}
           </Text>
         ))}
-      </Card>
+      </Section>
       <ButtonRow>
         <Button kind="outlined" icon="copy-outline" label={t('account.codes.copy')} onPress={copy} />
         <Button kind="outlined" icon="download-outline" label={t('account.codes.save')} onPress={save} />
@@ -29,4 +29,6 @@ export function RecoveryCodes({ codes, email, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({ code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) } });
+const styles = StyleSheet.create({
+  code: { padding: 8, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+});

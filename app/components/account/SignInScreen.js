@@ -9,7 +9,7 @@ import { account } from '../../stores/account';
 import { useDeviceValue } from '../../stores/deviceValues';
 import { Button, go, Inline, Notice, Screen, Stack, Text, useT } from '../../ui';
 import { Companion } from '../companion';
-import { EmailField, PasswordField, Problem } from './fields';
+import { EmailField, PasswordField, Submit } from './fields';
 import { LocalAccounts } from './LocalAccounts';
 import { ServerSection } from './ServerSection';
 import { useAccountForm } from './useAccountForm';
@@ -42,8 +42,7 @@ export function SignInScreen() {
           <PasswordField {...form.field('password')} ref={password} enterKeyHint="go" onSubmit={form.submit} />
         </Stack>
         <Stack gap={8}>
-          <Problem form={form} />
-          <Button label={t('account.signIn.title')} busy={form.isSubmitting} onPress={form.submit} />
+          <Submit form={form} label={t('account.signIn.title')} />
           {passkeysWork() && (
             <Button
               kind="outlined"

@@ -2,8 +2,8 @@ import { NAME_MAX, signUpSchema } from '#domain/accounts.js';
 import { useState } from 'react';
 import { signUp } from '../../api/auth';
 import { beginSession } from '../../api/session';
-import { Button, Field, Screen, Text, trySaving, useT } from '../../ui';
-import { EmailField, PasswordField, Problem } from './fields';
+import { Field, Screen, Text, trySaving, useT } from '../../ui';
+import { EmailField, PasswordField, Submit } from './fields';
 import { RecoveryCodes } from './RecoveryCodes';
 import { useAccountForm } from './useAccountForm';
 
@@ -22,11 +22,10 @@ export function SignUpScreen() {
   }
 
   return (
-    <Screen footer={<Button label={t('account.signUp.action')} busy={form.isSubmitting} onPress={form.submit} />}>
+    <Screen footer={<Submit form={form} label={t('account.signUp.action')} />}>
       <Text variant="callout" tone="secondary">
         {t('account.signUp.intro')}
       </Text>
-      <Problem form={form} />
       <Field {...form.field('displayName')} label={t('account.signUp.name')} limit={NAME_MAX} autoComplete="nickname" />
       <EmailField {...form.field('email')} />
       <PasswordField {...form.field('password')} isNew enterKeyHint="go" onSubmit={form.submit} />

@@ -1,6 +1,6 @@
 import { PASSWORD_MIN } from '#domain/accounts.js';
 import { useState } from 'react';
-import { Field, IconButton, Notice, useT } from '../../ui';
+import { Button, Field, IconButton, Text, useT } from '../../ui';
 
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
@@ -33,4 +33,14 @@ export function PasswordField({ isNew, ...props }) {
   );
 }
 
-export const Problem = ({ form }) => (form.problem ? <Notice tone="error" message={form.problem} /> : null);
+/** A form's main button, under the reason why its last try failed. */
+export const Submit = ({ form, ...props }) => (
+  <>
+    {form.problem && (
+      <Text center role="alert" variant="footnote" tone="error">
+        {form.problem}
+      </Text>
+    )}
+    <Button busy={form.isSubmitting} onPress={form.submit} {...props} />
+  </>
+);
