@@ -8,7 +8,7 @@ export const sendReceipt = (receipt) => http.post('/account/subscription', { rec
 export const endTestSubscription = () => http.delete('/account/subscription').then(asQuota);
 
 /** Gives `{result, creditsLeft, record?}`. */
-export const askAi = async (path, body, signal) => (await http.post(`/ai/${path}`, body, { signal })).data;
+export const askAi = async (path, body, options) => (await http.post(`/ai/${path}`, body, options)).data;
 
 /** Whether the request was stopped in time. If not, its result is stored and paid for. */
 export const cancelAi = async (requestId) => (await http.post('/ai/cancel', { requestId })).data.result.cancelled;

@@ -6,7 +6,9 @@ export const SESSIONS_IN_A_REVIEW = 50;
 /** There is one review for each date, on every device. */
 export const reviewId = (date) => derivedId('review', date);
 
-export const reviewSuggestsCrisis = ({ wentWell, improve }) => [wentWell, improve].some((text) => suggestsCrisis(text));
+/** A session's notes are the student's own words too. Its content names what was read, which may be about anything. */
+export const reviewSuggestsCrisis = ({ wentWell, improve, sessions = [] }) =>
+  [wentWell, improve, ...sessions.map(({ notes }) => notes)].some((text) => suggestsCrisis(text));
 
 export const reviewIsEmpty = ({ wentWell, improve, mood }) => !mood && !wentWell?.trim() && !improve?.trim();
 

@@ -21,14 +21,16 @@ const problemOf = (error) => ({ ...error.response?.data?.error, code: errorCode(
  * `await run(input)` gives `{result, record}`, with the record already in the store, or undefined if the call failed or
  * was cancelled. It never throws. Running the same input again after a failure sends the same request id, so it is
  * paid for once. `problem` is the failure's `{code, message}`, until the next `run` or `reset()`.
+ * `syncFirst` is for a task that needs the server to hold this device's latest records.
  */
-export function useAiTask(path) {
+export function useAiTask(path, { syncFirst } = {}) {
   const updateQuota = useQuotaUpdate();
   const unanswered = useRef(null);
 
   async function send({ input, requestId, controller }) {
     const accountKey = currentAccountKey();
-    const answer = await askAi(path, { ...input, requestId }, controller.signal);
+    if (syncFirst) await syncNow();
+    const answer = await askAi(path, { ...input, requestId }, { accountKey, signal: controller.signal });
     // The store is another student's by now.
     if (accountKey !== currentAccountKey()) return undefined;
     await updateQuota({ creditsLeft: answer.creditsLeft });

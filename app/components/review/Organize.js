@@ -1,0 +1,43 @@
+import { canOrganize, reviewSuggestsCrisis, sessionNotes } from '#domain/reviews/day.js';
+import { indexSubjects } from '#domain/subjects.js';
+import { useRecords } from '../../stores/records';
+import { Stack, Text, useT } from '../../ui';
+import { AiButton, QuotaBanner, useAiTask } from '../ai';
+import { Summary } from './Summary';
+
+/** "Organize with AI" for a `useReviewForm` and that day's sessions, with its latest result. */
+export function Organize({ form, sessions, onCrisis }) {
+  const t = useT();
+  // The server drops a result whose review it believes deleted, so it has to hear of a review written anew.
+  const task = useAiTask('organize', { syncFirst: true });
+  const subjects = useRecords('subject');
+  const summary = useRecords('reviewSummary').findLast(({ data }) => data.sourceId === form.id);
+  const { wentWell, improve } = form.values;
+  const day = { wentWell, improve, sessions: sessionNotes(sessions, indexSubjects(subjects)) };
+
+  async function organize() {
+    const saved = await form.save();
+    if (reviewSuggestsCrisis(day)) return onCrisis();
+    const answer = saved && (await task.run({ reviewId: form.id, ...day }));
+    if (answer?.result?.crisis) onCrisis();
+  }
+
+  return (
+    <>
+      <Stack gap={8}>
+        <AiButton
+          kind="outlined"
+          task={task}
+          label={t('review.organize')}
+          disabled={!canOrganize(day)}
+          onPress={organize}
+        />
+        <Text variant="footnote" tone="secondary">
+          {t('review.organizeDetail')}
+        </Text>
+        <QuotaBanner />
+      </Stack>
+      {summary && <Summary summary={summary} />}
+    </>
+  );
+}

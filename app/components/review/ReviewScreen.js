@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { addDays, isDay } from '#domain/dates.js';
+import { REVIEW_LIMIT } from '#domain/records/review.js';
+import { reviewIsEmpty, reviewSuggestsCrisis } from '#domain/reviews/day.js';
+import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
+import { records, useRecords } from '../../stores/records';
+import {
+  Button,
+  Columns,
+  Field,
+  go,
+  IconButton,
+  Inline,
+  Labelled,
+  Screen,
+  Stack,
+  Text,
+  toast,
+  trySaving,
+  useFormat,
+  useT,
+  useToday,
+} from '../../ui';
+import { CrisisSheet } from '../help';
+import { MoodPicker } from '../mood';
+import { PinGate } from '../privacy';
+import { KeptTexts, RejectedMark } from '../sync';
+import { Organize } from './Organize';
+import { useReviewForm } from './useReviewForm';
+
+function DayHeading({ date, sessions, onDate }) {
+  const t = useT();
+  const format = useFormat();
+  const today = useToday();
+  const turn = (days) => () => onDate(addDays(date, days));
+  return (
+    <Stack gap={0}>
+      <Inline spread gap={0}>
+        <IconButton icon="chevron-back" label={t('review.earlier')} onPress={turn(-1)} />
+        <Text heading center variant="title">
+          {format.day(date)}
+        </Text>
+        <IconButton icon="chevron-forward" label={t('review.later')} disabled={date >= today} onPress={turn(1)} />
+      </Inline>
+      {sessions.length > 0 && (
+        <Text center variant="callout" tone="secondary">
+          {t('review.studied', { time: format.duration(totalSeconds(sessions)), count: sessions.length })}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function Review({ date, onDate }) {
+  const t = useT();
+  const form = useReviewForm(date);
+  const sessions = sessionsInRange(useRecords('session'), { from: date, to: date });
+  const [crisis, setCrisis] = useState(false);
+
+  async function save() {
+    const saved = await form.save();
+    if (reviewSuggestsCrisis(form.values)) setCrisis(true);
+    else if (saved) toast(t('review.saved'));
+  }
+
+  async function remove() {
+    await form.discard();
+    const undo = await trySaving(() => records.remove(form.id));
+    if (undo) toast(t('review.deleted'), { undo });
+  }
+
+  const writing = (name) => (
+    <Field
+      label={t(`review.${name}`)}
+      placeholder={t(`review.${name}Hint`)}
+      lines={3}
+      limit={REVIEW_LIMIT}
+      {...form.field(name)}
+    />
+  );
+
+  return (
+    <Screen
+      wide
+      action={
+        <>
+          {form.record && <IconButton icon="trash-outline" label={t('review.delete')} onPress={remove} />}
+          <IconButton icon="time-outline" label={t('review.past')} onPress={() => go('/review/past')} />
+        </>
+      }
+      footer={<Button label={t('common.save')} disabled={!form.record && reviewIsEmpty(form.values)} onPress={save} />}
+    >
+      <DayHeading date={date} sessions={sessions} onDate={onDate} />
+      <Columns
+        left={
+          <>
+            <RejectedMark record={form.record} />
+            <KeptTexts sourceId={form.id} onRestore={form.set} />
+            {writing('wentWell')}
+            {writing('improve')}
+            <Labelled label={t('review.mood')}>
+              <MoodPicker label={t('review.mood')} {...form.field('mood')} />
+            </Labelled>
+          </>
+        }
+        right={<Organize form={form} sessions={sessions} onCrisis={() => setCrisis(true)} />}
+      />
+      {crisis && <CrisisSheet onClose={() => setCrisis(false)} />}
+    </Screen>
+  );
+}
+
+/** `/review` is the day on which it was opened, also after midnight; `?date=` names another. */
+export function ReviewScreen({ route, navigation }) {
+  const [openedOn] = useState(useToday());
+  const date = isDay(route.params?.date) ? route.params.date : openedOn;
+  return (
+    <PinGate>
+      <Review key={date} date={date} onDate={(day) => navigation.setParams({ date: day })} />
+    </PinGate>
+  );
+}

@@ -1,0 +1,2 @@
+export { PastReviewsScreen } from './PastReviewsScreen';
+export { ReviewScreen } from './ReviewScreen';
