@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import meanBy from 'lodash/meanBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniq from 'lodash/uniq.js';
-import { dayOf } from '../dates.js';
+import { addDays, dayOf, daysBetween } from '../dates.js';
 import { isOutdated } from '../records/reflection.js';
 import { startOf } from '../sessions/range.js';
 import { secondsByDay } from '../stats/totals.js';
@@ -15,6 +15,9 @@ export const ENOUGH_DAYS = { trend: 3, comparison: 10, group: 3 };
 
 /** How far back a comparison with study looks. */
 export const COMPARED_DAYS = 90;
+
+/** A point of the trend averages this many days. */
+export const TREND_DAYS = 7;
 
 const TOP_FEELINGS = 6;
 const HOUR_SEC = 3600;
@@ -35,6 +38,19 @@ export const moodByDay = (records) =>
     ),
     averageMood,
   );
+
+/**
+ * `{day, mood}` for each day of a range: the average of the week that ends on it, or null if that week has no mood or
+ * the day is still to come. Single days jump about and leave holes, and the calendar already shows them.
+ */
+export function moodTrend(moods, { from, to }, today) {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) => {
+    const day = addDays(from, offset);
+    const weekAgo = addDays(day, -TREND_DAYS);
+    const week = Object.keys(moods).filter((other) => other > weekAgo && other <= day);
+    return { day, mood: week.length && day <= today ? meanBy(week, (other) => moods[other]) : null };
+  });
+}
 
 /** `{feeling, count}`, the most frequent first. The student's own words come before those that a reflection named. */
 export function frequentFeelings(entries, reflectionOf) {

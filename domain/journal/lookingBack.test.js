@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addDays, timeAt, toInstant } from '../dates.js';
 import { entryFingerprint } from '../records/reflection.js';
 import { indexSubjects } from '../subjects.js';
-import { frequentFeelings, moodByDay, moodByStudyTime, moodBySubject, writtenIn } from './lookingBack.js';
+import { frequentFeelings, moodByDay, moodByStudyTime, moodBySubject, moodTrend, writtenIn } from './lookingBack.js';
 
 const day = (offset) => addDays('2026-03-01', offset);
 const entry = (offset, data) => ({ id: `entry ${offset}`, data: { date: day(offset), ...data } });
@@ -15,6 +15,15 @@ const moodsOf = (values) => moodByDay(values.map((mood, offset) => entry(offset,
 test('a day has the average of its moods, and none when it has only text', () => {
   const entries = [entry(0, { mood: 2 }), entry(0, { mood: 5 }), entry(1, { text: 'Hm' }), entry(31, { mood: 1 })];
   assert.deepEqual(moodByDay(writtenIn(entries, { from: day(0), to: day(30) })), { [day(0)]: 3.5 });
+});
+
+test('the trend averages the week up to each day, and stops after a week with no mood and after today', () => {
+  const moods = { [day(-1)]: 2, [day(1)]: 4, [day(9)]: 5 };
+  const trend = moodTrend(moods, { from: day(0), to: day(10) }, day(9));
+  assert.deepEqual(
+    trend.map(({ mood }) => mood),
+    [2, 3, 3, 3, 3, 3, 4, 4, null, 5, null],
+  );
 });
 
 test('feelings are those picked, or else those of a reflection that is still current', () => {

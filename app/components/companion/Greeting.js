@@ -8,8 +8,8 @@ import { go, RADIUS, Tap, Text, useLayout, useT } from '../../ui';
 import { Companion } from './Companion';
 import { useCompanionName } from './useCompanionName';
 
-/** The companion's hello on Home. It reads sessions and never the journal, so it needs no PIN. */
-export function Greeting() {
+/** The companion's hello on Home, `glad` just after a save. It reads sessions and never the journal, so it needs no PIN. */
+export function Greeting({ glad }) {
   const t = useT();
   const { cramped } = useLayout();
   const name = useCompanionName();
@@ -29,7 +29,7 @@ export function Greeting() {
 
   return (
     <Tap onPress={() => go('/companion')} style={[styles.greeting, !cramped && styles.across]}>
-      <Companion pose={pose} size={92} />
+      <Companion pose={glad ? 'glad' : pose} size={92} />
       <View style={[styles.words, !cramped && styles.beside]}>
         <Text variant="title">{user ? t('companion.helloUser', { hello, user }) : hello}</Text>
         <Text variant="callout" tone="secondary">

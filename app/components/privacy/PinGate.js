@@ -3,7 +3,7 @@ import { useEffect, useReducer, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptics } from '../../device/haptics';
 import { unlockJournal, useJournalLocked, useSealedPin } from '../../stores/pin';
-import { Button, go, Inline, Screen, Stack, useT } from '../../ui';
+import { Button, go, Screen, Stack, useT } from '../../ui';
 import { ForgotPin } from './ForgotPin';
 import { PinPad } from './PinPad';
 
@@ -30,6 +30,13 @@ function Unlock() {
   const problem = waiting ? t('privacy.wait', { count: Math.ceil(wait / 60_000) }) : wrong ? t('privacy.wrong') : null;
   return (
     <Screen>
+      <Button
+        kind="plain"
+        icon="help-buoy-outline"
+        label={t('help.title')}
+        onPress={() => go('/help')}
+        style={styles.help}
+      />
       <Stack style={styles.centre}>
         <PinPad
           title={t('privacy.locked')}
@@ -38,12 +45,9 @@ function Unlock() {
           disabled={waiting}
           onEnter={enter}
         />
-        <Inline wrap style={styles.links}>
-          <Button kind="plain" label={t('privacy.forgot.link')} onPress={() => setForgot(true)} />
-          <Button kind="plain" label={t('help.title')} onPress={() => go('/help')} />
-        </Inline>
-        {forgot && <ForgotPin onClose={() => setForgot(false)} />}
+        <Button kind="plain" label={t('privacy.forgot.link')} onPress={() => setForgot(true)} />
       </Stack>
+      {forgot && <ForgotPin onClose={() => setForgot(false)} />}
     </Screen>
   );
 }
@@ -53,5 +57,5 @@ export const PinGate = ({ children }) => (useJournalLocked() ? <Unlock /> : chil
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, justifyContent: 'center' },
-  links: { justifyContent: 'center' },
+  help: { alignSelf: 'flex-end', marginTop: -16, marginBottom: -20, marginRight: -8 },
 });
