@@ -38,8 +38,3 @@ export function subjectTotals(sessions, subjects) {
   const shares = percentages(sorted.map(({ seconds }) => seconds));
   return sorted.map((row, index) => ({ ...row, percent: shares[index] }));
 }
-
-export const SHADES = 4;
-
-/** How dark a calendar day is: 0 with no study, then 1 to 4 against the fullest day shown. */
-export const shadeOf = (seconds, fullest) => (seconds ? Math.ceil((seconds / fullest) * SHADES) : 0);
