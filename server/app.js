@@ -8,6 +8,7 @@ import { requireUser } from './auth/guard.js';
 import { passkeyRoutes } from './auth/passkeyRoutes.js';
 import { rateLimits } from './auth/rateLimits.js';
 import { signInRoutes } from './auth/signInRoutes.js';
+import { checkBodyShape } from './bodyShape.js';
 import { drainOnClose } from './drain.js';
 import { sendError } from './errors.js';
 import { syncRoutes } from './sync/routes.js';
@@ -18,6 +19,7 @@ async function api(app) {
   app.decorateRequest('user', null);
   app.addHook('onRequest', async (_request, reply) => void reply.header('Cache-Control', 'no-store'));
   app.addHook('onRequest', requireUser);
+  app.addHook('preValidation', checkBodyShape);
   await app.register(rateLimits);
 
   app.get('/health', { config: { public: true, unlimited: true } }, async () => {

@@ -36,7 +36,10 @@ const settings = object({
   TEST_PURCHASES: toggle('off'),
   SIGNUP: toggle('on'),
   ADS: toggle('on'),
-  TRUST_PROXY: string(),
+  TRUST_PROXY: string().matches(
+    /^([\da-f.:]*[.:][\da-f]*(\/\d+)?(, *|$))+$/i,
+    '${path} must be addresses or ranges, split by commas',
+  ),
   IOS_APP_ID: string().matches(/^\w{10}\.[\w.-]+$/, '${path} must be a team id, a dot and a bundle id'),
   ANDROID_APP_ID: string().matches(/^\w+(\.\w+)+$/, '${path} must be a package name'),
   ANDROID_CERT_SHA256: string()

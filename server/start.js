@@ -1,3 +1,4 @@
+import { chooseEngine } from './ai/engines/index.js';
 import { buildServer } from './app.js';
 import { openDatabase } from './db/index.js';
 
@@ -10,12 +11,9 @@ export async function openServer(config) {
 }
 
 export async function listen(app) {
-  const { host, port, modelUrl, modelName, aiEngine } = app.config;
+  const { host, port } = app.config;
   const url = await app.listen({ host, port }).catch((error) => {
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
   });
-  const engine = modelUrl ? `the model ${modelName ?? 'at MODEL_URL'}` : 'built-in';
-  console.log(
-    `Reading Timer is at ${url}\nAI engine: ${aiEngine === 'standin' ? 'stand-in (canned answers)' : engine}`,
-  );
+  console.log(`Reading Timer is at ${url}\nAI engine: ${chooseEngine(app.config).name}`);
 }

@@ -1,4 +1,5 @@
 import { newPasswordSchema } from '#domain/accounts.js';
+import { withUserLock } from '../quota/lock.js';
 import { bearerToken } from './guard.js';
 import { requireProof, wrongPassword } from './proof.js';
 import { countRecoveryCodes, issueRecoveryCodes } from './recoveryCodes.js';
@@ -40,8 +41,8 @@ export async function accountRoutes(app) {
 
   app.delete('/account', async (request, reply) => {
     const { id } = await requireProof(request);
-    // Every other table's rows go with this one.
-    await db.deleteFrom('users').where('id', '=', id).execute();
+    // Every other table's rows go with this one. Without the lock that writers take first, it could deadlock with one.
+    await withUserLock(db, id, (transaction) => transaction.deleteFrom('users').where('id', '=', id).execute());
     return reply.code(204).send();
   });
 }
