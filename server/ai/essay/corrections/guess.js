@@ -1,0 +1,64 @@
+import { doubleMetaphone } from 'double-metaphone';
+import { distance } from 'fastest-levenshtein';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import { levelOf, wordsUpTo } from '../english/dictionary.js';
+import { isFunctionWord } from '../english/functionWords.js';
+import { CORPUS_SIZE, affinity, countOf, countOfPair } from '../english/wordnet.js';
+import { editCost } from './editCost.js';
+
+/** Uses to add to a word's count for its SCOWL level, as a dictionary's definitions miss much everyday language. */
+const USES_AT_LEVEL = { 10: 120, 20: 20, 35: 1.5, 40: 1, 50: 0.3 };
+
+// In natural logarithms of probability.
+const PER_EDIT = 6.5;
+const SOUNDS_ALIKE = 1.5;
+const ENDS_ALIKE = 2;
+const USED_NEARBY = 2;
+const SPLIT_COST = 0.75;
+
+const soundOf = (word) => doubleMetaphone(word)[0];
+const candidates = wordsUpTo(50).filter((word) => /^[a-z]+$/.test(word));
+const bySound = new Map(Object.entries(groupBy(candidates, soundOf)));
+const byOpening = new Map(Object.entries(groupBy(candidates, (word) => word[0] + word.length)));
+const byEnding = new Map(Object.entries(groupBy(candidates, (word) => word.slice(-2) + word.length)));
+
+const chanceOf = (word) => (countOf(word) + (USES_AT_LEVEL[levelOf(word)] ?? 0.1)) / CORPUS_SIZE;
+
+function nearWords(typed) {
+  const reach = typed.length > 6 ? 3 : 2;
+  const lengths = [-2, -1, 0, 1, 2, 3].map((change) => typed.length + change);
+  const alike = lengths
+    .flatMap((length) => [byOpening.get(typed[0] + length) ?? [], byEnding.get(typed.slice(-2) + length) ?? []])
+    .flatMap((words) => words.filter((word) => distance(typed, word) <= reach));
+  const sounding = (bySound.get(soundOf(typed)) ?? []).filter((word) => distance(typed, word) <= reach + 1);
+  const sounds = new Set(sounding);
+  const ending = typed.match(/(ed|ing|ly|[^s]s)$/)?.[0].replace(/.s$/, 's');
+  return [...new Set([...alike, ...sounding])].map((word) => ({
+    words: [word],
+    cost: editCost(typed, word),
+    bonus: (sounds.has(word) ? SOUNDS_ALIKE : 0) + (ending && word.endsWith(ending) ? ENDS_ALIKE : 0),
+  }));
+}
+
+const standsAlone = (word) => levelOf(word) <= 20 && (word.length > 2 || isFunctionWord(word));
+
+/** "alot" and "infact": two words that are known to go together, typed without their space. */
+const splits = (typed) =>
+  [...typed]
+    .map((_letter, at) => [typed.slice(0, at), typed.slice(at)])
+    .filter((words) => words.every(standsAlone) && countOfPair(...words) > 0)
+    .map((words) => ({ words, cost: SPLIT_COST, bonus: affinity(...words) + 1 }));
+
+/**
+ * The likeliest meaning of a misspelt word, as `{word, cost}`, by how it is spelt, how it sounds, how common each
+ * candidate is, the words on either side, and the words `nearby` in the essay and its prompt.
+ */
+export function guessWord(typed, { previous, next, nearby }) {
+  const likelihood = ({ words, cost, bonus }) =>
+    words.reduce((sum, word) => sum + Math.log(chanceOf(word)), bonus - PER_EDIT * cost) +
+    0.7 * (affinity(previous, words[0]) + affinity(words.at(-1), next)) +
+    (words.length === 1 && nearby.has(words[0]) && !isFunctionWord(words[0]) ? USED_NEARBY : 0);
+  const best = maxBy([...nearWords(typed), ...splits(typed)], likelihood);
+  return best && { word: best.words.join(' '), cost: best.cost };
+}

@@ -1,0 +1,48 @@
+import { parse } from '../english/parse.js';
+import { draftOf, revise } from './draft.js';
+import { harperEdits, lookUp } from './harper.js';
+import { agreementRules } from './rules/agreement.js';
+import { articleRules, soundOfArticle } from './rules/articles.js';
+import { capitalRules } from './rules/capitals.js';
+import { clauseRules } from './rules/clauses.js';
+import { confusedWords } from './rules/confusedWords.js';
+import { nounRules } from './rules/nounNumber.js';
+import { prepositions } from './rules/prepositions.js';
+import { commaRules, spacingRules } from './rules/punctuation.js';
+import { tenseRules } from './rules/tense.js';
+import { usage } from './rules/usage.js';
+import { verbFormRules } from './rules/verbForms.js';
+import { spellingEdits } from './spelling.js';
+
+/** A rule takes a token and its sentence, and gives an edit or nothing. Of two edits that overlap, the first rule's wins. */
+const applying =
+  (...rules) =>
+  (sentences) =>
+    rules
+      .flatMap((rule) => sentences.flatMap((sentence) => sentence.tokens.map((token) => rule(token, sentence))))
+      .filter(Boolean);
+
+// Each pass reads what the ones before it mended: "many studnet thinks" needs three.
+const PASSES = [
+  (sentences, { prompt }) => spellingEdits(sentences, prompt, lookUp),
+  applying(confusedWords, ...spacingRules),
+  applying(usage, prepositions, ...nounRules),
+  applying(...verbFormRules, ...clauseRules, ...tenseRules),
+  applying(...articleRules),
+  applying(...agreementRules, soundOfArticle, ...capitalRules),
+  (_sentences, { text }) => harperEdits(text),
+  applying(...spacingRules, ...commaRules),
+];
+
+/** The essay's draft (see draft.js) with every fault that was found mended, and the `sentences` of that revision. */
+export async function correct(essay, prompt = '') {
+  let draft = draftOf(essay);
+  let sentences = parse(essay);
+  for (const pass of PASSES) {
+    const edits = await pass(sentences, { prompt, text: draft.text });
+    if (edits.length === 0) continue;
+    draft = revise(draft, edits);
+    sentences = parse(draft.text);
+  }
+  return { ...draft, sentences };
+}

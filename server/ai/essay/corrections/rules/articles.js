@@ -1,0 +1,105 @@
+import { pluralOf } from '../../english/inflect.js';
+import { setOf } from '../../english/lists.js';
+import { SHARED, TIME_NOUNS, needsDeterminer } from '../../english/nouns.js';
+import { before, between, isSure, isVerb, phraseStart } from '../../english/phrases.js';
+import { insertBefore, swap } from '../edits.js';
+import { patternRule } from '../patterns.js';
+
+const SILENT_H = /^(hour|honest|honou?r|heir)/;
+const CONSONANT_SOUND = /^(uni(?!m|n|d)|us[eua]|ut[ie]|ubi|uk|ur[aie]|una[nr]|uto|eu|ewe|one\b|once)/;
+
+export function articleFor({ word }) {
+  return SILENT_H.test(word) || (/^[aeiou]/.test(word) && !CONSONANT_SOUND.test(word)) ? 'an' : 'a';
+}
+
+export function soundOfArticle(token) {
+  const { next } = token;
+  if (token.tag !== 'DET' || !/^an?$/.test(token.word) || !/^[A-Za-z][a-z-]+$/.test(next.text)) return undefined;
+  // "An historic" and "an herb" are accepted, and the "a" of "a and b" is a letter.
+  if (/^(histor|herb)/.test(next.word) || !['N', 'NAME', 'ADJ', 'ADV', 'DEG', 'PART', 'ING'].includes(next.tag))
+    return undefined;
+  const right = articleFor(next);
+  return right === token.word ? undefined : swap(token, right, `article.${right}`, { word: next.text });
+}
+
+/** Pairs in which a singular rightly stands bare. */
+const IDIOMS = setOf(`
+  take-place in-place into-place with-reason have-reason of-place for-example in-question of-choice in-conclusion in-answer in-office
+  take-office within-reason of-reason to-reason of-opinion make-room make-way give-way under-way at-issue take-issue
+  have-room leave-room be-room be-key in-future on-topic off-topic on-task in-store at-table of-skill with-skill
+  have-family with-family of-family for-family play-ball play-piano play-guitar play-violin at-sea send-word of-chance
+  to-chance by-chance require-skill take-skill via-email on-email check-email use-email of-government in-government
+  in-area to-story of-economy in-error
+`);
+const NO_ARTICLE_AFTER = setOf('by per as from to via than like between until till versus');
+const KINDS = setOf('kind type sort form piece change role position part choice lack time rank title job');
+const ORDERING = setOf('next last first second third other same such only more less enough own further much little');
+
+function missingArticle(noun) {
+  if (noun.tag !== 'N' || noun.form !== 'singular' || !isSure(noun) || !needsDeterminer(noun.lemma)) return undefined;
+  const { next } = noun;
+  if (['N', 'NAME', 'NUM', 'POS', 'ING', 'QUOTE', 'ADJ'].includes(next.tag) || /^[-/(]$/.test(next.text))
+    return undefined;
+  const first = phraseStart(noun);
+  const words = between(first, noun);
+  if (words.some(({ tag, word }) => ['DET', 'POS', 'NUM', 'NAME', 'CONJ', 'COMMA'].includes(tag) || ORDERING.has(word)))
+    return undefined;
+  if (/^(so|too|how|as)$/.test(first.word) || (first === noun && TIME_NOUNS.has(noun.lemma))) return undefined;
+  const governor = before(first);
+  const paired =
+    (next.tag === 'CONJ' || next.tag === 'COMMA' || next.tag === 'PREP') &&
+    next.next.tag === 'N' &&
+    (next.tag !== 'PREP' || next.next.word === noun.word);
+  if (paired || IDIOMS.has(`${governor.lemma}-${noun.word}`) || governor.prev.tag === 'QUOTE') return undefined;
+
+  const values = { noun: noun.word };
+  const definite = (SHARED.has(noun.lemma) && (first === noun || noun.word === 'world')) || next.word === 'of';
+  if (['EDGE', 'COMMA', 'SUB'].includes(governor.tag)) {
+    const isSubject = next.tag === 'V' && isSure(next) && next.form !== 'base' && governor.prev.tag !== 'N';
+    return isSubject ? insertBefore(first, 'the', 'article.missing', values) : undefined;
+  }
+  const afterVerb =
+    isVerb(governor) &&
+    isSure(governor) &&
+    (governor.tag === 'V' || governor.tag === 'INF' || governor.prev.tag === 'PREP');
+  const movesTo = governor.word === 'to' && /^(go|come|walk|move)$/.test(governor.prev.lemma);
+  const afterPreposition =
+    governor.tag === 'PREP' && (movesTo || !NO_ARTICLE_AFTER.has(governor.word)) && !KINDS.has(governor.prev.lemma);
+  const named = governor.word === 'as' && /^(work|job)$/.test(governor.prev.lemma);
+  if ((!afterVerb && !afterPreposition && !named) || (next.tag === 'V' && !isSure(next, 1.5))) return undefined;
+  if (definite && governor.lemma !== 'be' && governor.lemma !== 'have')
+    return insertBefore(first, 'the', 'article.missingThe', values);
+  const general = /^(are|were|of)$/.test(governor.word) || /^(like|love|hate)$/.test(governor.lemma);
+  return general
+    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.general')
+    : insertBefore(first, articleFor(first), 'article.missing', values);
+}
+
+const fixedArticles = patternRule({
+  'article.unique': `
+    @PREP|~be|~have|~do|~use [] same > the
+    ~be|~have|of [] biggest|largest|highest|lowest|smallest|greatest|easiest|worst|longest|oldest|best @N > the
+    ~be|of [] most @ADJ @singular > the
+    one of [] most|best|biggest|largest|greatest|main > the
+    @PREP [] usa|uk|philippines|netherlands !@N|@NAME > the
+    @PREP [] united states|kingdom !@N|@NAME|' > the
+    on [] other|one hand @COMMA > the
+    for [] first time !@N > the
+    in [] past|morning|afternoon|evening|beginning $end|@SUBJ > the
+    at|in [] end|beginning|middle of > the
+    all over [] world > the`,
+  'article.set': `
+    !@DET|@ADJ|@POS|@N|@ING [] lot of > a
+    @EDGE|@COMMA as [] result|consequence @COMMA|of|@SUBJ > a
+    for [] long time !@N > a
+    ~have [] good|great|hard|nice|wonderful time !@N|management > a`,
+  'article.none': `
+    [the|a] my|your|our|their|his >
+    in|to|from|~visit [the] japan|china|korea|america|canada|france|germany|india|europe|tokyo|london $end|@PREP|@V >
+    ~play [the] soccer|tennis|baseball|basketball|football|volleyball|golf $end|@PREP|every >
+    @EDGE|@COMMA|@SUB [the] most people >
+    ~speak|~study|~learn [the] english|japanese|chinese|french $end|@PREP >
+    ~go|~come|~travel|school|work|there by [the|a] bus|train|car|bicycle|plane $end >`,
+});
+
+export const articleRules = [fixedArticles, missingArticle];

@@ -1,0 +1,106 @@
+import { isWord, levelOf } from '../english/dictionary.js';
+import { conjugate, pluralOf, stemsOf } from '../english/inflect.js';
+import { IRREGULAR_PLURALS, IRREGULAR_VERBS } from '../english/irregular.js';
+import { readingsOf } from '../english/lexicon.js';
+import { mapOf } from '../english/lists.js';
+import { UNCOUNTABLE } from '../english/nouns.js';
+import { before, opensSentence } from '../english/phrases.js';
+import { tokenize } from '../english/tokenize.js';
+import { usesOf } from '../english/wordnet.js';
+import { rewrite, swap } from './edits.js';
+import { guessWord } from './guess.js';
+import { PROPER_WORDS, nearProperWord } from './properWords.js';
+
+const APOSTROPHES = mapOf(`
+  dont:don't doesnt:doesn't didnt:didn't isnt:isn't arent:aren't wasnt:wasn't werent:weren't havent:haven't hasnt:hasn't
+  hadnt:hadn't cant:can't wont:won't couldnt:couldn't shouldnt:shouldn't wouldnt:wouldn't im:I'm ive:I've thats:that's
+  whats:what's theres:there's theyre:they're youre:you're youve:you've shes:she's hes:he's todays:today's
+  everyones:everyone's someones:someone's dosen't:doesn't dosent:doesn't does'nt:doesn't did'nt:didn't do'nt:don't
+`);
+
+/** Japanese in Latin letters is made of these syllables. */
+const ROMAJI = /^(?:(?:([kstp])\1?|ssh|tch|[kgnhbpmr]y|sh|ch|ts|[gzjdnhfbmyrw])?[aiueo]|n)+$/;
+
+/** A form made by the regular rule from a word that does not follow it: "goed", "childs", "informations". */
+function regularised(token) {
+  const { word } = token;
+  const verb = stemsOf(word, 'ed').find((stem) => IRREGULAR_VERBS.has(stem) && stem.length > word.length - 4);
+  if (verb) {
+    const form = ['have', 'be'].includes(before(token).lemma) ? 'participle' : 'past';
+    return swap(token, conjugate(verb, form), 'verbForm.irregular', { verb });
+  }
+  const stems = stemsOf(word, 's');
+  const mass = stems.find((stem) => UNCOUNTABLE.has(stem));
+  if (mass) return swap(token, mass, 'nounNumber.uncountable', { noun: mass });
+  const noun = [...IRREGULAR_PLURALS].find((forms) => forms.includes(stems[0]))?.[0];
+  return noun && swap(token, pluralOf(noun), 'nounNumber.irregular', { noun });
+}
+
+const isRare = (word) => levelOf(word) < Infinity || readingsOf(word).some(({ lemma }) => usesOf(lemma));
+
+/** The furthest that a guess may be from what was typed. Names and loans get the benefit of the doubt. */
+function reachFor(token) {
+  const { word, text } = token;
+  const loan = ROMAJI.test(word);
+  if (text !== word) return loan || word.length < 5 ? 0 : 1.1;
+  if (isRare(word)) return 1;
+  return loan ? 0.85 : Math.min(2.6, 0.55 + word.length * 0.22);
+}
+
+/** "Priya likes…", "Minh and I…": a word that opens a sentence as a name would. */
+const actsAsName = ({ next }, guess) =>
+  (next.tag === 'POS' || next.tag === 'NAME' || next.word === 'and' || next.tag === 'V') && levelOf(guess) > 10;
+
+function respelt(token, nearby) {
+  const guess = guessWord(token.word, { previous: token.prev.word, next: token.next.word, nearby });
+  if (!guess || guess.cost > reachFor(token)) return undefined;
+  const doubtful = token.text !== token.word || isRare(token.word);
+  if (doubtful && !guess.word.split(' ').every((word) => levelOf(word) <= 20)) return undefined;
+  if (token.text !== token.word && actsAsName(token, guess.word)) return undefined;
+  return swap(token, guess.word, guess.word.includes(' ') ? 'spelling.twoWords' : 'spelling.word');
+}
+
+/** English makes new words freely: "multitasker", "phoneless". */
+function isDerived(word) {
+  const stems = [/^(?:non|over|under|multi|inter|anti|post|micro|eco)(.{5,})$/, /^(.{4,})(?:less|like|free)$/];
+  return stems.some((affixed) => levelOf(word.match(affixed)?.[1]) <= 20);
+}
+
+/**
+ * Edits for misspelt words. `lookUp(words)` asks a second dictionary, and gives a map from each word that it knows to
+ * its spelling there, so a word is changed only if neither dictionary has it.
+ */
+export async function spellingEdits(sentences, prompt, lookUp) {
+  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  const given = new Set(tokenize(prompt).map(({ word }) => word));
+  const nearby = new Set([...given, ...tokens.map(({ word }) => word)]);
+  const names = new Set(
+    tokens.filter((token) => token.tag === 'NAME' && !opensSentence(token)).map(({ word }) => word),
+  );
+
+  const edits = [];
+  const unknown = [];
+  for (const token of tokens.filter(({ text }) => /^[A-Za-z][a-z'’]{1,24}$/.test(text))) {
+    const { word } = token;
+    if (APOSTROPHES.has(word) && !names.has(word) && !['DET', 'V'].includes(token.prev.tag)) {
+      edits.push(swap(token, APOSTROPHES.get(word), 'spelling.apostrophe'));
+    } else if (!isWord(word) && !given.has(word) && !PROPER_WORDS.has(word) && !word.includes("'")) unknown.push(token);
+  }
+
+  const known = await lookUp([...new Set(unknown.map(({ text }) => text))]);
+  for (const token of unknown) {
+    const { text, word } = token;
+    const spelling = known.get(text);
+    const proper = spelling ? undefined : nearProperWord(word);
+    if (proper) edits.push(rewrite(token, token, proper, 'spelling.word'));
+    else if (names.has(word) || (text !== word && !opensSentence(token))) continue;
+    else if (spelling === text)
+      edits.push(stemsOf(word, 's').some((stem) => UNCOUNTABLE.has(stem)) && regularised(token));
+    else {
+      const edit = regularised(token) ?? (isDerived(word) ? undefined : respelt(token, nearby));
+      const isName = spelling && (!edit || word.length > 4);
+      edits.push(isName ? rewrite(token, token, spelling, 'capitalisation.name') : edit);
+    }
+  }
+  return edits.filter(Boolean);
+}

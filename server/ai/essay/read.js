@@ -1,0 +1,80 @@
+import { countWords, placeInRange } from '#domain/essay/grading.js';
+import { placed } from './corrections/draft.js';
+import { correct } from './corrections/index.js';
+import { contentWords } from './english/contentWords.js';
+import { parse } from './english/parse.js';
+import { fullRange, hasRange, measure } from './scoring/measures.js';
+import { isScrambled, paddingIn, wordsIn } from './scoring/padding.js';
+import { keywordsOf, relevanceOf } from './scoring/topics.js';
+
+const FEWEST_WORDS = 25;
+
+/** A sentence said twice, or one that restates the prompt, is ordinary. It earns nothing, and only more is remarked on. */
+const REMARKED_FROM = { repeated: 0.15, promptCopied: 0.05, wordList: 0, instruction: 0 };
+
+function lengthNotices(words, wordRange) {
+  if (!hasRange(wordRange)) return words < FEWEST_WORDS ? [{ kind: 'tooShort' }] : [];
+  const kind = { under: 'tooShort', over: 'tooLong' }[placeInRange(words, fullRange(wordRange))];
+  return kind ? [{ kind, ...fullRange(wordRange) }] : [];
+}
+
+const within = (sentences, { start }) => sentences.some((sentence) => sentence.start <= start && start < sentence.end);
+
+/**
+ * All that the built-in engine finds in an English essay, before any of it is put into words. `sentences`, `text`,
+ * `content`, `words` and `faults` are those of the revision without its padding, so that padding can earn nothing.
+ */
+export async function readEssay({ essay, prompt = '', wordRange }) {
+  const draft = await correct(essay, prompt);
+  const textOf = ({ start, end }) => draft.text.slice(start, end);
+  const padding = paddingIn(draft.sentences, prompt);
+  const padded = new Set(Object.values(padding).flat());
+  const sentences = draft.sentences.filter((sentence) => !padded.has(sentence));
+  const changes = placed(draft.changes).map((span, index) => ({ ...draft.changes[index], span }));
+  const content = contentWords(sentences.flatMap(({ tokens }) => tokens));
+  const words = Math.max(0, countWords(essay) - countWords([...padded].map(textOf).join(' ')));
+  const relevance = relevanceOf(content, prompt);
+
+  const paddingNotices = Object.entries(padding)
+    .map(([kind, found]) => ({
+      kind,
+      share: wordsIn(found) / wordsIn(draft.sentences),
+      quote: found[0] && textOf(found[0]),
+    }))
+    .filter(({ kind, share }) => share > REMARKED_FROM[kind]);
+  const scrambled =
+    padding.wordList.length < draft.sentences.length &&
+    isScrambled(parse(essay)) &&
+    !paddingNotices.some(({ kind, share }) => kind === 'wordList' && share > 0.3);
+  const notices = [
+    ...(scrambled ? [{ kind: 'scrambled' }] : []),
+    ...paddingNotices,
+    ...(relevance.offTopic ? [{ kind: 'offTopic' }] : []),
+    ...lengthNotices(words, wordRange),
+  ];
+
+  const gapBefore = (sentence, index) => draft.text.slice(sentences[index - 1]?.end ?? sentence.start, sentence.start);
+  const reading = {
+    essay,
+    prompt,
+    wordRange,
+    // Rules of grammar have nothing true to say of words in no order.
+    changes: scrambled ? changes.filter(({ faults }) => faults.every(({ why }) => why === 'spelling.word')) : changes,
+    sentences: sentences.map((sentence) => ({
+      ...sentence,
+      text: textOf(sentence),
+      clean: !changes.some(({ span }) => span.start < sentence.end && sentence.start < span.end),
+    })),
+    text: sentences.map(textOf).join(' '),
+    paragraphs: 1 + sentences.filter((sentence, index) => gapBefore(sentence, index).includes('\n')).length,
+    content,
+    words,
+    keywords: keywordsOf(prompt),
+    relevance,
+    faults: changes
+      .filter(({ span }) => within(sentences, span))
+      .flatMap(({ start, end, replacement, faults }) => faults.map((fault) => ({ ...fault, start, end, replacement }))),
+    notices,
+  };
+  return { ...reading, measures: measure(reading) };
+}

@@ -1,0 +1,102 @@
+import clamp from 'lodash/clamp.js';
+import countBy from 'lodash/countBy.js';
+import mean from 'lodash/mean.js';
+import sum from 'lodash/sum.js';
+import sumBy from 'lodash/sumBy.js';
+import { TRAIT_OF_KIND } from '#domain/essay/grading.js';
+import { levelOf } from '../english/dictionary.js';
+import { wordsIn } from './padding.js';
+import { CLAUSE_OPENERS, LINKS, found } from './signposts.js';
+
+/*
+ * Everything but the faults is measured on the revision, from the roots of its content words, so an error that is
+ * found changes nothing else and one that is missed has little to change. Everything but `development` is a rate.
+ */
+
+const WORDS_PER_CONTENT_WORD = 2.2;
+const [FEWEST_WORDS, MOST_WORDS] = [12, 280];
+const SHORTEST_FULL_ANSWER = 60;
+const WITHIN_RANGE = 0.85;
+const VARIETY_WINDOW = 20;
+
+export const LONG_SENTENCE = 40;
+export const LONG_PARAGRAPH = 130;
+
+const between = (low, high, value) => clamp((value - low) / (high - low), 0, 1);
+const lengthCredit = (words) => between(Math.log(FEWEST_WORDS), Math.log(MOST_WORDS), Math.log(words));
+
+/** The range with both ends. With only a maximum, a few words are still not an answer. */
+export const fullRange = ({ min, max }) => ({ min: min ?? Math.min(30, Math.ceil(max / 2)), max: max ?? Infinity });
+
+export const hasRange = (range) => Boolean(range?.min || range?.max);
+
+/** Inside a word range this is one fixed value. Without a range it grows with length, ever more slowly. */
+function development({ words, size, wordRange }) {
+  if (!hasRange(wordRange)) return lengthCredit(size);
+  const { min, max } = fullRange(wordRange);
+  const asked = Math.min(max, min * 2);
+  const within = asked >= SHORTEST_FULL_ANSWER ? WITHIN_RANGE : lengthCredit(asked * 1.5);
+  const outside = Math.max(0, Math.log(min / Math.max(1, words))) * 0.55 + Math.max(0, Math.log(words / max)) * 0.3;
+  return Math.max(0, within - outside);
+}
+
+const isKnown = ({ word }) => word.split('-').every((part) => levelOf(part) < Infinity);
+
+/** A word's length and rarity, both capped, so that one showy word is worth no more than an apt one. */
+export const richnessOf = ({ root }) =>
+  levelOf(root) === Infinity ? 0.2 : 0.7 * between(3, 10, root.length) + (levelOf(root) > 10 ? 0.3 : 0);
+
+function richness({ content, keywords }) {
+  const given = new Set(keywords.map(({ root }) => root));
+  const own = content.filter(({ root }) => !given.has(root));
+  return own.length ? between(0.15, 0.55, mean(own.map(richnessOf))) : 0;
+}
+
+/** The share of different words in each stretch of the essay, which unlike the share in the whole does not fall with length. */
+function variety({ content }) {
+  const roots = content.filter(isKnown).map(({ root }) => root);
+  const starts = Array.from({ length: Math.max(1, roots.length - VARIETY_WINDOW + 1) }, (_none, at) => at);
+  const different = mean(starts.map((at) => new Set(roots.slice(at, at + VARIETY_WINDOW)).size));
+  return between(0.55, 0.95, different / VARIETY_WINDOW);
+}
+
+/** Uses in each hundred words. Saying one of them again and again earns nothing more. */
+function rateOf(pattern, { text, size }) {
+  const most = Math.max(2, size / 60);
+  return (
+    (100 * sum(Object.values(countBy(found(pattern, text))).map((uses) => Math.min(uses, most)))) / Math.max(size, 50)
+  );
+}
+
+function shape({ sentences, paragraphs, wordRange, size }) {
+  const overrun = sumBy(sentences, (sentence) => Math.max(0, wordsIn([sentence]) - LONG_SENTENCE)) / size;
+  // A range that allows a short answer must not mark down a longer one for being a single paragraph too.
+  const expectsParagraphs = !hasRange(wordRange) || fullRange(wordRange).min >= LONG_PARAGRAPH;
+  const wall = expectsParagraphs && paragraphs === 1 ? between(LONG_PARAGRAPH, 2 * LONG_PARAGRAPH, size) : 0;
+  return clamp(1 - 4 * overrun - 0.4 * wall, 0, 1);
+}
+
+/** A stray space is a habit of typing, and counts for less than an error of language. */
+export const weightOf = ({ why }) => (/^punctuation\.(space|fullWidth)/.test(why) ? 0.3 : 1);
+export const kindOf = ({ why }) => why.split('.')[0];
+
+/** The numbers that the score is made from. The first six run from 0 to 1; `faults` are per hundred words, by trait. */
+export function measure(reading) {
+  const sized = { ...reading, size: Math.max(1, reading.content.length) * WORDS_PER_CONTENT_WORD };
+  const rate = (trait) =>
+    (100 *
+      sumBy(
+        reading.faults.filter((fault) => TRAIT_OF_KIND[kindOf(fault)] === trait),
+        weightOf,
+      )) /
+    sized.size;
+  return {
+    development: development(sized),
+    richness: richness(sized),
+    variety: variety(sized),
+    linking: between(0, 4, rateOf(LINKS, sized)),
+    complexity: between(0, 4, rateOf(CLAUSE_OPENERS, sized)),
+    shape: shape(sized),
+    faults: { grammar: rate('grammar'), vocabulary: rate('vocabulary'), mechanics: rate('mechanics') },
+  };
+}

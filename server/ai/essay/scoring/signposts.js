@@ -1,0 +1,33 @@
+const phrases = (list) => new RegExp(`\\b(?:${list.trim().split(/,\s*/).join('|')})\\b`, 'gi');
+
+const EXAMPLES = 'for example, for instance, such as, in my experience, in my case, last year, when I was';
+const ENDINGS = `in conclusion, to conclude, to sum up, in summary, to summari[sz]e, for these reasons, overall, in short,
+  all in all, that is why, that's why, this is why, therefore`;
+
+/** Words that show how one sentence follows from another. */
+export const LINKS = phrases(`
+  ${EXAMPLES.split(', in my experience')[0]}, ${ENDINGS}, however, moreover, furthermore, in addition, additionally, also,
+  besides, in contrast, by contrast, on the other hand, whereas, nevertheless, instead, first of all, firstly, secondly,
+  thirdly, finally, lastly, first(?=\\W\\s), second(?=\\W\\s), third(?=\\W\\s), the (?:first|second) reason, another reason, then,
+  after that, afterwards, meanwhile, similarly, likewise, as a result, thus, consequently, conversely, subsequently,
+  to begin with, in fact, in other words, unfortunately, because, although, but, so, since, while
+`);
+
+/** Words that open a clause inside a sentence. */
+export const CLAUSE_OPENERS = phrases(`
+  because, although, though, if, unless, when, whenever, while, whereas, which, who, whom, whose, where, whether, since,
+  until, so that, despite, not only, what, how, why, would, could, might
+`);
+
+export const EXAMPLE = phrases(EXAMPLES);
+export const ENDING = phrases(ENDINGS);
+export const REASON = phrases('because, since, reason, reasons, so that, as a result, this means');
+export const STANCE = phrases(`
+  I (?:\\w+ )?(?:think|believe|agree|disagree|prefer|feel|support), I do not (?:think|agree), in my (?:opinion|view),
+  I would (?:choose|argue|say|add), should
+`);
+export const GREETING = /^\s*(?:Subject:.*\s+)?(?:Dear|Hi|Hello|To whom)\b/i;
+export const SIGN_OFF = /\b(?:regards|sincerely|best wishes|yours|thank you|thanks|see you|take care|love|best,)/i;
+
+/** Each match in the text, in lower case. */
+export const found = (pattern, text) => (text.match(pattern) ?? []).map((match) => match.toLowerCase());
