@@ -38,7 +38,7 @@ export const weeklyReport = {
     body: text(10000).required(),
     createdAt: instant().required(),
     sections: list(object({ key: text(30).required(), text: text(10000).required() }), 20),
-    totalMin: whole(0, 1e7),
+    totalMin: whole(0, Number.MAX_SAFE_INTEGER),
     engine: text(30),
   }),
 };

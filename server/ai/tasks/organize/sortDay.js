@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { nameKey } from '#domain/text.js';
 import { wording } from '../../wording.js';
-import { cueOf } from './cues.js';
+import { listFor } from './cues.js';
 import en from './en.json' with { type: 'json' };
 import ja from './ja.json' with { type: 'json' };
 
@@ -11,7 +11,7 @@ const phrases = wording({ en, ja });
 // A full stop ends a sentence only before a word, and not after an abbreviation: "p. 42" and "3.14" stay whole.
 const SENTENCE_END =
   /\n|(?<=[。！？])(?![」』）！？])|(?<=[.!?])(?<!\b(?:pp?|ch|no|ex|vs|mrs?|ms|dr|e\.g|i\.e)\.)\s+(?=\p{L})/iu;
-const TURN = /[,;]?\s(?:but|so|though|however),?\s+|;\s+|(?:けど|けれども?|ので|(?<=[ただすいる])が)、\s*/i;
+const TURN = /[,;]?\s(?:but|though|however|so(?= I\b)),?\s+|;\s+|(?:けど|けれども?|ので|(?<=[ただすいる])が)、\s*/i;
 const BULLET = /^(?:[-*•]\s+|[・●]\s*|\d+[.)]\s+)/;
 
 const tidy = (text) =>
@@ -22,29 +22,30 @@ const tidy = (text) =>
     .replace(/^[a-z](?=[a-z']+\s)/, (letter) => letter.toUpperCase());
 
 /** A sentence is split at a "but" or a "so" only when its halves belong in different lists. */
-function sortSentence(sentence, usualList) {
-  const parts = sentence.split(TURN).map((text) => ({ text, list: cueOf(text) ?? usualList }));
+function sortSentence(sentence, field) {
+  const parts = sentence.split(TURN).map((text) => ({ text, list: listFor(text, field) }));
   const mixed = parts.some(({ list }) => list !== parts[0].list);
   return mixed ? parts : [{ text: sentence, list: parts[0].list }];
 }
 
-const sortText = (text, usualList) =>
+const sortText = (text, field) =>
   text
     .split(SENTENCE_END)
-    .flatMap((sentence) => sortSentence(sentence, usualList))
+    .flatMap((sentence) => sortSentence(sentence, field))
     .map((item) => ({ ...item, text: tidy(item.text) }))
     .filter((item) => /[\p{L}\p{N}]/u.test(item.text));
 
-/** The student's own lines under done, open and tomorrow. A line with no cue goes where its field suggests. */
+/** The student's own lines under done, open and tomorrow. */
 export function sortDay({ wentWell, improve, sessions }, language) {
   const say = phrases(language);
   const fromSessions = sessions.flatMap(({ subject, content, notes }) =>
-    [{ text: content.trim(), list: 'done' }, ...sortText(notes, 'open')]
+    [{ text: content.trim(), list: 'done' }, ...sortText(notes, 'notes')]
       .filter(({ text }) => text)
       .map(({ text, list }) => ({ list, text: subject ? say('inSubject', { subject, text }) : text })),
   );
-  const items = uniqBy([...sortText(wentWell, 'done'), ...sortText(improve, 'open'), ...fromSessions], ({ text }) =>
-    nameKey(text),
+  const items = uniqBy(
+    [...sortText(wentWell, 'wentWell'), ...sortText(improve, 'improve'), ...fromSessions],
+    ({ text }) => nameKey(text),
   );
   const [done, open, tomorrow] = ['done', 'open', 'tomorrow'].map((name) =>
     items

@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { studied, subjectId, subjectsNamed } from '../stats/testing/study.js';
+import { canOrganize, reviewId, reviewSuggestsCrisis, sessionNotes } from './day.js';
+import { summarizeWeek } from './week.js';
+
+process.env.TZ = 'Asia/Tokyo';
+
+const subjects = subjectsNamed('Math', 'English');
+const sessions = [
+  studied('Math', 10, { start: '2026-02-23T09:00' }),
+  studied('Math', 20, { start: '2026-03-01T23:40' }),
+  studied('Math', 60, { start: '2026-03-02T09:00', depth: 4 }),
+  studied('English', 30, { start: '2026-03-03T09:00' }),
+];
+const plan = (title, endDate) => ({
+  data: { title, subjectId: subjectId('English'), weeklyTargetMin: 120, endDate, status: 'active' },
+});
+const entries = [
+  { data: { date: '2026-03-01', createdAt: '2026-03-02T09:00:00Z', mood: 1 } },
+  { data: { createdAt: '2026-03-01T22:30:00Z', mood: 4, text: 'private' } },
+  { data: { date: '2026-03-03', mood: null, wentWell: 'private' } },
+  { data: { date: '2026-03-03', mood: 2, improve: 'private' } },
+];
+const plans = [plan('Ended', '2026-03-01'), plan('Ends on Monday', '2026-03-02')];
+const summarize = (today) => summarizeWeek({ day: '2026-03-03', today, sessions, subjects, plans, entries });
+
+test('a week is totals and mood numbers, against the same days of the week before', () => {
+  assert.deepEqual(summarize('2026-03-04'), {
+    weekStart: '2026-03-02',
+    daysSoFar: 3,
+    daysStudied: 2,
+    previousSeconds: 600,
+    subjects: [
+      { name: 'Math', seconds: 3600, count: 1, depth: 4 },
+      { name: 'English', seconds: 1800, count: 1, depth: 3 },
+    ],
+    plans: [{ title: 'Ends on Monday', minutes: 30, targetMin: 120 }],
+    moods: [4, 2],
+  });
+});
+
+test('S9: a finished week is compared with all of the one before, its late Sunday too', () => {
+  assert.equal(summarize('2026-04-01').previousSeconds, 1800);
+});
+
+test('a date has one review id', () => {
+  assert.equal(reviewId('2026-03-02'), reviewId('2026-03-02'));
+  assert.notEqual(reviewId('2026-03-02'), reviewId('2026-03-03'));
+});
+
+test('there is something to organize once the review or a session has words', () => {
+  const blank = { wentWell: ' … ', improve: '' };
+  const noted = { data: { ...sessions[0].data, notes: '問7' } };
+  assert.equal(canOrganize({ ...blank, sessions: sessionNotes(sessions, subjects) }), false);
+  assert.equal(canOrganize({ ...blank, sessions: sessionNotes([noted], subjects) }), true);
+});
+
+test('J6, J7: the crisis check reads both fields and the session notes, but not what was read', () => {
+  assert.equal(reviewSuggestsCrisis({ wentWell: '必死に勉強した', improve: 'this homework is killing me' }), false);
+  assert.equal(reviewSuggestsCrisis({ wentWell: '死にたい' }), true);
+  assert.equal(reviewSuggestsCrisis({ sessions: [{ notes: 'I want to die' }] }), true);
+  assert.equal(reviewSuggestsCrisis({ sessions: [{ content: 'I Want to Die but I Want to Eat Tteokbokki' }] }), false);
+});

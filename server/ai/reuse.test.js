@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import times from 'lodash/times.js';
+import { createPath } from './path.js';
+import { readInput } from './request.js';
+import organize from './tasks/organize.js';
+import { setUp } from './testing/calls.js';
+
+const task = { ...organize, reuseKey: ({ wentWell }) => wentWell };
+
+async function setUpReuse(t) {
+  const { server, user } = await setUp(t, { env: { FREE_CREDITS: '2' } });
+  let runs = 0;
+  const engineOf = (id) => ({ name: 'model', id, concurrency: 4, run: async () => ({ done: [`run ${++runs}`] }) });
+  const call = (id = 'model a') =>
+    createPath(server.app, engineOf(id)).answer({
+      user: user.user,
+      task,
+      requestId: randomUUID(),
+      input: readInput(task, task.sample),
+    });
+  return { user, call };
+}
+
+const summaryOf = ({ result, creditsLeft }) => [result.done[0], creditsLeft];
+
+test('E2: equal requests under different ids are run and charged once, also when they arrive together', async (t) => {
+  const { call } = await setUpReuse(t);
+  assert.deepEqual(
+    (await Promise.all(times(6, () => call()))).map(summaryOf),
+    times(6, () => ['run 1', 1]),
+  );
+  assert.deepEqual(summaryOf(await call('model b')), ['run 2', 0]);
+  assert.deepEqual(summaryOf(await call()), ['run 1', 0]);
+});
+
+test('a result whose record was deleted is made and paid for anew', async (t) => {
+  const { user, call } = await setUpReuse(t);
+  const { type, id, updatedAt } = (await call()).record;
+  await user.post('/sync', {
+    changes: [{ type, id, deleted: true, updatedAt: new Date(Date.parse(updatedAt) + 1).toISOString() }],
+  });
+  assert.deepEqual(summaryOf(await call()), ['run 2', 0]);
+});
