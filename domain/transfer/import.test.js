@@ -60,7 +60,7 @@ describe('the same sessions, saved another way', () => {
     'a byte order mark and CRLF': `\uFEFF${TOGGL.replaceAll('\n', '\r\n')}`,
     'CR alone': TOGGL.replaceAll('\n', '\r'),
     'mixed line endings': TOGGL.replace('\n', '\r\n'),
-    'UTF-16 with tabs': Buffer.from(`\uFEFF${withDelimiter('\t')}`, 'utf16le'),
+    tabs: withDelimiter('\t'),
     'semicolons under a title': `Detailed report, March\n\n${withDelimiter(';')}\n;;;\n`,
     'headings in another case': TOGGL.replace(/.*/, (line) => line.toUpperCase().replaceAll(' ', '_')),
     'Japanese dates': TOGGL.replace(/(\d{4})-0(\d)-(\d\d)/g, '$1年$2月$3日'),
@@ -113,6 +113,7 @@ test('refuses a file that cannot be read, naming the cause', () => {
   assert.deepEqual(importFile('Subject,Start,End\n'), { problem: 'empty' });
   assert.deepEqual(importFile('Name,Price\nPen,2'), { problem: 'columns' });
   assert.deepEqual(importFile(Buffer.from(`${TOGGL}é`, 'latin1')), { problem: 'encoding' });
+  assert.deepEqual(importFile(Buffer.from(`\uFEFF${TOGGL}`, 'utf16le')), { problem: 'encoding' });
   assert.deepEqual(importFile(TOGGL.replace('単語', '"単語')), { problem: 'quotes', row: 3 });
   assert.deepEqual(importFile(Buffer.alloc(IMPORT_LIMIT_MB * 2 ** 20 + 1)), { problem: 'tooLarge' });
 });

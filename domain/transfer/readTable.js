@@ -1,4 +1,3 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
 import Papa from 'papaparse';
@@ -34,7 +33,8 @@ function findLayout(text) {
  */
 export function readTable(bytes) {
   if (isTooLarge(bytes.length)) return { problem: 'tooLarge' };
-  const text = attempt(() => new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes));
+  // UTF-8 is the one encoding that the phones' TextDecoder has.
+  const text = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   if (isError(text)) return { problem: 'encoding' };
   if (isBlank(text)) return { problem: 'empty' };
   const layout = findLayout(text);

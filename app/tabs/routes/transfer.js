@@ -1,1 +1,3 @@
-export default [];
+import { TransferScreen } from '../../components/transfer';
+
+export default [{ path: '/settings/import', title: 'transfer.title', screen: TransferScreen }];

@@ -1,0 +1,3 @@
+export { BlockedAppsScreen } from './BlockedAppsScreen';
+export { FocusLockScreen } from './FocusLockScreen';
+export { useFocusLockNotice } from './useFocusLock';

@@ -1,0 +1,27 @@
+import { indexSubjects } from '#domain/subjects.js';
+import { exportSessions } from '#domain/transfer/exportSessions.js';
+import { shareFile } from '../../device/files';
+import { records, useRecords } from '../../stores/records';
+import { Row, Section, toast, useT } from '../../ui';
+
+export function ExportSessionsSection() {
+  const t = useT();
+  const sessions = useRecords('session');
+  const share = () =>
+    shareFile(exportSessions(sessions, indexSubjects(records.list('subject')), Date.now())).catch(() =>
+      toast(t('transfer.exportFailed')),
+    );
+
+  return (
+    <Section title={t('transfer.exportTitle')} note={t('transfer.exportNote')}>
+      <Row
+        icon="share-outline"
+        tone="primary"
+        title={t('transfer.export')}
+        detail={sessions.length ? t('transfer.sessions', { count: sessions.length }) : t('transfer.noSessions')}
+        disabled={!sessions.length}
+        onPress={share}
+      />
+    </Section>
+  );
+}

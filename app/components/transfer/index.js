@@ -1,0 +1,2 @@
+export { ExportSessionsSection } from './ExportSessionsSection';
+export { TransferScreen } from './TransferScreen';
