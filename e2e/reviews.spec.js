@@ -23,7 +23,7 @@ test('a review survives a reload as a draft, is organized with the day’s notes
   await expect(list(page, 'Done')).toContainText(/I finished the worksheet.*Math: Chapter 3/);
   await expect(list(page, 'Still open')).toContainText(/I still mix up the signs.*Math: Ask about question 7/);
   await expect(list(page, 'Tomorrow')).toContainText('Tomorrow I will redo page 12');
-  await expect(shown(page, DISCLAIMER)).toBeVisible();
+  await expect(shown(page, DISCLAIMER)).toBeInViewport();
   await expect(shown(page, '4 credits left')).toBeVisible();
 
   await page.getByRole('radio').last().click();

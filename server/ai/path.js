@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import noop from 'lodash/noop.js';
 import { withUserLock } from '../quota/lock.js';
 import { charge, readCredits, termsOf } from '../quota/months.js';
 import { isCancelMark, liveReservations, markCancelled, release, reserve } from '../quota/reservations.js';
@@ -59,13 +60,17 @@ export function createPath(app, engine) {
 
   async function produce(request, claim, reservation, controller) {
     const { user, task, input, context, requestId } = request;
+    // If the database is away, the reservation lapses by itself.
+    const letGo = () => release(db, reservation, now()).catch(noop);
     running.set(keyOf(user, requestId), controller);
     try {
-      const result = await enqueue(() => engine.run(task, input, context), { ...reservation, signal: context.signal });
-      return await settle(request, claim, reservation, { engine: engine.name, ...result });
+      const made = await enqueue(() => engine.run(task, input, context), { ...reservation, signal: context.signal });
+      const result = { engine: engine.name, ...made };
+      if (!result.crisis) return await settle(request, claim, reservation, result);
+      await letGo();
+      return { result };
     } catch (error) {
-      // If the database is away too, the reservation lapses by itself.
-      await release(db, reservation, now()).catch(() => {});
+      await letGo();
       throw error;
     } finally {
       running.delete(keyOf(user, requestId));

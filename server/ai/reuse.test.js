@@ -5,14 +5,19 @@ import times from 'lodash/times.js';
 import { createPath } from './path.js';
 import { readInput } from './request.js';
 import organize from './tasks/organize.js';
-import { setUp } from './testing/calls.js';
+import { liveRecords, setUp } from './testing/calls.js';
 
 const task = { ...organize, reuseKey: ({ wentWell }) => wentWell };
 
-async function setUpReuse(t) {
+async function setUpReuse(t, extra) {
   const { server, user } = await setUp(t, { env: { FREE_CREDITS: '2' } });
   let runs = 0;
-  const engineOf = (id) => ({ name: 'model', id, concurrency: 4, run: async () => ({ done: [`run ${++runs}`] }) });
+  const engineOf = (id) => ({
+    name: 'model',
+    id,
+    concurrency: 4,
+    run: async () => ({ done: [`run ${++runs}`], ...extra }),
+  });
   const call = (id = 'model a') =>
     createPath(server.app, engineOf(id)).answer({
       user: user.user,
@@ -42,4 +47,10 @@ test('a result whose record was deleted is made and paid for anew', async (t) =>
     changes: [{ type, id, deleted: true, updatedAt: new Date(Date.parse(updatedAt) + 1).toISOString() }],
   });
   assert.deepEqual(summaryOf(await call()), ['run 2', 0]);
+});
+
+test('a crisis that an engine finds is free, not stored and never reused', async (t) => {
+  const { user, call } = await setUpReuse(t, { crisis: true });
+  for (const run of ['run 1', 'run 2', 'run 3']) assert.deepEqual(summaryOf(await call()), [run, 2]);
+  assert.deepEqual(await liveRecords(user, 'reviewSummary'), []);
 });

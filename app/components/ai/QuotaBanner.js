@@ -1,6 +1,6 @@
 import { adsNeeded } from '#domain/quota.js';
 import { useOnline } from '../../device/network';
-import { Button, ButtonRow, go, Icon, Inline, Notice, Text, useFormat, useT } from '../../ui';
+import { Button, go, Icon, Inline, Notice, Stack, Text, useFormat, useT } from '../../ui';
 import { useAdBonus } from './useAdBonus';
 import { useQuota } from './useQuota';
 
@@ -17,12 +17,12 @@ function Offers({ quota, cost }) {
   return (
     <Notice icon="sparkles-outline" title={t('ai.left', { count: quota.creditsLeft })} message={message}>
       {quota.tier === 'free' && (
-        <ButtonRow>
+        <Stack gap={4}>
           {quota.adsLeftToday > 0 && (
             <Button kind="outlined" label={t('ai.ad.watch')} disabled={!online} busy={ad.busy} onPress={ad.watch} />
           )}
-          <Button kind="outlined" label={t('ai.subscribe')} onPress={() => go('/settings/subscription')} />
-        </ButtonRow>
+          <Button kind="plain" label={t('ai.subscribe')} onPress={() => go('/settings/subscription')} />
+        </Stack>
       )}
     </Notice>
   );

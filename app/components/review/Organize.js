@@ -6,7 +6,7 @@ import { AiButton, QuotaBanner, useAiTask } from '../ai';
 import { Summary } from './Summary';
 
 /** "Organize with AI" for a `useReviewForm` and that day's sessions, with its latest result. */
-export function Organize({ form, sessions, onCrisis }) {
+export function Organize({ form, sessions, onCrisis, onResult }) {
   const t = useT();
   // The server drops a result whose review it believes deleted, so it has to hear of a review written anew.
   const task = useAiTask('organize', { syncFirst: true });
@@ -18,8 +18,10 @@ export function Organize({ form, sessions, onCrisis }) {
   async function organize() {
     const saved = await form.save();
     if (reviewSuggestsCrisis(day)) return onCrisis();
-    const answer = saved && (await task.run({ reviewId: form.id, ...day }));
-    if (answer?.result?.crisis) onCrisis();
+    if (!saved) return;
+    const answer = await task.run({ reviewId: form.id, ...day });
+    if (answer?.result.crisis) onCrisis();
+    else if (answer) onResult();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { addDays, isDay } from '#domain/dates.js';
 import { REVIEW_LIMIT } from '#domain/records/review.js';
 import { reviewIsEmpty, reviewSuggestsCrisis } from '#domain/reviews/day.js';
@@ -56,6 +56,9 @@ function Review({ date, onDate }) {
   const form = useReviewForm(date);
   const sessions = sessionsInRange(useRecords('session'), { from: date, to: date });
   const [crisis, setCrisis] = useState(false);
+  const scroll = useRef(null);
+  // On a phone the result is drawn below the fold.
+  const showResult = () => setTimeout(() => scroll.current?.scrollToEnd());
 
   async function save() {
     const saved = await form.save();
@@ -82,6 +85,7 @@ function Review({ date, onDate }) {
   return (
     <Screen
       wide
+      scrollRef={scroll}
       action={
         <>
           {form.record && <IconButton icon="trash-outline" label={t('review.delete')} onPress={remove} />}
@@ -103,7 +107,7 @@ function Review({ date, onDate }) {
             </Labelled>
           </>
         }
-        right={<Organize form={form} sessions={sessions} onCrisis={() => setCrisis(true)} />}
+        right={<Organize form={form} sessions={sessions} onCrisis={() => setCrisis(true)} onResult={showResult} />}
       />
       {crisis && <CrisisSheet onClose={() => setCrisis(false)} />}
     </Screen>

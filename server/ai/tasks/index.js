@@ -14,6 +14,7 @@ import { readdirSync } from 'node:fs';
  *   key, that result and its record come back for free.
  * - `builtIn(input, context)`, `model(input, context)`, `standIn(input, context)`: the result from each engine. They
  *   may be async, and may throw a `refusal`. A failure of any kind costs nothing. The path adds `engine` to the result.
+ *   One with `crisis: true` is free and is not stored.
  * - `record(input, result, context)`: the `{type, data}` to store. The path adds the id and `data.createdAt`.
  * - `sample`: an input for `reading-timer check-model`.
  * - `close()`, optional: stops any worker when the server closes.

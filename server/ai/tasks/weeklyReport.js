@@ -3,6 +3,7 @@ import { number, object } from 'yup';
 import { toMinutes } from '#domain/numbers.js';
 import { costOf } from '#domain/quota.js';
 import { day, list, requiredText, text, whole } from '#domain/records/fields.js';
+import { PLAN_TITLE_LIMIT } from '#domain/records/plan.js';
 import { SESSION_LIMITS } from '#domain/records/session.js';
 import { WEEK_LIMITS } from '#domain/reviews/week.js';
 import { invalidReply, refusal } from '../errors.js';
@@ -21,7 +22,7 @@ const subject = object({
 });
 
 const plan = object({
-  title: requiredText(100),
+  title: requiredText(PLAN_TITLE_LIMIT),
   minutes: whole(0, MOST_SECONDS).required(),
   targetMin: whole(10, 3000).required(),
 });
