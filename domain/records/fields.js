@@ -5,13 +5,15 @@ import { textLength } from '../text.js';
 // A failed test's name and params are what the app translates; its message is what the API returns.
 
 const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,9})?Z$/;
+const INSTANT = /^\d{4}-(?:0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3])(?::[0-5]\d){2}(?:\.\d{1,9})?Z$/;
 
 export const isId = (value) => typeof value === 'string' && ID.test(value);
 
-/** `Date` rolls 30 February over into March, so a real instant is one that comes back unchanged. */
-export const isInstant = (value) =>
-  typeof value === 'string' && INSTANT.test(value) && new Date(value).toJSON()?.slice(0, 19) === value.slice(0, 19);
+/** `Date` rolls 30 February over into March, so a late day of the month must come back from it unchanged. */
+export function isInstant(value) {
+  const dayOfMonth = Number(typeof value === 'string' && INSTANT.exec(value)?.[1]);
+  return dayOfMonth > 0 && (dayOfMonth <= 28 || new Date(value).getUTCDate() === dayOfMonth);
+}
 
 const checked = (name, message, holds, params) =>
   string()

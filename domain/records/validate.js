@@ -1,13 +1,17 @@
 import isPlainObject from 'lodash/isPlainObject.js';
+import memoize from 'lodash/memoize.js';
 import { ValidationError } from 'yup';
 import { isTooLarge, LIMITS } from '../sync/limits.js';
 import { isId, isInstant } from './fields.js';
 import { RECORD_TYPES } from './index.js';
+import { quickCheck } from './quickCheck.js';
 
 // Strict, because a record is stored as it is given: "3" must not pass for 3.
 const OPTIONS = { strict: true, disableStackTrace: true };
 
 const RESERVED_KEYS = ['__proto__', 'prototype'];
+
+const quickCheckOf = memoize((type) => quickCheck(RECORD_TYPES[type].schema));
 
 function check(holds, path, message, type = 'record') {
   if (!holds) throw new ValidationError(message, undefined, path, type);
@@ -34,5 +38,12 @@ export function validateRecord(record) {
   check(data.sourceId == null || isId(data.sourceId), 'sourceId', 'sourceId must be a UUID');
   checkNesting(data, 1);
   check(!isTooLarge(JSON.stringify(data)), 'data', `data must be at most ${LIMITS.recordBytes / 1024} KB`, 'tooLarge');
-  RECORD_TYPES[type].schema.validateSync(data, OPTIONS);
+  if (quickCheckOf(type)(data)) return;
+  try {
+    RECORD_TYPES[type].schema.validateSync(data, OPTIONS);
+  } catch (error) {
+    // yup runs a test of the whole object before it checks the fields, so that test can meet anything in them.
+    check(!(error instanceof TypeError), 'data', 'data has a field of the wrong type');
+    throw error;
+  }
 }

@@ -7,7 +7,7 @@ const BATCH_BYTES = LIMITS.pushBytes / 16;
 
 /**
  * Ids in the order to send them: a source before what was made from it. After an undo, the server would otherwise
- * delete the derived record again.
+ * delete the derived record again. Ids are otherwise ascending, so that a batch touches one stretch of the server's index.
  */
 export function sendingOrder(ids, recordOf) {
   function depthOf(id) {
@@ -15,7 +15,7 @@ export function sendingOrder(ids, recordOf) {
     for (let next = id; next && !chain.has(next); next = recordOf(next)?.data.sourceId) chain.add(next);
     return chain.size;
   }
-  return sortBy(ids, depthOf);
+  return sortBy([...ids].sort(), depthOf);
 }
 
 /** The leading changes that fit in one push, by count and by size. */

@@ -5,6 +5,7 @@ export const LIMITS = {
   recordDepth: 32,
   pushRecords: 1000,
   pushBytes: 8 * KB * KB,
+  pushValues: 500_000,
   liveRecords: 500_000,
 };
 

@@ -6,6 +6,9 @@ const count = (number) => number.toLocaleString('en');
 export const pushTooLong = () =>
   new ApiError(413, 'too_many_changes', `A push holds at most ${count(LIMITS.pushRecords)} records.`);
 
+export const pushTooDense = () =>
+  new ApiError(413, 'too_large', `A push holds at most ${count(LIMITS.pushValues)} JSON values.`);
+
 export const recordTooLarge = (id) =>
   new ApiError(413, 'record_too_large', `A record holds at most ${LIMITS.recordBytes / 1024} KB.`, { id });
 

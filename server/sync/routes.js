@@ -1,5 +1,6 @@
 import { toInstant } from '#domain/dates.js';
 import { LIMITS } from '#domain/sync/limits.js';
+import { guardJsonBodies } from './body.js';
 import { parseCursor } from './cursor.js';
 import { pull } from './pull.js';
 import { push } from './push.js';
@@ -7,6 +8,7 @@ import { accountFull } from './refusals.js';
 
 export async function syncRoutes(app) {
   const { db, now } = app;
+  guardJsonBodies(app);
 
   app.post('/sync', { bodyLimit: LIMITS.pushBytes }, async ({ body, user }, reply) => {
     const { full, ...answer } = await push(db, user.id, {

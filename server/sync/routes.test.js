@@ -75,6 +75,11 @@ test('an invalid record is rejected alone, with its reason', async () => {
   assert.deepEqual(await pullAll(user), [good]);
 });
 
+test('a field that trips a schema’s own test is rejected like any other', async () => {
+  const { rejected } = await push(entry({ mood: null, text: { trim: 1 } }));
+  assert.equal(rejected.length, 1);
+});
+
 test('no user can read, change or delete a record of another, even by its id or with their cursor', async () => {
   const [record, other] = [entry(), await server.signUp()];
   const made = step({ sourceId: record.id });

@@ -83,13 +83,14 @@ export function createBuckets() {
       // The newest bucket is the only one with room, so it takes part in every write.
       const touched = rows.length ? [...rows.map((row) => homes.get(row.record.id)), head.buckets.at(-1)] : [];
       const replaced = new Set(touched.filter((serial) => contents.has(serial)));
-      const merged = new Map();
-      for (const serial of replaced) {
-        for (const row of contents.get(serial)) if (homes.get(row.record.id) === serial) merged.set(row.record.id, row);
-      }
-      for (const row of rows) merged.set(row.record.id, row);
+      const changed = new Map(rows.map((row) => [row.record.id, row]));
+      const stays = (serial, { id }) => homes.get(id) === serial && !changed.has(id);
+      const staying = [...replaced].flatMap((serial) =>
+        contents.get(serial).filter((row) => stays(serial, row.record)),
+      );
 
-      const added = pack(merged.values(), head.next);
+      // Rows that change together are packed together, as the server's answer will change them together again.
+      const added = pack([...staying, ...changed.values()], head.next);
       const nextHead = {
         buckets: [...head.buckets.filter((serial) => !replaced.has(serial)), ...added.map(({ serial }) => serial)],
         setAside: head.setAside,
