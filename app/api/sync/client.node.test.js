@@ -94,13 +94,13 @@ test('an edit made while its record is being sent is sent too', async () => {
 test('a long queue goes in batches, by count and by size', async () => {
   const { one, two } = await twoDevices();
   const large = times(36, () => step({ extra: 'あ'.repeat(80_000) }));
-  await one.store.save([...times(1100, () => step()), ...large]);
   const batches = [];
   one.around = (name, send, [changes]) => {
     if (name === 'push') batches.push(changes);
     return send();
   };
-  await syncInTurn(one, two);
+  for (const records of [times(1100, () => step()), large]) await one.store.save(records).then(one.sync);
+  await two.sync();
   assert.equal(batches[0].length, LIMITS.pushRecords);
   assert.ok(batches.every((changes) => Buffer.byteLength(JSON.stringify(changes)) < 1e6));
   assert.equal(batches.flat().length, 1136);
