@@ -1,0 +1,71 @@
+import maxBy from 'lodash/maxBy.js';
+import { patternsOf } from './patterns.js';
+
+/** No study tip answers these, and no good news in the same entry outweighs them. */
+export const GRAVE = ['loss', 'bullying', 'illLovedOne', 'homeTension'];
+
+/** These can be mentioned on any kind of day. The other troubles' `sure` words are bad news by themselves. */
+const NEUTRAL = [
+  'exam',
+  'speaking',
+  'waiting',
+  'phone',
+  'groupWork',
+  'future',
+  'memory',
+  'result',
+  'afterTest',
+  'sleep',
+  'workload',
+];
+
+function mentions(pattern, { plain }, language) {
+  const match = pattern?.exec(plain);
+  if (!match) return false;
+  const [before, after] = [plain.slice(0, match.index), plain.slice(match.index + match[0].length)];
+  return language.stance(before.slice(-60), after, false) !== 'negated';
+}
+
+/** What is troubling the writer, as `{topic, clause, isBadNews}`, if their words say. */
+export function troubleIn(clauses, language) {
+  const { troubles, fiction } = patternsOf(language);
+  const hardSentences = new Set(clauses.filter(({ hard }) => hard > 0).map(({ sentence }) => sentence));
+
+  const found = Object.entries(troubles).flatMap(([topic, { sure, near }], rank) =>
+    clauses.flatMap((clause) => {
+      const isGrave = GRAVE.includes(topic);
+      if (isGrave ? fiction.test(clause.plain) : clause.pleasant > clause.hard) return [];
+      const isSure = mentions(sure, clause, language);
+      const isNear = near?.test(clause.plain) && hardSentences.has(clause.sentence);
+      if (!isSure && !isNear) return [];
+      // Among equals, the table's order decides.
+      const score = (isGrave ? 10 : 0) + (isSure ? 2 : 0) + clause.emphasis - rank / 100;
+      return [{ topic, clause, score, isBadNews: isSure && !NEUTRAL.includes(topic) }];
+    }),
+  );
+  return maxBy(found, 'score');
+}
+
+/** What went well, as `{topic, clause}`, if the writer's words say. */
+export function goodTopicIn(clauses, language) {
+  const bright = clauses.filter(({ hard, pleasant }) => pleasant >= hard);
+  return Object.entries(patternsOf(language).goodTopics)
+    .map(([topic, { sure }]) => ({ topic, clause: bright.find((clause) => mentions(sure, clause, language)) }))
+    .find(({ clause }) => clause);
+}
+
+const firstKind = (patterns, clauses, language) =>
+  Object.entries(patterns)
+    .map(([kind, pattern]) => ({ kind, clause: clauses.find((clause) => mentions(pattern, clause, language)) }))
+    .find(({ clause }) => clause);
+
+/** An all-or-nothing thought, as `{kind, clause}`. */
+export const absoluteIn = (clauses, language) => firstKind(patternsOf(language).absolutes, clauses, language);
+
+/** Something that the writer already means to do, as `{kind, clause}`. One that ends in a "but" does not count. */
+export const intentionIn = (clauses, language) =>
+  firstKind(
+    patternsOf(language).intentions,
+    clauses.filter(({ emphasis }) => emphasis === 1),
+    language,
+  );
