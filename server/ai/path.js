@@ -7,7 +7,7 @@ import { cancelled, idReused, timedOut } from './errors.js';
 import { createQueue } from './queue.js';
 import { claimOf } from './request.js';
 import { findResult, recordsReader, storeResult } from './results.js';
-import { withTimeLimit } from './timeLimit.js';
+import { untilAborted, withTimeLimit } from './timeLimit.js';
 
 const POLL_MS = 100;
 
@@ -83,7 +83,7 @@ export function createPath(app, engine) {
     const earlier = await findResult(db, user.id, claim);
     if (earlier) return earlier;
 
-    const free = await task.screen?.(input, context);
+    const free = await untilAborted(task.screen?.(input, context), context.signal);
     if (free) return { result: { engine: 'built-in', ...free } };
 
     const { saved, reservation } = await takeTurn(user, claim, context.signal);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
+import { createPath } from './path.js';
 import { creditsOf, liveRecords, organize, outcomeOf, setUp, setUpWithModel } from './testing/calls.js';
 import { SORTED } from './testing/scriptedModel.js';
 
@@ -71,6 +72,13 @@ test('a timeout charges nothing, and the same id then works', async (t) => {
   assert.equal(await creditsOf(user), 1);
   const { body } = await organize(user, { requestId });
   assert.deepEqual([body.result.engine, body.creditsLeft], ['stand-in', 0]);
+});
+
+test('the time limit also covers a task’s free checks', async (t) => {
+  const { server, user } = await setUp(t, { config: { aiTimeLimitMs: 50 } });
+  const task = { path: 'stuck', cost: () => 1, screen: () => new Promise(() => {}) };
+  const call = createPath(server.app, { concurrency: 1 }).answer({ user: user.user, task, requestId: randomUUID() });
+  await assert.rejects(call, { code: 'timeout' });
 });
 
 test('a result that is stored after the caller hung up comes back for the same id', async (t) => {

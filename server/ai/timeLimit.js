@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { timedOut } from './errors.js';
 
 /** Five seconds short of the app's own limit, so that the app hears why. */
@@ -12,4 +13,10 @@ export async function withTimeLimit(work, limitMs = TIME_LIMIT_MS) {
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Settles as `promise` does, or rejects with the signal's reason if that comes first. */
+export async function untilAborted(promise, signal) {
+  const aborted = signal.aborted ? Promise.resolve() : once(signal, 'abort');
+  return Promise.race([promise, aborted.then(() => signal.throwIfAborted())]);
 }

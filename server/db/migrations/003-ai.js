@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { ownedByUser, required } from '../columns.js';
 
 export async function up({ schema }) {
@@ -46,4 +47,12 @@ export async function up({ schema }) {
     .execute();
   await schema.createIndex('ai_results_by_reuse').on('ai_results').columns(['user_id', 'reuse_hash']).execute();
   await schema.createIndex('ai_results_by_record').on('ai_results').columns(['user_id', 'record_id']).execute();
+
+  // Practice questions read these. Leaving the other types out keeps a push of sessions as fast as it was.
+  await schema
+    .createIndex('records_for_questions')
+    .on('records')
+    .columns(['user_id', 'type'])
+    .where(sql`type = 'deck' or type = 'card'`)
+    .execute();
 }
