@@ -32,7 +32,7 @@ export default async function reviews({ now, newId, records, post }) {
   const entries = [...ofType('mood'), ...written];
   for (const day of [addDays(today, -14), addDays(today, -7)]) {
     const week = summarizeWeek({ day, today, sessions, subjects, plans: ofType('plan'), entries });
-    await post('/ai/weekly-report', { requestId: newId(), ...week });
+    if (week.subjects.length) await post('/ai/weekly-report', { requestId: newId(), ...week });
   }
   return written;
 }
