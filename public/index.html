@@ -23,7 +23,8 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* A text field shows its focus by its own border. */
+      :focus-visible:not(textarea, input:not([type='date'], [type='time'])) {
         outline: 2px solid #007aff;
         outline-offset: -2px;
       }

@@ -1,7 +1,10 @@
+import { takeTurns } from '#domain/turns.js';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const CHANNEL = 'timer';
+// Out of order, a quick start and pause would leave the start's alert standing.
+const inTurn = takeTurns();
 const { DATE, DAILY } = Notifications.SchedulableTriggerInputTypes;
 
 /** From Android 12 exact alarms need a switch in system settings, which expo-notifications cannot read. */
@@ -26,7 +29,9 @@ export async function prepareAlerts(name) {
 }
 
 /** Replaces the alert named `id` with one `at` a time or `daily` at an `HH:mm`, or with none. */
-export async function setAlert(id, alert) {
+export const setAlert = (id, alert) => inTurn(() => replace(id, alert));
+
+async function replace(id, alert) {
   await Notifications.cancelScheduledNotificationAsync(id);
   if (!alert) return;
   const { title, body, at, daily } = alert;

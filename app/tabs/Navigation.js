@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { TimerKeeper } from '../components/timer';
 import { describePage } from '../device/page';
 import { useColors, useLayout, useT } from '../ui';
 import { createLinking, navigationRef } from '../ui/links';
@@ -14,6 +15,7 @@ export function Navigation({ tabs }) {
   const t = useT();
   const colors = useColors();
   const { rail } = useLayout();
+  const signedIn = tabs.length > 1;
   const linking = useMemo(() => createLinking(tabs), [tabs]);
   const theme = useMemo(() => navigationTheme(colors), [colors]);
 
@@ -26,10 +28,11 @@ export function Navigation({ tabs }) {
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      {signedIn && <TimerKeeper />}
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
-        tabBar={(props) => tabs.length > 1 && <TabBar tabs={tabs} {...props} />}
+        tabBar={(props) => signedIn && <TabBar tabs={tabs} {...props} />}
       >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab.name} name={tab.name}>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { TimerBar } from '../components/timer';
 import { Icon, RADIUS, Tap, Text, useColors, useLayout, useT } from '../ui';
 
 /** Along the foot of a phone, and down the side of a tablet. */
@@ -19,6 +20,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
       role="navigation"
       style={[ground, rail ? [styles.rail, { paddingTop: insets.top + 12, paddingLeft: insets.left }] : styles.bar]}
     >
+      {!rail && <TimerBar />}
       <View role="tablist" style={rail ? styles.down : styles.across}>
         {state.routes.map((route, index) => {
           const selected = index === state.index;
@@ -41,6 +43,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
           );
         })}
       </View>
+      {rail && <TimerBar upright />}
     </View>
   );
 }

@@ -3,7 +3,6 @@ import ai from './routes/ai';
 import companion from './routes/companion';
 import essay from './routes/essay';
 import focusLock from './routes/focusLock';
-import followUps from './routes/followUps';
 import help from './routes/help';
 import home from './routes/home';
 import journal from './routes/journal';
@@ -27,7 +26,7 @@ const tab = (name, icon, ...routes) => ({ name, icon, routes: routes.flat() });
 
 /** A route is `{path, title, screen}`, where `title` is a key of the locale files. A tab opens on its first. */
 export const SIGNED_IN = [
-  tab('home', 'home', home, timer, sessions, followUps, search, plans, vocabulary, review),
+  tab('home', 'home', home, timer, sessions, search, plans, vocabulary, review),
   tab('stats', 'stats-chart', stats),
   tab('companion', 'chatbubble-ellipses', journal, companion, mood, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),

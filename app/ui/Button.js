@@ -39,12 +39,16 @@ export function IconButton({ label, icon, tone, color, size, style, ...props }) 
   );
 }
 
-/** Buttons side by side with equal widths, or stacked when the text is too large for that. */
-export function ButtonRow({ children }) {
+/**
+ * Buttons side by side with equal widths, or stacked when the text is too large for that. `inline` keeps them on one
+ * line for as long as they fit, for a footer, whose height is taken from the form.
+ */
+export function ButtonRow({ inline, children }) {
   const { cramped } = useLayout();
+  const share = !cramped ? styles.share : inline && styles.grow;
   return (
-    <View style={[styles.buttons, !cramped && styles.across]}>
-      {Children.map(children, (child) => child && <View style={!cramped && styles.share}>{child}</View>)}
+    <View style={[styles.buttons, share && styles.across]}>
+      {Children.map(children, (child) => child && <View style={share}>{child}</View>)}
     </View>
   );
 }
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
   plain: { paddingHorizontal: 8 },
   iconButton: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: 22 },
   buttons: { gap: 12 },
-  across: { flexDirection: 'row', alignItems: 'center' },
+  across: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   share: { flex: 1 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -5,17 +5,24 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { RADIUS, TOUCH, useColors } from './theme';
 
-/** A small choice or shortcut. With `checked` it is a checkbox, unless `role` says radio. */
-export function Chip({ label, name, icon, left, checked, role = checked == null ? 'button' : 'checkbox', ...props }) {
+/** A small choice or shortcut. With `checked` it is a checkbox, unless `role` says radio. `lit` only colours it. */
+export function Chip({ label, name, icon, left, right, lines, checked, lit = checked, ...props }) {
   const colors = useColors();
   const ground = useInsetColor();
-  const look = checked ? { backgroundColor: colors.tint, borderColor: colors.primary } : { backgroundColor: ground };
+  const look = lit ? { backgroundColor: colors.tint, borderColor: colors.primary } : { backgroundColor: ground };
   return (
-    <Tap role={role} label={name ?? label} checked={checked} style={[styles.chip, look]} {...props}>
+    <Tap
+      role={checked == null ? 'button' : 'checkbox'}
+      label={name ?? label}
+      checked={checked}
+      style={[styles.chip, look]}
+      {...props}
+    >
       {icon ? <Icon name={icon} size={16} /> : left}
-      <Text variant="callout" tone={checked ? 'primary' : 'text'}>
+      <Text variant="callout" tone={lit ? 'primary' : 'text'} numberOfLines={lines}>
         {label}
       </Text>
+      {right && <Icon name={right} size={14} tone={lit ? 'primary' : 'secondary'} />}
     </Tap>
   );
 }

@@ -15,9 +15,10 @@ const SHADES = ['26', '4D', '80', 'B3'];
 
 /**
  * The month that holds the day `month`, Monday first. `describe(day)` may give `{shade, label, mark}`: a shade from
- * 0 to 1, words to add to the day's accessible name, and something to draw under its number.
+ * 0 to 1, words to add to the day's accessible name, and something to draw under its number. Days outside
+ * `range` are dimmed.
  */
-export function MonthGrid({ month, onMonthChange, selected, onSelect, describe }) {
+export function MonthGrid({ month, onMonthChange, range, selected, onSelect, describe }) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
@@ -35,9 +36,10 @@ export function MonthGrid({ month, onMonthChange, selected, onSelect, describe }
       borderColor: day === selected ? colors.text : day === today ? colors.border : 'transparent',
     };
     const name = label ? `${format.longDay(day)}, ${label}` : format.longDay(day);
+    const outside = range && (day < range.from || day > range.to);
     const Box = onSelect ? Tap : View;
     const role = onSelect
-      ? { label: name, onPress: () => onSelect(day), 'aria-pressed': day === selected }
+      ? { label: name, disabled: outside, onPress: () => onSelect(day), 'aria-pressed': day === selected }
       : { accessible: true, role: 'img', 'aria-label': name };
     return (
       <Box key={day} {...role} style={[styles.cell, styles.day, look]}>

@@ -42,41 +42,47 @@ function useRefreshControl() {
 }
 
 /**
- * A whole screen: header, scrolling content clear of the keyboard, and a `footer` that stays in reach.
- * `title` replaces the route's, and `action` holds up to two IconButtons. `wide` gives a tablet's width to Columns.
- * `scroll={false}` is for a screen whose content is a List. `refreshes` adds pull to refresh.
+ * Scrolling content and a `footer` that stays in reach: the body of a Screen, or one pane of it.
+ * `wide` gives a tablet's width to Columns, `scroll={false}` is for a List, and `refreshes` adds pull to refresh.
  */
-export function Screen({ title, action, footer, scroll = true, wide, refreshes, scrollRef, children }) {
-  const colors = useColors();
+export function Page({ footer, scroll = true, wide, refreshes, scrollRef, children }) {
+  const { border } = useColors();
+  const refreshControl = useRefreshControl();
+  return (
+    <>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshes ? refreshControl : undefined}
+          contentContainerStyle={[styles.content, wide ? styles.wide : styles.narrow]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? (
+        <View style={[styles.footer, { borderColor: border }]}>
+          <View style={[styles.footerContent, styles.narrow]}>{footer}</View>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+/** A header over a Page, clear of the keyboard. `title` replaces the route's, and `action` holds up to two IconButtons. */
+export function Screen({ title, action, ...page }) {
+  const { background } = useColors();
   const { tabs } = useContext(RouteInfo);
   const { rail } = useLayout();
   const { bottom, right } = useSafeAreaInsets();
-  const refreshControl = useRefreshControl();
-  const measure = wide ? styles.wide : styles.narrow;
-  const clear = { paddingBottom: tabs && !rail ? 0 : bottom, paddingRight: right };
-
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
       <Header title={title} action={action} />
-      <View role="main" style={[styles.fill, clear]}>
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshes ? refreshControl : undefined}
-            contentContainerStyle={[styles.content, measure]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer ? (
-          <View style={[styles.footer, { borderColor: colors.border }]}>
-            <View style={[styles.footerContent, styles.narrow]}>{footer}</View>
-          </View>
-        ) : null}
+      <View role="main" style={[styles.fill, { paddingBottom: tabs && !rail ? 0 : bottom, paddingRight: right }]}>
+        <Page {...page} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -37,10 +37,20 @@ export function Section({ title, note, role, children }) {
   );
 }
 
+/** One row of a List in a Section's look, for groups too long to draw at once. */
+export const Grouped = ({ first, last, children }) => (
+  <Card style={[styles.group, !first && styles.notFirst, !last && styles.notLast]}>
+    {!first && <Divider />}
+    {children}
+  </Card>
+);
+
 const styles = StyleSheet.create({
   section: { gap: 6 },
   title: { marginHorizontal: GUTTER, textTransform: 'uppercase', letterSpacing: 0.4 },
   note: { marginHorizontal: GUTTER },
   group: { padding: 0, gap: 0, borderRadius: RADIUS.group, overflow: 'hidden' },
+  notFirst: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  notLast: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { height: StyleSheet.hairlineWidth, marginLeft: GUTTER },
 });

@@ -7,6 +7,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { useSyncExternalStore } from 'react';
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -60,3 +61,9 @@ export function go(link, { replace } = {}) {
 }
 
 export const goBack = () => navigationRef.goBack();
+
+const onNavigate = (listener) => navigationRef.addListener('state', listener);
+
+/** The path of the screen in front, such as `/sessions/:id`. */
+export const useCurrentPath = () =>
+  useSyncExternalStore(onNavigate, () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined));

@@ -17,7 +17,6 @@ import stats from '../../assets/locales/parts/stats.json';
 import plans from '../../assets/locales/parts/plans.json';
 import vocabulary from '../../assets/locales/parts/vocabulary.json';
 import questions from '../../assets/locales/parts/questions.json';
-import charts from '../../assets/locales/parts/charts.json';
 import transfer from '../../assets/locales/parts/transfer.json';
 import focusLock from '../../assets/locales/parts/focusLock.json';
 import essay from '../../assets/locales/parts/essay.json';
@@ -40,7 +39,6 @@ export const translations = merge(
   plans,
   vocabulary,
   questions,
-  charts,
   transfer,
   focusLock,
   essay,

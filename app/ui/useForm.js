@@ -52,6 +52,8 @@ export function useForm({ initialValues, schema, toData = (values) => values, va
       onChange: (value) => set({ [name]: value }),
       error: formik.errors[name],
     }),
+    /** Whether there is a draft, which `discard` forgets. */
+    edited: Boolean(stored?.get()),
     discard: () => stored?.set(null),
     /** A second tap while the first is at work does nothing. */
     async submit() {

@@ -1,1 +1,2 @@
+export { FollowUpsScreen } from './FollowUpsScreen';
 export { HomeScreen } from './HomeScreen';

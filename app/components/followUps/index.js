@@ -1,0 +1,2 @@
+export { FollowUpRow } from './FollowUpRow';
+export { useFollowUps } from './useFollowUps';

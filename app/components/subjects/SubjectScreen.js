@@ -1,0 +1,139 @@
+import { SESSION_LIMITS, subject as subjectType } from '#domain/records/session.js';
+import { mergeChanges, SUBJECT_COLORS, subjectChanges } from '#domain/subjects.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { records } from '../../stores/records';
+import {
+  Button,
+  confirm,
+  Empty,
+  Field,
+  goBack,
+  Icon,
+  Inline,
+  Labelled,
+  Row,
+  Screen,
+  Section,
+  Sheet,
+  Tap,
+  toast,
+  TOUCH,
+  trySaving,
+  useForm,
+  useT,
+} from '../../ui';
+import { SubjectDot } from './SubjectDot';
+import { useSubjects } from './useSubjects';
+
+function ColorPicker({ value, onChange }) {
+  const t = useT();
+  return (
+    <Labelled label={t('subjects.color')}>
+      <Inline wrap role="radiogroup" aria-label={t('subjects.color')}>
+        {Object.entries(SUBJECT_COLORS).map(([name, color]) => (
+          <Tap
+            key={name}
+            role="radio"
+            label={t(`subjects.colors.${name}`)}
+            checked={color === value}
+            onPress={() => onChange(color)}
+            style={[styles.swatch, { backgroundColor: color }]}
+          >
+            {color === value && <Icon name="checkmark" tone="onButton" />}
+          </Tap>
+        ))}
+      </Inline>
+    </Labelled>
+  );
+}
+
+function SubjectForm({ subject, subjects }) {
+  const t = useT();
+  const [merging, setMerging] = useState(false);
+  const others = subjects.all.filter((other) => other !== subject);
+
+  async function saveWithUndo(changes, message) {
+    await records.save(changes);
+    toast(message, { undo: () => records.save(subjectChanges(subject)) });
+    goBack();
+  }
+
+  async function merge(target) {
+    setMerging(false);
+    const names = { from: subject.name, into: target.name };
+    const question = { title: t('subjects.mergeQuestion', names), message: t('subjects.mergeNote', names) };
+    if (!(await confirm({ ...question, action: t('subjects.mergeAction') }))) return false;
+    await saveWithUndo(mergeChanges(subject, target), t('subjects.merged', names));
+  }
+
+  const form = useForm({
+    initialValues: { name: subject.name, color: subject.color },
+    schema: subjectType.schema,
+    toData: ({ name, color }) => ({ name: name.trim(), color }),
+    draft: `subject/${subject.id}`,
+    async onSubmit(fields) {
+      // Two subjects with one name are one subject, so taking another's name is a merge.
+      const namesake = subjects.named(fields.name);
+      if (namesake && namesake !== subject) return merge(namesake);
+      await records.save(subjectChanges(subject, fields));
+      goBack();
+    },
+  });
+
+  const { archived } = subject;
+  const toggleArchive = () =>
+    saveWithUndo(
+      subjectChanges(subject, { archived: !archived }),
+      t(archived ? 'subjects.restored' : 'subjects.nowArchived'),
+    );
+
+  return (
+    <Screen footer={<Button label={t('common.save')} onPress={form.submit} />}>
+      <Field label={t('subjects.name')} limit={SESSION_LIMITS.name} onSubmit={form.submit} {...form.field('name')} />
+      <ColorPicker {...form.field('color')} />
+      <Section note={t('subjects.archiveNote')}>
+        <Row icon="time-outline" title={t('sessions.title')} to={`/sessions?subject=${subject.id}`} />
+        {others.length > 0 && (
+          <Row icon="git-merge-outline" title={t('subjects.merge')} onPress={() => setMerging(true)} />
+        )}
+        <Row
+          icon="archive-outline"
+          title={t(archived ? 'subjects.restore' : 'subjects.archive')}
+          onPress={() => trySaving(toggleArchive)}
+        />
+      </Section>
+      {merging && (
+        <Sheet title={t('subjects.merge')} onClose={() => setMerging(false)}>
+          <Section>
+            {others.map((other) => (
+              <Row
+                key={other.id}
+                title={other.name}
+                left={<SubjectDot subject={other} />}
+                onPress={() => trySaving(() => merge(other))}
+              />
+            ))}
+          </Section>
+          <Button kind="outlined" label={t('common.cancel')} onPress={() => setMerging(false)} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function SubjectScreen({ route }) {
+  const t = useT();
+  const subjects = useSubjects();
+  const subject = subjects.of(route.params.id);
+  if (subject.name) return <SubjectForm subject={subject} subjects={subjects} />;
+  return (
+    <Screen>
+      <Empty icon="library-outline" title={t('subjects.missing')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
+});

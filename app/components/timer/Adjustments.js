@@ -1,0 +1,76 @@
+import { parseMinutes } from '#domain/numbers.js';
+import { earlierSchema } from '#domain/timer/schemas.js';
+import { addFiveMinutes, keptStudying, startedEarlier } from '#domain/timer/timer.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTimer } from '../../stores/timer';
+import { Button, ButtonRow, Chip, Inline, Sheet, useForm, useFormat, useT } from '../../ui';
+import { DurationField } from '../sessions';
+import { SubjectDot, SubjectPicker, useSubjects } from '../subjects';
+import { act } from './actions';
+
+function EarlierSheet({ onClose }) {
+  const t = useT();
+  const form = useForm({
+    initialValues: { minutes: '10' },
+    schema: earlierSchema,
+    toData: ({ minutes }) => ({ minutes: parseMinutes(minutes) }),
+    onSubmit: ({ minutes }) => act((timer) => startedEarlier(timer, minutes)).then(onClose),
+  });
+  return (
+    <Sheet title={t('timer.earlier')} onClose={onClose}>
+      <DurationField label={t('timer.minutesEarlier')} onSubmit={form.submit} {...form.field('minutes')} />
+      <ButtonRow>
+        <Button kind="outlined" label={t('common.cancel')} onPress={onClose} />
+        <Button label={t('common.add')} onPress={form.submit} />
+      </ButtonRow>
+    </Sheet>
+  );
+}
+
+/** What can be changed while the timer runs. */
+export function Adjustments({ mode, subjectId }) {
+  const t = useT();
+  const format = useFormat();
+  const subject = useSubjects().of(subjectId);
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+  const minutesOnBreak = useTimer(({ status, phaseMs }) => (status === 'break' ? Math.floor(phaseMs / 60_000) : 0));
+
+  function pickSubject(id) {
+    close();
+    act((timer) => ({ ...timer, subjectId: id }));
+  }
+
+  return (
+    <>
+      {minutesOnBreak > 0 && (
+        <Button
+          kind="outlined"
+          label={t('timer.keptStudying', { time: format.duration(minutesOnBreak * 60) })}
+          onPress={() => act(keptStudying)}
+        />
+      )}
+      <Inline wrap style={styles.chips}>
+        <Chip
+          label={subject.name || t('timer.chooseSubject')}
+          name={subject.name ? `${t('subjects.subject')}: ${subject.name}` : undefined}
+          left={subject.name ? <SubjectDot subject={subject} /> : null}
+          right="chevron-down"
+          onPress={() => setOpen('subject')}
+        />
+        {mode === 'pomodoro' && <Chip label={t('timer.addFive')} onPress={() => act(addFiveMinutes)} />}
+        <Chip label={t('timer.earlier')} onPress={() => setOpen('earlier')} />
+      </Inline>
+      {open === 'earlier' && <EarlierSheet onClose={close} />}
+      {open === 'subject' && (
+        <Sheet title={t('timer.chooseSubject')} onClose={close}>
+          <SubjectPicker value={subjectId} onChange={pickSubject} />
+          <Button kind="outlined" label={t('common.cancel')} onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { justifyContent: 'center' } });
