@@ -11,7 +11,6 @@ const CLOCK_TRUSTED_MS = 35_000;
  */
 export function createSyncClient({ table, requests, now, newId }) {
   const { rows, waiting } = table;
-  const inOrder = () => sendingOrder(waiting, (id) => rows.get(id)?.record);
   const allAgain = () => [...rows.values()].filter((row) => !row.unsent).map((row) => resentRow(row.record));
 
   /** Stores what a reply taught. It is dropped if another tab has moved on since the request was made. */
@@ -47,11 +46,9 @@ export function createSyncClient({ table, requests, now, newId }) {
     }
   }
 
-  const stampEdits = ({ askedAt, ahead }) =>
+  const stampEdits = (queue, { askedAt, ahead }) =>
     table.commit(() => {
-      const fresh = inOrder()
-        .map((id) => rows.get(id))
-        .filter((row) => row.unsent.fresh);
+      const fresh = queue.map((id) => rows.get(id)).filter((row) => row.unsent?.fresh);
       const age = now() - askedAt;
       if (!fresh.length || age < 0 || age > CLOCK_TRUSTED_MS) return undefined;
       const clock = { ahead, serverTime: now() + ahead };
@@ -66,8 +63,7 @@ export function createSyncClient({ table, requests, now, newId }) {
   }
 
   /** Sends the queue. Gives false when it stopped short, or the server has more to pull. */
-  async function push() {
-    const queue = inOrder();
+  async function push(queue) {
     let more = false;
     for (let start = 0; start < queue.length;) {
       const next = queue.slice(start, start + LIMITS.pushRecords).map((id) => rows.get(id));
@@ -90,8 +86,9 @@ export function createSyncClient({ table, requests, now, newId }) {
       if (table.state().damaged) await recover();
       const clock = await pull();
       if (!waiting.size) return;
-      await stampEdits(clock);
-      done = (await push()) && !waiting.size;
+      const queue = sendingOrder(waiting, (id) => rows.get(id)?.record);
+      await stampEdits(queue, clock);
+      done = (await push(queue)) && !waiting.size;
     }
   };
 }
