@@ -1,0 +1,75 @@
+import { entryDay } from '#domain/journal/entries.js';
+import { useMemo, useRef, useState } from 'react';
+import { useRecords } from '../../stores/records';
+import { toast, useFormat, useT, useToday } from '../../ui';
+import { CrisisSheet } from '../help';
+import { Composer } from './composer/Composer';
+import { changeDraft } from './composer/useComposer';
+import { Conversation } from './conversation/Conversation';
+import { Prompt } from './conversation/Prompt';
+import { DayBar, EmptyDay, NoMatch, SearchBar } from './Filters';
+import { useFoundEntries } from './useFoundEntries';
+
+/** The entries above the composer. A `query` that is not null searches them, and otherwise a `day` narrows them. */
+export function Chat({ query, setQuery, day, setDay }) {
+  const t = useT();
+  const format = useFormat();
+  const today = useToday();
+  const input = useRef(null);
+  const list = useRef(null);
+  // Until an entry is opened (its id) or closed (null), the open one is today's latest.
+  const [chosen, setChosen] = useState(undefined);
+  const [crisis, setCrisis] = useState(false);
+  const entries = useRecords('mood');
+  const found = useFoundEntries(entries, { query, day });
+  const searching = query !== null;
+  const todays = entries.findLast((entry) => entryDay(entry) === today);
+  const blankPage = !searching && !day && !todays?.data.text;
+
+  const on = useMemo(
+    () => ({
+      open: setChosen,
+      crisis: () => setCrisis(true),
+      write(fields) {
+        changeDraft(fields);
+        setQuery(null);
+        input.current?.focus();
+      },
+    }),
+    [setQuery],
+  );
+
+  function show(entry) {
+    setChosen(entry.id);
+    setDay(undefined);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (!entry.data.clock) toast(t('journal.savedUnder', { day: format.day(entryDay(entry)) }));
+  }
+
+  const nothing = searching ? <NoMatch /> : <EmptyDay day={day} onWrite={() => on.write({ date: day })} />;
+  return (
+    <>
+      {searching ? (
+        <SearchBar query={query} onChange={setQuery} count={found.length} />
+      ) : (
+        day && <DayBar day={day} onClear={() => setDay(undefined)} />
+      )}
+      {found.length || blankPage ? (
+        <Conversation
+          // Other entries are another list, which starts from its latest.
+          key={searching ? 'search' : day}
+          entries={found}
+          partial={searching}
+          openId={chosen === undefined && !searching ? todays?.id : chosen}
+          on={on}
+          listRef={list}
+          footer={blankPage ? <Prompt key={todays?.id} first={!entries.length} mood={todays?.data.mood} /> : null}
+        />
+      ) : (
+        nothing
+      )}
+      {!searching && <Composer inputRef={input} onSaved={show} onCrisis={on.crisis} />}
+      {crisis && <CrisisSheet onClose={() => setCrisis(false)} />}
+    </>
+  );
+}

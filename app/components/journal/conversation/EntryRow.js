@@ -1,0 +1,54 @@
+import { isOutdated } from '#domain/records/reflection.js';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { records } from '../../../stores/records';
+import { Button, go, IconButton, Inline, Stack, trySaving, useT } from '../../../ui';
+import { KeptTexts, RejectedMark } from '../../sync';
+import { Reflection, ReflectionPreview } from '../reflection/Reflection';
+import { SortButton } from '../reflection/SortButton';
+import { removeEntry } from '../removing';
+import { Bubble } from './Bubble';
+
+function Actions({ entry }) {
+  const t = useT();
+  const edit = () => go(`/companion/entries/${entry.id}`);
+  return (
+    <Inline wrap gap={0} style={styles.actions}>
+      {entry.data.text ? (
+        <IconButton icon="pencil-outline" size={20} label={t('journal.edit')} onPress={edit} />
+      ) : (
+        <Button kind="plain" icon="pencil-outline" label={t('journal.addWords')} onPress={edit} />
+      )}
+      <IconButton icon="trash-outline" size={20} label={t('journal.delete')} onPress={() => removeEntry(entry.id)} />
+    </Inline>
+  );
+}
+
+/** An entry and its reflection. Only the `open` one shows its actions and its whole reflection. */
+export const EntryRow = memo(function EntryRow({ entry, reflection, open, on }) {
+  const toggle = () => on.open(open ? null : entry.id);
+  const outdated = Boolean(reflection) && isOutdated(reflection.data, entry.data);
+  const sortable = Boolean(entry.data.text?.trim()) && (!reflection || outdated);
+
+  return (
+    <Stack gap={4} style={styles.row}>
+      <Bubble entry={entry} open={open} onPress={toggle} />
+      <RejectedMark record={entry} />
+      {open && <Actions entry={entry} />}
+      <KeptTexts
+        sourceId={entry.id}
+        onRestore={(fields) => trySaving(() => records.save({ type: 'mood', id: entry.id, data: fields }))}
+      />
+      {reflection && !open && <ReflectionPreview reflection={reflection} outdated={outdated} onPress={toggle} />}
+      {reflection && open && (
+        <Reflection reflection={reflection} outdated={outdated} onAnswer={() => on.write({ replyTo: reflection.id })} />
+      )}
+      {sortable && <SortButton entry={entry} shown={open} again={outdated} onCrisis={on.crisis} />}
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingTop: 8 },
+  actions: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,3 @@
+export { EntryScreen } from './EntryScreen';
+export { JournalScreen } from './JournalScreen';
+export { LookingBackScreen } from './lookingBack/LookingBackScreen';

@@ -1,0 +1,44 @@
+import { suggestsCrisis } from '#domain/journal/crisis.js';
+import { reflectionRequestFor } from '#domain/journal/thread.js';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { records } from '../../../stores/records';
+import { Button, Stack, useT } from '../../../ui';
+import { AiButton, QuotaBanner, useAiTask } from '../../ai';
+import { consent, ConsentSheet } from './Consent';
+
+/** "Help me sort this". It stays mounted while it is not `shown`, so that a request outlives a look at another entry. */
+export function SortButton({ entry, shown, again, onCrisis }) {
+  const t = useT();
+  const task = useAiTask('reflect');
+  const [asking, setAsking] = useState(false);
+  const { text, replyTo } = entry.data;
+  const worrying = useMemo(() => shown && suggestsCrisis(text), [shown, text]);
+  if (!shown && !task.busy && !task.problem) return null;
+
+  const label = t(again || replyTo ? 'journal.reflection.again' : 'journal.reflection.sort');
+  // The device answers this one itself: offline, with no credits, and without sending anything.
+  if (worrying) return <Button kind="outlined" label={label} onPress={onCrisis} style={styles.offer} />;
+
+  async function reflect() {
+    setAsking(false);
+    const answer = await task.run(reflectionRequestFor(entry, records.get));
+    if (answer?.result.crisis) onCrisis();
+  }
+
+  return (
+    <Stack gap={6} style={styles.offer}>
+      <AiButton
+        task={task}
+        kind="outlined"
+        label={label}
+        busyLabel={t('journal.reflection.reading')}
+        onPress={() => (consent.get() ? reflect() : setAsking(true))}
+      />
+      <QuotaBanner />
+      {asking && <ConsentSheet onAgree={reflect} onClose={() => setAsking(false)} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ offer: { width: '100%', maxWidth: 420, alignSelf: 'flex-end' } });

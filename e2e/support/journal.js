@@ -1,0 +1,30 @@
+import { button, expect, record } from './index.js';
+
+export const composer = (page) => page.getByRole('textbox', { name: 'Journal entry' });
+export const face = (page, name) => page.getByRole('radio', { name, exact: true });
+
+/** The entries on screen, the latest first. */
+export const bubbles = (page) => page.getByTestId('entry');
+
+export async function write(page, text) {
+  await composer(page).fill(text);
+  await button(page, 'Save entry').click();
+  await expect(bubbles(page).filter({ hasText: text })).toBeVisible();
+}
+
+/** An entry of this moment, or of `daysAgo`, in a test's time zone of UTC. */
+export function entry(data, daysAgo = 0) {
+  const createdAt = new Date(Date.now() - daysAgo * 86_400_000).toISOString();
+  return record('mood', { createdAt, date: createdAt.slice(0, 10), ...data });
+}
+
+export const reflectionOn = ({ id }, data) =>
+  record('reflection', {
+    createdAt: new Date().toISOString(),
+    sourceId: id,
+    summary: 'It has been a heavy week.',
+    question: 'What comes first?',
+    step: 'Open the book.',
+    engine: 'built-in',
+    ...data,
+  });
