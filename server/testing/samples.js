@@ -4,7 +4,8 @@ import { TASKS } from '../ai/tasks/index.js';
 import { entry, session } from '../sync/testing/records.js';
 import { createAuthenticator } from './authenticator.js';
 
-const HOST = { host: 'localhost' };
+// A passkey needs a host name, and `fetch` cannot set the Host header.
+const HOST = { 'x-forwarded-host': 'localhost' };
 
 async function newPasskey(user) {
   const { body } = await user.post('/account/passkeys/options', { password: user.password }, HOST);
@@ -45,6 +46,7 @@ const BODIES = {
 /** Settings under which every route works, as often as it is called. */
 export const EVERYTHING_ON = {
   TEST_PURCHASES: 'on',
+  TRUST_PROXY: '127.0.0.1',
   FREE_CREDITS: '1000000',
   SUBSCRIBER_CREDITS: '1000000',
   IOS_APP_ID: 'ABCDE12345.app.readingtimer',

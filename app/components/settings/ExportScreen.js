@@ -7,6 +7,7 @@ import { records } from '../../stores/records';
 import { settings } from '../../stores/settings';
 import { Row, Screen, Section, trySaving, useT } from '../../ui';
 import { PinGate } from '../privacy';
+import { ExportSessionsSection } from '../transfer';
 
 function exportEverything() {
   const now = Date.now();
@@ -29,6 +30,7 @@ export function ExportScreen() {
             onPress={() => trySaving(exportEverything)}
           />
         </Section>
+        <ExportSessionsSection />
       </Screen>
     </PinGate>
   );
