@@ -1,0 +1,3 @@
+export { ActivePlans } from './ActivePlans';
+export { PlanScreen } from './PlanScreen';
+export { PlansScreen } from './PlansScreen';

@@ -1,0 +1,2 @@
+export { QuestionSetScreen } from './QuestionSetScreen';
+export { QuestionsScreen } from './QuestionsScreen';

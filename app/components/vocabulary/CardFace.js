@@ -1,0 +1,51 @@
+import { textLength } from '#domain/text.js';
+import { StyleSheet } from 'react-native';
+import { Card, Stack, Text, useT } from '../../ui';
+
+const LONGEST_LARGE_TERM = 14;
+
+function Lines({ title, lines }) {
+  if (!lines?.length) return null;
+  return (
+    <Stack gap={4}>
+      <Text heading bold variant="footnote" tone="secondary">
+        {title}
+      </Text>
+      {lines.map((line, at) => (
+        <Text key={at}>{line}</Text>
+      ))}
+    </Stack>
+  );
+}
+
+/** A card's term and, once it is `turned`, everything else. The reading is on the back, as it is part of the answer. */
+export function CardFace({ card, turned }) {
+  const t = useT();
+  const { term, reading, meaning, examples, collocations } = card;
+  return (
+    <Stack aria-live="polite">
+      <Card style={styles.front}>
+        <Text center variant={textLength(term) > LONGEST_LARGE_TERM ? 'title' : 'large'}>
+          {term}
+        </Text>
+        {turned && reading ? (
+          <Text center tone="secondary">
+            {reading}
+          </Text>
+        ) : null}
+      </Card>
+      {turned && (
+        <Card style={styles.back}>
+          <Text variant="headline">{meaning}</Text>
+          <Lines title={t('vocabulary.card.examples')} lines={examples} />
+          <Lines title={t('vocabulary.card.collocations')} lines={collocations} />
+        </Card>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  front: { minHeight: 180, justifyContent: 'center', gap: 4 },
+  back: { gap: 16 },
+});
