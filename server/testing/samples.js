@@ -41,6 +41,8 @@ const BODIES = {
   'POST /ai/ad-bonus': requestId,
   'POST /ai/cancel': requestId,
   ...Object.fromEntries(TASKS.map(({ path, sample }) => [`POST /ai/${path}`, () => ({ ...requestId(), ...sample })])),
+  // That task's own sample is of a subject that only a model can do.
+  'POST /ai/questions': () => ({ ...requestId(), subject: 'Math', style: 'school', difficulty: 3, count: 10 }),
 };
 
 /** Settings under which every route works, as often as it is called. */
