@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import { parseNumber } from '../numbers.js';
 import { isAnotherAttempt } from './attempts.js';
 import { PROMPTS } from './prompts.js';
@@ -25,6 +26,10 @@ export const requestOf = (draft, shown) => ({
   wordRange: wordRangeOf(draft),
   previousId: shown && isAnotherAttempt(shown.data, draft) ? shown.id : null,
 });
+
+/** Whether a request asks for exactly what this grade's data already answers. */
+export const isGradedBy = (graded, request) =>
+  graded.essay === request.essay && isEqual(taskFields(graded), taskFields(request));
 
 /** Whether these fields would overwrite typed text that is in no grade, and is not one of the app's own. */
 export function losesText(draft, fields, grades) {

@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GUTTER, useColors } from '../../ui';
+
+/** Two halves of a tablet's screen, each of which scrolls by itself. */
+export function Panes({ left, right }) {
+  const { border } = useColors();
+  return (
+    <View style={styles.panes}>
+      <View style={[styles.left, { borderColor: border }]}>{left}</View>
+      <View style={styles.right}>{right}</View>
+    </View>
+  );
+}
+
+export const Pane = (props) => (
+  <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...props} />
+);
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  left: { flex: 5, borderRightWidth: StyleSheet.hairlineWidth },
+  right: { flex: 6 },
+  content: { width: '100%', maxWidth: 720, alignSelf: 'center', padding: GUTTER, paddingBottom: 28, gap: 20 },
+});

@@ -1,0 +1,124 @@
+import { CORRECTION_KINDS } from '#domain/essay/grading.js';
+import { gradeRecord } from '#domain/essay/testing/grades.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { askAi } from '../../api/ai';
+import { records } from '../../stores/records';
+import { renderApp, setUpDevice } from '../../testing';
+import { translator } from '../../ui/i18n';
+import { choicesOf } from './actions';
+
+jest.mock('../../api/ai', () => ({
+  askAi: jest.fn(),
+  fetchQuota: async () => ({ creditsLeft: 5, tier: 'free', engine: 'built-in' }),
+}));
+
+const EDITS = [
+  ['has', 'have', 'agreement'],
+  ['a old', 'an old', 'article'],
+];
+const first = gradeRecord(1, { essay: 'I has a old pen. It is blue.', edits: EDITS, score: 50 });
+const second = gradeRecord(2, { essay: 'I have a old pen. It is blue.', edits: [EDITS[1]], score: 60, revises: 1 });
+const third = gradeRecord(3, { essay: 'I have an old pen. It is blue.', score: 75, revises: 2 });
+
+const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const essayText = () => screen.getByLabelText('Your essay').props.value;
+
+async function open(link, grades = []) {
+  await setUpDevice({ records: grades });
+  await renderApp(link);
+}
+
+test('grades what is typed, with its word range, and shows the result', async () => {
+  askAi.mockResolvedValue({ result: first.data, record: first, creditsLeft: 3 });
+  await open('/tools/essay');
+  await type('Your essay', first.data.essay);
+  await press('Word range');
+  await type('Most words', '５');
+  expect(screen.getByText('3 words over')).toBeTruthy();
+  await press('Grade · 2 credits');
+  await screen.findByLabelText('Score 50 out of 100');
+  expect(askAi.mock.lastCall[1]).toMatchObject({
+    essay: first.data.essay,
+    wordRange: { min: null, max: 5 },
+    previousId: null,
+  });
+  expect(screen.getByText('Developing')).toBeTruthy();
+});
+
+test('an essay past the limit or a backward range cannot be sent, and nothing is cut', async () => {
+  await open('/tools/essay');
+  await type('Your essay', '😀'.repeat(3001));
+  expect(screen.getByText('Use at most 3000 characters.')).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Grade/ })).toBeDisabled();
+  await type('Your essay', '😀'.repeat(3000));
+  expect(screen.getByRole('button', { name: /^Grade/ })).toBeEnabled();
+
+  await press('Word range');
+  await type('Fewest words', '90');
+  await type('Most words', '80');
+  expect(screen.getByText(/the smaller one first/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Grade/ })).toBeDisabled();
+});
+
+test('ungraded text is replaced only after a yes', async () => {
+  await open('/tools/essay');
+  await type('Your essay', 'My own words');
+  await press('New essay');
+  await press('Keep writing');
+  expect(essayText()).toBe('My own words');
+  await press('New essay');
+  await press('Replace');
+  expect(essayText()).toBe('');
+});
+
+test('two quick choices are both kept', async () => {
+  await open(`/tools/essay/history/${first.id}`, [first]);
+  await act(async () => {
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Accept: has → have' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Dismiss: a old → an old' }));
+  });
+  await screen.findByText('2 of 2 decided');
+  await press('Accepted: has → have', 'checkbox');
+  expect(choicesOf(first.id)).toEqual({ 6: 'dismissed' });
+});
+
+test('revising makes the accepted corrections, and asks about the undecided ones', async () => {
+  await open(`/tools/essay/history/${first.id}`, [first]);
+  await press('Accept: has → have', 'checkbox');
+  await press('Revise and regrade');
+  await press('I will fix it myself');
+  expect(essayText()).toBe('I have a old pen. It is blue.');
+  expect(screen.getByText(/^Attempt 2, after a score of 50/)).toBeTruthy();
+});
+
+test('any two attempts can be compared', async () => {
+  await open(`/tools/essay/history/${third.id}`, [first, second, third]);
+  await press('Attempts', 'tab');
+  expect(screen.getAllByText('+15')).toHaveLength(6);
+  await act(async () => fireEvent.press(screen.getAllByRole('radio', { name: 'Attempt 1' })[0]));
+  expect(screen.getByText('From attempt 1 to attempt 3')).toBeTruthy();
+  expect(screen.getAllByText('+25')).toHaveLength(6);
+});
+
+test('deleting an attempt keeps the others linked and its stars kept, and Undo brings it back', async () => {
+  await open(`/tools/essay/history/${second.id}`, [first, second, third]);
+  await press('Star: a old → an old', 'checkbox');
+  await press('Delete this attempt');
+  expect(records.get(third.id).data.previousId).toBe(first.id);
+  expect([records.list('savedCorrection').length, records.list('card').length]).toEqual([1, 1]);
+  await press('Undo');
+  expect(records.get(third.id).data.previousId).toBe(second.id);
+  expect(records.get(second.id).data.score).toBe(60);
+});
+
+test('a grade with only a score can be read in every part', async () => {
+  const { essay, score, createdAt } = first.data;
+  await open(`/tools/essay/history/${first.id}`, [{ ...first, data: { essay, score, createdAt } }]);
+  for (const part of ['Corrections', 'Feedback', 'Revision']) await press(part, 'tab');
+  expect(screen.getByTestId('diff')).toHaveTextContent(essay);
+});
+
+test.each(['en', 'ja'])('every kind of correction has a name and a tip in %s', (language) => {
+  expect(Object.keys(translator(language)('essay.kinds'))).toEqual(CORRECTION_KINDS);
+});

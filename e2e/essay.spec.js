@@ -1,0 +1,140 @@
+import { gradeRecord } from '#domain/essay/testing/grades.js';
+import { button, expect, pull, push, shown, TABLET, test } from './support/index.js';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const ESSAY = 'I like to write letters to my friends. 😀😀 I has a pen. It was a gift from my sister.';
+
+const editor = (page) => page.getByRole('textbox', { name: 'Your essay' });
+const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+const score = (page) => page.getByRole('heading', { name: /^Score \d+ out of 100$/ });
+const box = (page, name) => page.getByRole('checkbox', { name });
+
+async function grade(page, essay) {
+  await page.goto('/tools/essay');
+  if (essay) await editor(page).fill(essay);
+  else await button(page, 'Try a sample').click();
+  await button(page, 'Grade · 2 credits').click();
+  await expect(score(page)).toBeVisible({ timeout: 25_000 });
+}
+
+test('E1: after two emoji, only "has" is marked', async ({ page }) => {
+  await grade(page, ESSAY);
+  await expect(page.getByTestId('marked-essay').getByTestId('flagged')).toHaveText(['has']);
+  await expect(page.getByTestId('sentence')).toHaveCount(1);
+  await expect(shown(page, 'has → have')).toBeVisible();
+  await expect(shown(page, /^For study support and self-reflection only/)).toBeVisible();
+});
+
+test('E2: the same essay graded twice gets the same grade, and is charged once', async ({ page, student }) => {
+  await grade(page, ESSAY);
+  const first = await score(page).textContent();
+  await expect(shown(page, '3 credits left')).toBeVisible();
+  await Promise.all([page.waitForResponse('**/ai/essay'), button(page, 'Grade · 2 credits').click()]);
+  await expect(score(page)).toHaveText(first);
+  expect((await student.get('/ai/quota')).body.creditsLeft).toBe(3);
+  expect(await pull(student, 'essayGrade')).toHaveLength(1);
+});
+
+test('acceptance 8: a timeout offers "Try again", and keeps the essay and the credits', async ({ page, student }) => {
+  await page.route('**/ai/essay', (route) => route.fulfill({ status: 504, json: { error: { code: 'timeout' } } }), {
+    times: 1,
+  });
+  await page.goto('/tools/essay');
+  await editor(page).fill(ESSAY);
+  await button(page, 'Grade · 2 credits').click();
+  await expect(button(page, /^Try again/)).toBeVisible();
+  await expect(shown(page, '5 credits left')).toBeVisible();
+  await button(page, /^Try again/).click();
+  await expect(score(page)).toBeVisible({ timeout: 25_000 });
+  expect((await student.get('/ai/quota')).body.creditsLeft).toBe(3);
+});
+
+test('J4: a prompt from the bank and a half-written essay survive a kill', async ({ page }) => {
+  await page.goto('/tools/essay');
+  await button(page, 'Choose a prompt').click();
+  await tab(page, 'School').click();
+  await page.getByRole('radio', { name: /Which season/ }).click();
+  await editor(page).fill('I like autumn');
+  await page.reload();
+  await expect(editor(page)).toHaveValue('I like autumn');
+  await expect(page.getByRole('textbox', { name: /Prompt/ })).toHaveValue(/Which season/);
+  await expect(shown(page, '3 words · 13 characters')).toBeVisible();
+  await expect(shown(page, '47 words to go')).toBeVisible();
+});
+
+test('a pasted essay in Japanese is refused for free', async ({ page }) => {
+  await page.goto('/tools/essay');
+  await page.evaluate(() => navigator.clipboard.writeText('私は秋が好きです。涼しくて、本がたくさん読めるからです。'));
+  await button(page, 'Paste').click();
+  await button(page, 'Grade · 2 credits').click();
+  await expect(page.getByRole('alert')).toContainText('English');
+  await expect(shown(page, '5 credits left')).toBeVisible();
+});
+
+test('accept, dismiss, copy, revise and regrade, then compare the attempts', async ({ page, student }) => {
+  await grade(page);
+  await box(page, /^Dismiss: beleive/).click();
+  await button(page, 'Accept the rest').click();
+  await tab(page, 'Revision').click();
+  await button(page, 'Copy').click();
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toMatch(/my friends are good[^]*beleive/);
+
+  await button(page, 'Revise and regrade').click();
+  await expect(editor(page)).toHaveValue(copied);
+  await expect(shown(page, /^Attempt 2, after a score of/)).toBeInViewport();
+  await button(page, 'Regrade · 2 credits').click();
+  await expect(shown(page, /^\+\d+ since the attempt before$/)).toBeInViewport();
+  await tab(page, 'Attempts').click();
+  await expect(page.getByTestId('diff')).toContainText('my friends isare good');
+  const [first, second] = await pull(student, 'essayGrade');
+  expect([first.data.previousId, second.data.previousId].filter(Boolean)).toHaveLength(1);
+
+  await page.reload();
+  await expect(shown(page, /since the attempt before$/)).toBeVisible();
+});
+
+test('a starred correction is kept, becomes a card, and reaches another device', async ({
+  page,
+  student,
+  openDevice,
+}) => {
+  await grade(page, ESSAY);
+  await box(page, 'Star: has → have').click();
+  await expect.poll(() => pull(student, 'savedCorrection')).toHaveLength(1);
+  expect(await pull(student, 'card')).toHaveLength(1);
+
+  const other = await openDevice();
+  await other.goto('/tools/essay/history');
+  await tab(other, 'Starred').click();
+  await expect(button(other, 'Remove star: has → have')).toBeVisible();
+});
+
+test('on a tablet, offline: search, the detail beside the list, progress, delete and undo', async ({
+  page,
+  context,
+  student,
+}) => {
+  const edits = [['has', 'have', 'agreement']];
+  await push(student, [
+    gradeRecord(1, { prompt: 'Your best gift', essay: 'I has a pen.', edits, score: 52 }),
+    gradeRecord(2, { prompt: 'タブレットの是非', essay: 'We has tablets.', edits, score: 71 }),
+  ]);
+  await page.setViewportSize(TABLET);
+  await page.goto('/tools/essay/history');
+  await expect(score(page)).toHaveText('71 / 100');
+  await context.setOffline(true);
+
+  await page.getByRole('searchbox').fill('GIFT');
+  await expect(button(page, /タブレット/)).toBeHidden();
+  await button(page, /Your best gift/).click();
+  await expect(score(page)).toHaveText('52 / 100');
+  await tab(page, 'Progress').click();
+  await expect(shown(page, 'In 2 of your last 2 essays')).toBeVisible();
+
+  await button(page, 'Delete this attempt').click();
+  await expect(shown(page, 'A trend needs two grades')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(score(page)).toHaveText('52 / 100');
+});
