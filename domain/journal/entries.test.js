@@ -45,6 +45,11 @@ test('an entry needs text or a mood, and takes 2,000 code points', () => {
   assert.deepEqual(refused.map(valid), [false, false, false, false]);
 });
 
+test('an entry with a time that no clock shows is refused', () => {
+  const valid = (clock) => mood.schema.isValidSync({ ...write({ mood: 3 }).data, clock }, { strict: true });
+  assert.deepEqual(['23:59', null, '24:00', 'noon', ''].map(valid), [true, true, false, false, false]);
+});
+
 test('every entry stands under exactly one day, the latest day first', () => {
   const times = fc.array(fc.integer({ min: 0, max: 20 * 86_400_000 }));
   const holds = (offsets) => {

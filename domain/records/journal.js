@@ -5,6 +5,8 @@ import { choice, day, id, instant, list, requiredText, text, whole } from './fie
 export const ENTRY_LIMIT = 2000;
 export const COMPANION_NAME_LIMIT = 20;
 
+const CLOCK = /^([01]\d|2[0-3]):[0-5]\d$/;
+
 /** A journal entry. */
 export const mood = {
   orderBy: 'createdAt',
@@ -13,7 +15,7 @@ export const mood = {
     createdAt: instant().required(),
     // The date and `HH:mm` on the writer's own clock, so that they read the same in any time zone.
     date: day(),
-    clock: text(5).nullable(),
+    clock: text(5).matches(CLOCK, '${path} must be a time as HH:mm').nullable(),
     text: text(ENTRY_LIMIT),
     mood: whole(1, 5).nullable(),
     feelings: list(choice(FEELINGS), FEELINGS.length),

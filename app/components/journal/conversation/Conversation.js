@@ -1,12 +1,13 @@
 import { averageMood, journalDays } from '#domain/journal/entries.js';
 import { latestReflections } from '#domain/journal/thread.js';
 import noop from 'lodash/noop.js';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../../stores/records';
 import { List } from '../../../ui';
 import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
+import { useReveal } from './useReveal';
 
 /** From the foot of the screen upwards: each day's entries, the latest first, and then its heading. */
 const rowsOf = (entries) => journalDays(entries).flatMap((day) => [...[...day.entries].reverse(), day]);
@@ -19,17 +20,7 @@ export function Conversation({ entries, partial, openId, on, footer, listRef }) 
   const reflectionOf = useMemo(() => latestReflections(reflections), [reflections]);
   const rows = useMemo(() => rowsOf(entries), [entries]);
 
-  // A reflection grows upwards and can be taller than the screen, so one that opens is shown from its beginning.
-  const openReflection = reflectionOf.get(openId)?.id;
-  const seen = useRef(openReflection);
-  useEffect(() => {
-    if (seen.current === openReflection) return;
-    seen.current = openReflection;
-    const index = rows.findIndex(({ id }) => id === openId);
-    if (!openReflection || index < 0) return;
-    const afterLayout = setTimeout(() => listRef.current?.scrollToIndex({ index, viewPosition: 1 }), 150);
-    return () => clearTimeout(afterLayout);
-  }, [openReflection, openId, rows, listRef]);
+  const placeReflection = useReveal({ listRef, rows, openId, reflectionId: reflectionOf.get(openId)?.id });
 
   const draw = ({ item }) =>
     item.day ? (
@@ -38,7 +29,13 @@ export function Conversation({ entries, partial, openId, on, footer, listRef }) 
         {...(!partial && { count: item.entries.length, average: averageMood(item.entries) })}
       />
     ) : (
-      <EntryRow entry={item} reflection={reflectionOf.get(item.id)} open={item.id === openId} on={on} />
+      <EntryRow
+        entry={item}
+        reflection={reflectionOf.get(item.id)}
+        open={item.id === openId}
+        on={on}
+        onReflectionLayout={placeReflection}
+      />
     );
 
   return (

@@ -25,7 +25,7 @@ function Actions({ entry }) {
 }
 
 /** An entry and its reflection. Only the `open` one shows its actions and its whole reflection. */
-export const EntryRow = memo(function EntryRow({ entry, reflection, open, on }) {
+export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, onReflectionLayout }) {
   const toggle = () => on.open(open ? null : entry.id);
   const outdated = Boolean(reflection) && isOutdated(reflection.data, entry.data);
   const sortable = Boolean(entry.data.text?.trim()) && (!reflection || outdated);
@@ -41,7 +41,12 @@ export const EntryRow = memo(function EntryRow({ entry, reflection, open, on }) 
       />
       {reflection && !open && <ReflectionPreview reflection={reflection} outdated={outdated} onPress={toggle} />}
       {reflection && open && (
-        <Reflection reflection={reflection} outdated={outdated} onAnswer={() => on.write({ replyTo: reflection.id })} />
+        <Reflection
+          reflection={reflection}
+          outdated={outdated}
+          onLayout={onReflectionLayout}
+          onAnswer={() => on.write({ replyTo: reflection.id })}
+        />
       )}
       {sortable && <SortButton entry={entry} shown={open} again={outdated} onCrisis={on.crisis} />}
     </Stack>

@@ -30,14 +30,14 @@ function Outdated() {
   );
 }
 
-export function Reflection({ reflection, outdated, onAnswer }) {
+export function Reflection({ reflection, outdated, onAnswer, onLayout }) {
   const t = useT();
   const name = useCompanionName();
   const { summary, feelings, inHands, outOfHands, question, engine } = reflection.data;
   const say = (key) => t(`journal.reflection.${key}`);
 
   return (
-    <Card testID="reflection" style={[styles.reply, styles.whole]}>
+    <Card testID="reflection" onLayout={onLayout} style={[styles.reply, styles.whole]}>
       <Inline gap={0} style={styles.top}>
         <Companion pose="listening" size={40} />
         <Text heading variant="headline" style={styles.name}>
@@ -75,13 +75,13 @@ export function Reflection({ reflection, outdated, onAnswer }) {
   );
 }
 
-/** A reflection folded to its opening words. */
+/** A reflection folded to its step. */
 export function ReflectionPreview({ reflection, outdated, onPress }) {
   const t = useT();
   const { card } = useColors();
   return (
     <Tap
-      label={t('journal.reflection.open', { summary: reflection.data.summary })}
+      label={t('journal.reflection.open', { step: reflection.data.step })}
       onPress={onPress}
       style={[styles.reply, styles.preview, { backgroundColor: card }]}
     >
@@ -89,7 +89,7 @@ export function ReflectionPreview({ reflection, outdated, onPress }) {
       <Stack gap={2} style={styles.words}>
         {outdated && <Outdated />}
         <Text variant="callout" tone="secondary" numberOfLines={2}>
-          {reflection.data.summary}
+          {reflection.data.step}
         </Text>
       </Stack>
       <Icon name="chevron-down" size={16} tone="secondary" />

@@ -10,7 +10,8 @@ import { consent, ConsentSheet } from './Consent';
 /** "Help me sort this". It stays mounted while it is not `shown`, so that a request outlives a look at another entry. */
 export function SortButton({ entry, shown, again, onCrisis }) {
   const t = useT();
-  const task = useAiTask('reflect');
+  // After an undone delete, the server must hear of the entry again before it will reflect on it.
+  const task = useAiTask('reflect', { syncFirst: true });
   const [asking, setAsking] = useState(false);
   const { text, replyTo } = entry.data;
   const worrying = useMemo(() => shown && suggestsCrisis(text), [shown, text]);
