@@ -1,8 +1,8 @@
 import { canOrganize, reviewSuggestsCrisis, sessionNotes } from '#domain/reviews/day.js';
-import { indexSubjects } from '#domain/subjects.js';
 import { useRecords } from '../../stores/records';
 import { Stack, Text, useT } from '../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../ai';
+import { useSubjects } from '../subjects';
 import { Summary } from './Summary';
 
 /** "Organize with AI" for a `useReviewForm` and that day's sessions, with its latest result. */
@@ -10,10 +10,10 @@ export function Organize({ form, sessions, onCrisis, onResult }) {
   const t = useT();
   // The server drops a result whose review it believes deleted, so it has to hear of a review written anew.
   const task = useAiTask('organize', { syncFirst: true });
-  const subjects = useRecords('subject');
+  const subjects = useSubjects();
   const summary = useRecords('reviewSummary').findLast(({ data }) => data.sourceId === form.id);
   const { wentWell, improve } = form.values;
-  const day = { wentWell, improve, sessions: sessionNotes(sessions, indexSubjects(subjects)) };
+  const day = { wentWell, improve, sessions: sessionNotes(sessions, subjects) };
 
   async function organize() {
     const saved = await form.save();

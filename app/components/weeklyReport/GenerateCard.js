@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { addDays, weekOf } from '#domain/dates.js';
 import { summarizeWeek } from '#domain/reviews/week.js';
 import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
-import { indexSubjects } from '#domain/subjects.js';
 import { records, useRecords } from '../../stores/records';
 import { Card, go, IconButton, Inline, Stack, Text, useFormat, useT, useToday } from '../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../ai';
+import { useSubjects } from '../subjects';
 import { useWeekName } from './useWeekName';
 
 export function GenerateCard() {
@@ -16,6 +16,7 @@ export function GenerateCard() {
   const navigation = useNavigation();
   const weekName = useWeekName();
   const sessions = useRecords('session');
+  const subjects = useSubjects();
   const task = useAiTask('weekly-report');
   const [picked, setPicked] = useState(null);
 
@@ -36,7 +37,7 @@ export function GenerateCard() {
       day: monday,
       today,
       sessions,
-      subjects: indexSubjects(records.list('subject')),
+      subjects,
       plans: records.list('plan'),
       entries: [...records.list('mood'), ...records.list('review')],
     });
