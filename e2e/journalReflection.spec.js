@@ -109,6 +109,19 @@ test('the crisis flag in a reply shows the same message', async ({ page }) => {
   await expect(page.getByRole('dialog')).toContainText(CRISIS_TITLE);
 });
 
+test('a double tap on Save does not close the crisis message', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/companion');
+  await composer(page).fill('I want to die');
+  const { x, y, width, height } = await button(page, 'Save entry').boundingBox();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let taps = 0; taps < 2; taps++) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.clock.runFor(200);
+    await expect(shown(page, CRISIS_TITLE)).toBeVisible();
+  }
+});
+
 test('J6: exam hyperbole brings no crisis message', async ({ page }) => {
   await page.goto('/companion');
   for (const text of ['I am not skilled at this', 'this homework is killing me', '必死に勉強した']) {

@@ -1,7 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button, Sheet, Stack, Text, useT } from '../../ui';
 import { Companion } from '../companion';
 import { HelpLines } from './HelpLines';
+
+/** The second half of a double tap on Save must not close the message unread. */
+const HOLD_MS = 800;
 
 // Fixed words, with nothing of the entry in them. That they were shown is not stored, logged or sent anywhere.
 
@@ -40,13 +44,20 @@ export function CrisisMessage() {
 /** The message over a screen, where it could otherwise be scrolled out of sight. */
 export function CrisisSheet({ onClose }) {
   const t = useT();
+  const [held, setHeld] = useState(true);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const timeout = setTimeout(() => setHeld(false), HOLD_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
-    <Sheet title={t('help.crisis.title')} onClose={onClose}>
+    <Sheet title={t('help.crisis.title')} onClose={() => held || onClose()}>
       <Stack style={styles.centre}>
         <Companion pose="listening" size={72} />
       </Stack>
       <Words />
-      <Button kind="outlined" label={t('common.close')} onPress={onClose} />
+      <Button kind="outlined" label={t('common.close')} disabled={held} onPress={onClose} />
     </Sheet>
   );
 }
