@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { useFocusLockNotice } from '../components/focusLock';
 import { TimerKeeper } from '../components/timer';
 import { describePage } from '../device/page';
 import { useColors, useLayout, useT } from '../ui';
@@ -16,6 +17,7 @@ export function Navigation({ tabs }) {
   const colors = useColors();
   const { rail } = useLayout();
   const signedIn = tabs.length > 1;
+  useFocusLockNotice();
   const linking = useMemo(() => createLinking(tabs), [tabs]);
   const theme = useMemo(() => navigationTheme(colors), [colors]);
 

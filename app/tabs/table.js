@@ -31,6 +31,6 @@ export const SIGNED_IN = [
   tab('companion', 'chatbubble-ellipses', journal, companion, mood, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),
   tab('settings', 'settings', settings, subjects, transfer, subscription, privacy, focusLock),
-].filter(({ routes }) => routes.length);
+];
 
 export const SIGNED_OUT = [tab('account', 'person', account)];

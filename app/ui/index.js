@@ -5,7 +5,7 @@ export { DateField, TimeField } from './DateField';
 export { Field, Labelled, SearchField } from './Field';
 export { useFormat } from './format';
 export { FormFooter } from './FormFooter';
-export { translate, useT } from './i18n';
+export { translate, translator, useT } from './i18n';
 export { Icon } from './Icon';
 export { useLayout, useTextScale } from './layout';
 export { go, goBack, useCurrentPath } from './links';

@@ -1,3 +1,4 @@
+import { endOf } from '#domain/sessions/range.js';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../stores/records';
 import {
@@ -17,6 +18,8 @@ import {
 } from '../../ui';
 import { Greeting } from '../companion';
 import { FollowUpRow, useFollowUps } from '../followUps';
+import { AfterSessionMood } from '../mood';
+import { ActivePlans } from '../plans';
 import { SessionRow } from '../sessions';
 import { SubjectSetUp } from '../subjects';
 import { SyncStatus } from '../sync';
@@ -24,6 +27,7 @@ import { useStartTimer } from '../timer';
 import { Today } from './Today';
 
 const SHOWN = 3;
+const JUST_NOW_MS = 10 * 60_000;
 
 function SearchBar() {
   const t = useT();
@@ -65,8 +69,15 @@ function RecentSessions() {
   );
 }
 
+/** The id of a session that ended in the last few minutes. */
+function useJustStudied() {
+  const latest = useRecords('session').at(-1);
+  return latest && Math.abs(Date.now() - endOf(latest)) < JUST_NOW_MS ? latest.id : null;
+}
+
 export function HomeScreen() {
   const t = useT();
+  const justStudied = useJustStudied();
   return (
     <Screen
       wide
@@ -77,13 +88,15 @@ export function HomeScreen() {
       <Columns
         left={
           <>
-            <Greeting />
+            <Greeting glad={Boolean(justStudied)} />
             <SubjectSetUp />
             <Today />
+            {justStudied && <AfterSessionMood sessionId={justStudied} />}
           </>
         }
         right={
           <>
+            <ActivePlans />
             <FollowUps />
             <RecentSessions />
             <Section title={t('home.more')}>

@@ -11,7 +11,12 @@ export function SessionRow({ session, dated, onPress, active }) {
   const { subjectId, startAt, durationSec, depth, content, page } = session.data;
   const subject = useSubjects().of(subjectId);
   const when = dated ? `${format.day(dayOf(startAt))} ${format.time(startAt)}` : format.time(startAt);
-  const facts = [content && nameOf(subject), when, t(`sessions.depths.${depth}`), page && t('sessions.page', { page })];
+  const facts = [
+    content && nameOf(subject),
+    when,
+    !dated && t(`sessions.depths.${depth}`),
+    page && t('sessions.page', { page }),
+  ];
 
   return (
     <Row

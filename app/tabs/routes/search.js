@@ -1,1 +1,3 @@
-export default [];
+import { SearchScreen } from '../../components/search';
+
+export default [{ path: '/search', title: 'search.title', screen: SearchScreen }];
