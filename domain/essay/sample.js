@@ -4,7 +4,7 @@ export const SAMPLE = {
   wordRange: { min: 80, max: 100 },
   essay: `I think it is better to study with friends. I have two reasons.
 
-First, my friends is good at different subjects, so we can share many informations. Yesterday I go to the library with Ken, and he explained a difficult math problem to me. Second, studying together keeps me motivated. When I study alone, I often look at my phone and loose my concentration. However, if a friend is working hard next to me, I want to work hard too.
+First, my friends is good at different subjects, so we can share many informations. Yesterday I go to the library with Ken, and he explained a difficult math problem to me. Second, studying together keeps me motivated. When I study alone, I often look at my phone and lose my concentration. However, if a friend is working hard next to me, I want to work hard too.
 
 For these reasons, I beleive that studying with friends is a effective way to learn.`,
 };

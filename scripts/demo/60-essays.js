@@ -2,6 +2,8 @@
 import { toInstant } from '#domain/dates.js';
 import { choicesId, inSentence, starId } from '#domain/essay/corrections.js';
 import { PROMPTS } from '#domain/essay/prompts.js';
+import { correctionCard, correctionCardId, CORRECTIONS_DECK_ID } from '#domain/vocabulary/corrections.js';
+import { newCard } from '#domain/vocabulary/schedule.js';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const DAY_MS = 86_400_000;
@@ -80,9 +82,12 @@ export default async function essays({ now, newId, post }) {
   const [{ id, data }] = made;
   const choices = Object.fromEntries(data.corrections.map(({ start }) => [start, 'accepted']));
   made.push({ type: 'essayChoices', id: choicesId(id), data: { sourceId: id, choices } });
+  made.push({ type: 'deck', id: CORRECTIONS_DECK_ID, data: { name: 'Essay corrections', language: 'English' } });
   for (const correction of data.corrections.slice(0, 3)) {
     const saved = inSentence(data.essay, data.corrections, choices, correction);
     made.push({ type: 'savedCorrection', id: starId(id, correction), data: { ...saved, createdAt: data.createdAt } });
+    const card = newCard(CORRECTIONS_DECK_ID, correctionCard(saved), now);
+    made.push({ type: 'card', id: correctionCardId(starId(id, correction)), data: card });
   }
   // The earlier dates must be stamped later than the server's own copies, or those would win.
   await sleep(2);

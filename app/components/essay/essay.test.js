@@ -20,13 +20,21 @@ const first = gradeRecord(1, { essay: 'I has a old pen. It is blue.', edits: EDI
 const second = gradeRecord(2, { essay: 'I have a old pen. It is blue.', edits: [EDITS[1]], score: 60, revises: 1 });
 const third = gradeRecord(3, { essay: 'I have an old pen. It is blue.', score: 75, revises: 2 });
 
-const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+// Queries and the stack's animation report on timers, which must run inside `act`.
+const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+
+async function press(name, role = 'button') {
+  await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+  await settle();
+}
+
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const essayText = () => screen.getByLabelText('Your essay').props.value;
 
 async function open(link, grades = []) {
   await setUpDevice({ records: grades });
   await renderApp(link);
+  await settle();
 }
 
 test('grades what is typed, with its word range, and shows the result', async () => {

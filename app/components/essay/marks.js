@@ -1,6 +1,8 @@
 import { Fragment } from 'react';
 import { Text, useColors, useT } from '../../ui';
 
+const THIN_SPACE = '\u2009';
+
 // The ground is a thin wash of the colour, so that the text on it keeps its contrast. Each kind of mark also has its
 // own line, since colour alone would not tell them apart for everyone.
 function Washed({ fill, line, style, ...props }) {
@@ -23,10 +25,11 @@ export const Added = (props) => <Washed bold fill="goodFill" line="none" {...pro
 /** A text with what `changesBetween` found marked in it. */
 export const Changes = ({ changes, ...props }) => (
   <Text selectable {...props}>
-    {changes.map(({ same, removed, added }, index) => (
+    {changes.map(({ same, removed = '', added }, index) => (
       <Fragment key={index}>
         {same}
         {removed ? <Removed>{removed}</Removed> : null}
+        {added && /\S$/.test(removed) ? THIN_SPACE : null}
         {added ? <Added>{added}</Added> : null}
       </Fragment>
     ))}

@@ -15,7 +15,13 @@ jest.mock('../../device/focusLock', () => ({
   focusLockModule: () => mockModule,
 }));
 
-const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+// Queries and the stack's animation report on timers, which must run inside `act`.
+const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+
+async function press(name, role = 'button') {
+  await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+  await settle();
+}
 
 /** Comes back from system settings, where the service's switch was set. */
 const returnWith = (permitted) =>

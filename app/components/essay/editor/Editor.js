@@ -2,6 +2,7 @@ import { isGradedBy, requestOf, taskFields } from '#domain/essay/draft.js';
 import { ESSAY_LIMIT, essayRequest, PROMPT_LIMIT } from '#domain/essay/grading.js';
 import { SAMPLE } from '#domain/essay/sample.js';
 import { costOf } from '#domain/quota.js';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { readClipboard } from '../../../device/clipboard';
 import { Button, ButtonRow, Field, Notice, Stack, Text, toast, useT } from '../../../ui';
@@ -38,6 +39,10 @@ export function Editor({ draft, shown, task, onGrade }) {
   const isBlank = !draft.essay.trim();
   const isGraded = shown && isGradedBy(shown.data, request);
   const isRevision = request.previousId && !isGraded && !isBlank;
+
+  // A refusal is about the text that was sent, so it goes when the text changes.
+  const forgetProblem = useEffectEvent(() => task.problem && task.reset());
+  useEffect(() => void forgetProblem(), [draft.essay]);
 
   function grade() {
     Keyboard.dismiss();

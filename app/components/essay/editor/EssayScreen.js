@@ -12,14 +12,16 @@ import { Grade } from '../result/Grade';
 import { Editor } from './Editor';
 import { RecentGrades } from './RecentGrades';
 
-/** Runs `effect` each time that `count` goes up, waiting until the screen is in front. */
+const LAYOUT_MS = 80;
+
+/** Runs `effect` each time that `count` goes up, once the screen is in front and has been laid out anew. */
 function useOnRise(count, effect) {
   const focused = useIsFocused();
   const seen = useRef(count);
   useEffect(() => {
     if (!focused || seen.current === count) return;
     seen.current = count;
-    effect();
+    setTimeout(effect, LAYOUT_MS);
   });
 }
 
@@ -33,10 +35,7 @@ export function EssayScreen() {
   const scroller = useRef(null);
   const editorHeight = useRef(0);
 
-  useOnRise(draft.fills, () => {
-    scroller.current?.scrollTo({ y: 0 });
-    if (!task.busy) task.reset();
-  });
+  useOnRise(draft.fills, () => scroller.current?.scrollTo({ y: 0 }));
   useOnRise(arrivals, () => !wide && scroller.current?.scrollTo({ y: editorHeight.current + GUTTER }));
 
   async function grade(request) {

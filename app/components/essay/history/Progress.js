@@ -11,16 +11,18 @@ import { changeWords } from '../result/CorrectionRow';
 
 const TREND_LENGTH = 20;
 const MOST_VALUES_WRITTEN = 8;
+const MOST_DATES_WRITTEN = 4;
 
 function Trend({ grades }) {
   const t = useT();
   const format = useFormat();
   const [trait, setTrait] = useState(null);
   const nameOf = (key) => t(key ? `essay.traits.${key}` : 'essay.score');
-  const points = grades.map(({ data }) => ({
-    label: format.shortDay(dayOf(data.createdAt)),
-    value: trait ? data.traits?.[trait]?.score : data.score,
-  }));
+  const points = grades.map(({ data }, index) => {
+    const name = format.shortDay(dayOf(data.createdAt));
+    const labelled = grades.length <= MOST_DATES_WRITTEN || index === 0 || index === grades.length - 1;
+    return { name, label: labelled ? name : '', value: trait ? data.traits?.[trait]?.score : data.score };
+  });
 
   return (
     <Stack gap={6}>

@@ -58,7 +58,7 @@ export function Feedback({ grade, previous }) {
         </Section>
       )}
       {scored.length > 0 && (
-        <Section title={t('essay.traitsTitle')}>
+        <Section title={t('essay.traitsTitle')} note={t('essay.notAverage')}>
           {scored.map((key) => (
             <Trait key={key} name={t(`essay.traits.${key}`)} {...traits[key]} change={changes[key]} />
           ))}

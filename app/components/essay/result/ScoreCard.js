@@ -5,6 +5,8 @@ import { RadarChart } from '../../../ui/charts';
 import { ScoreChange, signed } from '../marks';
 
 const TOP_SCORE = 100;
+// Turned by one place, so that the shortest names stand at the radar's sides, where a phone has the least room.
+const AXES = [TRAITS.at(-1), ...TRAITS.slice(0, -1)];
 const SPANS = BANDS.map(({ from }, index) => ({ from, width: (BANDS[index - 1]?.from ?? TOP_SCORE) - from })).reverse();
 
 /** The five bands, each as wide as its scores, filled as far as this one. */
@@ -28,7 +30,7 @@ export function ScoreCard({ grade, previous }) {
   const { score, traits } = grade.data;
   const band = bandOf(score);
   const change = previous && score - previous.data.score;
-  const axes = TRAITS.filter((key) => traits?.[key]).map((key) => ({
+  const axes = AXES.filter((key) => traits?.[key]).map((key) => ({
     label: t(`essay.traits.${key}`),
     value: traits[key].score,
   }));
