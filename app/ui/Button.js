@@ -10,6 +10,7 @@ import { RADIUS, TOUCH, useColors } from './theme';
 /** `kind` is filled, outlined or plain. `name` is a fuller accessible name, where the label alone is ambiguous. */
 export function Button({ label, name, icon, kind = 'filled', destructive, large, busy, disabled, style, ...props }) {
   const colors = useColors();
+  const { cramped } = useLayout();
   const filled = kind === 'filled' && !destructive;
   const tone = filled ? 'onButton' : destructive ? 'error' : 'primary';
   const ground = filled ? { backgroundColor: colors.button } : kind !== 'plain' && { borderColor: colors.border };
@@ -23,7 +24,7 @@ export function Button({ label, name, icon, kind = 'filled', destructive, large,
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden size={16} color={colors[tone]} />}
-      {icon && !busy && <Icon name={icon} size={large ? 22 : 18} tone={tone} />}
+      {icon && !busy && !cramped && <Icon name={icon} size={large ? 22 : 18} tone={tone} />}
       <Text center tone={tone} variant={kind === 'plain' ? 'body' : 'headline'}>
         {label}
       </Text>

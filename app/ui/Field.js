@@ -5,7 +5,7 @@ import { IconButton } from './Button';
 import { useInsetColor } from './Card';
 import { useT } from './i18n';
 import { Icon } from './Icon';
-import { useTextScale } from './layout';
+import { useLayout, useTextScale } from './layout';
 import { Text, TYPE } from './Text';
 import { RADIUS, TOUCH, useColors } from './theme';
 
@@ -83,12 +83,13 @@ export function Field({ label, hideLabel, value = '', onChange, onSubmit, error,
 
 export function SearchField({ label, value, onChange, ...props }) {
   const t = useT();
+  const { cramped } = useLayout();
   return (
     <Field
       hideLabel
       role="searchbox"
       label={label}
-      placeholder={label}
+      placeholder={cramped ? t('common.search') : label}
       value={value}
       onChange={onChange}
       enterKeyHint="search"

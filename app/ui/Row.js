@@ -29,7 +29,7 @@ export function Row({ title, detail, value, icon, left, right, aside, to, onPres
       style={[styles.row, aside && styles.words, active && { backgroundColor: colors.tint }]}
       {...props}
     >
-      {icon ? <Icon name={icon} tone={tone} /> : left}
+      {icon ? !cramped && <Icon name={icon} tone={tone} /> : left}
       <View style={styles.words}>
         <Text tone={tone}>{title}</Text>
         {detail ? (

@@ -13,7 +13,7 @@ export function Sheet({ title, onClose, children }) {
         style={[styles.sheet, { backgroundColor: background, borderColor: border }]}
         contentContainerStyle={styles.content}
       >
-        <Text heading center variant="headline">
+        <Text heading center variant="headline" maxScale={1.5}>
           {title}
         </Text>
         {children}
