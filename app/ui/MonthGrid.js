@@ -55,7 +55,7 @@ export function MonthGrid({ month, onMonthChange, range, selected, onSelect, des
     <View style={styles.grid}>
       <Inline spread>
         {onMonthChange && <IconButton icon="chevron-back" label={t('common.previousMonth')} onPress={turn(-1)} />}
-        <Text heading center variant="headline">
+        <Text heading center variant="headline" style={styles.name}>
           {format.month(month)}
         </Text>
         {onMonthChange && <IconButton icon="chevron-forward" label={t('common.nextMonth')} onPress={turn(1)} />}
@@ -78,6 +78,7 @@ export function MonthGrid({ month, onMonthChange, range, selected, onSelect, des
 
 const styles = StyleSheet.create({
   grid: { gap: 3 },
+  name: { flex: 1 },
   week: { flexDirection: 'row' },
   cell: { width: `${100 / 7 - 0.8}%`, marginHorizontal: '0.39%' },
   day: {

@@ -4,6 +4,8 @@ import { currentLanguage, useLanguage } from '../stores/language';
 import { translations } from './translations';
 
 const i18n = new I18n(translations, { defaultLocale: 'en' });
+// Japanese has one form for every count.
+i18n.pluralization.register('ja', (_, count) => (count === 0 ? ['zero', 'other'] : ['other']));
 
 export const translator = memoize((locale) => (key, values) => i18n.t(key, { ...values, locale }));
 
