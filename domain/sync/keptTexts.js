@@ -5,9 +5,15 @@ import { RECORD_TYPES } from '../records/index.js';
 const keptFieldsOf = (record) => (record && !record.deleted ? RECORD_TYPES[record.type]?.keptFields : undefined);
 
 /** Names the version of a record's text. Undefined for a record with no text to keep. */
-export function textVersion(record) {
+function textVersion(record) {
   const fields = keptFieldsOf(record);
   return fields && derivedId(...fields.map((field) => record.data[field] ?? ''));
+}
+
+/** The version of the text that an edit started from: the one `opened`, if the edit replaces text that came since. */
+export function baseOf(edit, stored, opened = stored) {
+  const replacesUnseen = (name) => ![opened.data[name], edit.data[name]].includes(stored.data[name]);
+  return textVersion(keptFieldsOf(stored)?.some(replacesUnseen) ? opened : stored);
 }
 
 /** Whether a change and the stored version are texts from two devices. It needs no `data`. */

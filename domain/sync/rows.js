@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
-import { textVersion } from './keptTexts.js';
+import { baseOf } from './keptTexts.js';
 import { finalStamp } from './stamps.js';
 
 // A device keeps each record in a row, `{record, unsent?}`. `unsent` is there until the server has taken it:
@@ -11,13 +11,13 @@ import { finalStamp } from './stamps.js';
 export const tombstoneOf = ({ type, id }, updatedAt) => ({ type, id, updatedAt, deleted: true, data: {} });
 
 /** The row for an edit made on this device. `opened` is the version that the user had in front of them. */
-export function editedRow(previous, record, opened = previous?.record) {
+export function editedRow(previous, record, opened) {
   const unsent = previous?.unsent;
   return {
     record,
     unsent: {
       own: true,
-      base: unsent?.own ? unsent.base : textVersion(opened),
+      base: unsent?.own ? unsent.base : baseOf(record, previous?.record, opened),
       fresh: true,
       after: unsent?.fresh ? unsent.after : previous?.record.updatedAt,
     },

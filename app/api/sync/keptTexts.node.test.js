@@ -68,6 +68,18 @@ test('text that arrives while a form is open is kept when the form is saved', as
   assert.deepEqual(keptOn(one), [{ text: 'From the tablet' }]);
 });
 
+test('a form that leaves alone the text that arrived meanwhile keeps nothing', async () => {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  const opened = await one.store.save(session());
+  await syncInTurn(one, two);
+  await change(two, opened, { notes: 'From the tablet' });
+  await syncInTurn(two, one);
+  await one.store.save({ ...opened, data: { content: 'From the form' }, opened });
+  await one.sync();
+  assert.deepEqual([one.store.get(opened.id).data.notes, keptOn(one)], ['From the tablet', []]);
+});
+
 test('one record made on two devices, as a day’s review is, keeps the losing text', async () => {
   const account = await newAccount();
   const [one, two] = [await account.device(), await account.device()];
