@@ -30,6 +30,7 @@ test('a set on two texts is saved, and can be answered offline', async ({ page, 
   await context.setOffline(true);
   await button(page, 'Back').click();
   await expect(button(page, /Needs connection/)).toBeDisabled();
+  await button(page, /Saved sets/).click();
   await button(page, /English reading.*2 questions/).click();
   await expect(shown(page, first.explanation)).toHaveCount(0);
   await choose(page, first.stem, first.answer);

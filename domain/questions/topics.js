@@ -45,13 +45,14 @@ function fromCards(decks, cards) {
 
 /**
  * What the built-in engine would make of a subject: `{topic, cards?}`, or `{refusal}`. The app asks before
- * Generate, and the server before it reserves credits. A topic's name comes before a deck's.
+ * Generate, and the server before it reserves credits. A deck that has enough cards comes before a topic.
  */
 export function builtInTopic(subject, { decks, cards }) {
   const key = nameKey(subject);
   const wordDecks = decks.filter(({ id }) => id !== CORRECTIONS_DECK_ID);
-  const topic = BUILT_IN_TOPICS.find((name) => NAMES[name].includes(key));
-  if (topic) return topic === 'cards' ? fromCards(wordDecks, cards) : { topic };
   const named = wordDecks.filter(({ data }) => nameKey(data.name) === key);
-  return named.length ? fromCards(named, cards) : { refusal: 'unsupported_subject' };
+  const fromDeck = named.length ? fromCards(named, cards) : { refusal: 'unsupported_subject' };
+  const topic = BUILT_IN_TOPICS.find((name) => NAMES[name].includes(key));
+  if (fromDeck.topic || !topic) return fromDeck;
+  return topic === 'cards' ? fromCards(wordDecks, cards) : { topic };
 }

@@ -27,6 +27,12 @@ test('a deck needs five cards, and corrections and cards of a deleted deck do no
     assert.deepEqual(topicOf('Vocabulary', cards), { refusal: 'too_few_cards' });
 });
 
+test('a deck named like a topic is what is asked about, once it has enough cards', () => {
+  const topicWith = (pairs) =>
+    builtInTopic('TOEIC', { decks: [{ id: 'own', data: { name: 'TOEIC' } }], cards: cardsIn('own', pairs) }).topic;
+  assert.deepEqual([topicWith(FIVE), topicWith(FIVE.slice(1))], ['cards', 'reading']);
+});
+
 test('cards that could pass for one another are left out, and a plain copy counts once', () => {
   const alike = [
     ['big', 'large, important'],

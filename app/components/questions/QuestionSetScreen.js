@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { Fragment, useRef } from 'react';
 import { useDraft } from '../../stores/drafts';
 import { records, useRecord } from '../../stores/records';
-import { Button, Empty, go, IconButton, Notice, Screen, toast, trySaving, useT } from '../../ui';
+import { Button, Empty, goBack, IconButton, Notice, Screen, toast, trySaving, useT } from '../../ui';
 import { AiFootnote } from '../ai';
 import { Material } from './Material';
 import { Question } from './Question';
@@ -20,7 +20,7 @@ function QuestionSet({ set }) {
     trySaving(async () => {
       const undo = await records.remove(set.id);
       setChosen(null);
-      go('/tools/questions');
+      goBack();
       toast(t('questions.deleted'), { undo });
     });
 

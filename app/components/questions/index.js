@@ -1,2 +1,3 @@
 export { QuestionSetScreen } from './QuestionSetScreen';
 export { QuestionsScreen } from './QuestionsScreen';
+export { SavedSetsScreen } from './SavedSetsScreen';

@@ -9,9 +9,8 @@ export function MatrixTab({ sessions }) {
   const format = useFormat();
   const { medians, rows } = matrixOf(useSubjectTotals(sessions));
   const wordsOf = ({ seconds, depth }) => ({ time: format.duration(seconds), depth: depth.toFixed(1) });
-  const points = rows.map((row, index) => ({
+  const points = rows.map((row) => ({
     ...row,
-    number: index + 1,
     x: row.seconds,
     y: row.depth,
     text: t('stats.matrix.point', wordsOf(row)),

@@ -1,6 +1,6 @@
 import { textLength } from '#domain/text.js';
 import { StyleSheet } from 'react-native';
-import { Card, Stack, Text, useT } from '../../ui';
+import { Card, Stack, Text, useLayout, useT } from '../../ui';
 
 const LONGEST_LARGE_TERM = 14;
 
@@ -21,11 +21,12 @@ function Lines({ title, lines }) {
 /** A card's term and, once it is `turned`, everything else. The reading is on the back, as it is part of the answer. */
 export function CardFace({ card, turned }) {
   const t = useT();
+  const { cramped } = useLayout();
   const { term, reading, meaning, examples, collocations } = card;
   return (
     <Stack aria-live="polite">
       <Card style={styles.front}>
-        <Text center variant={textLength(term) > LONGEST_LARGE_TERM ? 'title' : 'large'}>
+        <Text center variant={cramped || textLength(term) > LONGEST_LARGE_TERM ? 'title' : 'large'}>
           {term}
         </Text>
         {turned && reading ? (

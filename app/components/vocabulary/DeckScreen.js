@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useRecord } from '../../stores/records';
 import { Button, ButtonRow, Empty, go, IconButton, List, Grouped, Row, Screen, Stack, useT, useToday } from '../../ui';
+import { RejectedMark } from '../sync';
 import { Gone } from './Gone';
 import { useCards } from './useCards';
 
@@ -41,9 +42,16 @@ export function DeckScreen({ route }) {
         data={byTerm}
         ListHeaderComponent={header}
         ListEmptyComponent={<Empty title={t('vocabulary.noCards')} message={t('vocabulary.noCardsHint')} />}
-        renderItem={({ item: { id, data }, index }) => (
+        renderItem={({ item: card, index }) => (
           <Grouped first={index === 0} last={index === byTerm.length - 1}>
-            <Row title={data.term} detail={data.meaning} lines={2} to={`/vocabulary/${deckId}/cards/${id}`} />
+            <Row
+              title={card.data.term}
+              detail={card.data.meaning}
+              lines={2}
+              to={`/vocabulary/${deckId}/cards/${card.id}`}
+            >
+              <RejectedMark record={card} />
+            </Row>
           </Grouped>
         )}
       />

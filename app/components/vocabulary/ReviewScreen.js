@@ -1,6 +1,6 @@
 import { dayOf } from '#domain/dates.js';
 import { answerCard, dueCards } from '#domain/vocabulary/schedule.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { haptics } from '../../device/haptics';
 import { records } from '../../stores/records';
 import { Button, Empty, goBack, Screen, Text, trySaving, useFormat, useT, useToday } from '../../ui';
@@ -25,6 +25,7 @@ export function ReviewScreen({ route }) {
   const t = useT();
   const cards = useCards(route.params?.deck);
   const due = dueCards(cards, useToday());
+  const scroll = useRef(null);
   const [turnedId, setTurnedId] = useState(null);
   // A turned card stays in front even when a sync brings one that is due sooner.
   const turned = due.find(({ id }) => id === turnedId);
@@ -36,6 +37,7 @@ export function ReviewScreen({ route }) {
       haptics.tap();
       await records.save({ type: 'card', id: card.id, data: answerCard(card.data, choice, Date.now()) });
       setTurnedId(null);
+      scroll.current?.scrollTo({ y: 0, animated: false });
     });
 
   const footer = turned ? (
@@ -44,7 +46,7 @@ export function ReviewScreen({ route }) {
     <Button large label={t('vocabulary.review.show')} onPress={() => setTurnedId(card.id)} />
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} scrollRef={scroll}>
       <Text center variant="footnote" tone="secondary">
         {t('vocabulary.review.left', { count: due.length })}
       </Text>

@@ -1,80 +1,89 @@
+import chunk from 'lodash/chunk.js';
+import orderBy from 'lodash/orderBy.js';
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
-import { Stack } from '../Card';
-import { useColors } from '../theme';
+import Svg, { Circle, Rect } from 'react-native-svg';
+import { RADIUS, useColors } from '../theme';
 import { ChartText, Figure } from './Figure';
-import { percent, spread } from './geometry';
-import { Badge, BADGE } from './Legend';
+import { withinHalf } from './geometry';
 
-/** Where a value stands, 0 to 1, within its half of an axis that is cut at `split`. */
-function withinHalf(value, split, values) {
-  const [from, to] = value >= split ? [split, Math.max(...values)] : [Math.min(...values), split];
-  return to > from ? (value - from) / (to - from) : 0;
+const DOT = 12;
+
+/** Each point has a line of its own, the highest first, so that no name can cover another. */
+function Quadrant({ label, points }) {
+  const { raised } = useColors();
+  const lines = orderBy(points, 'y', 'desc');
+  const space = (share) => <View style={{ flexGrow: share }} />;
+  return (
+    <View style={styles.quadrant}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Rect width="100%" height="100%" rx={RADIUS.button} fill={raised} />
+        </Svg>
+      </View>
+      <View style={styles.inside}>
+        <ChartText bold center style={styles.title}>
+          {label}
+        </ChartText>
+        {lines.map((point, at) => (
+          <Fragment key={at}>
+            {space((lines[at - 1]?.y ?? 1) - point.y)}
+            <View style={styles.line}>
+              {space(point.x)}
+              <View style={styles.dot}>
+                <Svg width={DOT} height={DOT}>
+                  <Circle cx={DOT / 2} cy={DOT / 2} r={DOT / 2} fill={point.color} />
+                </Svg>
+              </View>
+              <ChartText tone="text" numberOfLines={1}>
+                {point.label}
+              </ChartText>
+              {space(1 - point.x)}
+            </View>
+          </Fragment>
+        ))}
+        {space(lines[lines.length - 1]?.y ?? 1)}
+      </View>
+    </View>
+  );
 }
-
-const Titles = ({ quadrants }) => (
-  <View style={styles.titles}>
-    {quadrants.map(({ label }) => (
-      <ChartText key={label} bold center style={styles.title}>
-        {label}
-      </ChartText>
-    ))}
-  </View>
-);
 
 /**
  * A 2×2 grid cut at `split`, `{x, y}`. `quadrants` are `{label, points}` in reading order from the top left, and a
- * point is `{number, label, x, y, color}`. Points show as numbers, so put a Legend with the same numbers beside it.
+ * point is `{label, x, y, color}`. A long name is cut short, so put a Legend beside it.
  */
 export function MatrixChart({ label, quadrants, split }) {
-  const { raised, border } = useColors();
   const all = quadrants.flatMap(({ points }) => points);
-  const [xs, ys] = [all.map(({ x }) => x), all.map(({ y }) => y)];
-  const corners = quadrants.map((_, at) => ({ left: (at % 2) / 2, top: Math.floor(at / 2) / 2 }));
-  const placed = quadrants.flatMap(({ points }, at) =>
-    spread(
-      points.map((point) => ({ ...point, x: withinHalf(point.x, split.x, xs), y: withinHalf(point.y, split.y, ys) })),
-    ).map(({ x, y, ...point }) => ({
-      ...point,
-      place: { left: percent(corners[at].left + x / 2), top: percent(corners[at].top + (1 - y) / 2) },
-    })),
-  );
-  const filled = quadrants.filter(({ points }) => points.length);
-  const data = filled.map(({ label, points }) => ({ label, text: points.map((point) => point.label).join(', ') }));
+  const along = (axis, point) =>
+    withinHalf(
+      point[axis],
+      split[axis],
+      all.map((other) => other[axis]),
+    );
+  const place = (point) => ({ ...point, x: along('x', point), y: along('y', point) });
+  const data = quadrants
+    .filter(({ points }) => points.length)
+    .map(({ label, points }) => ({ label, text: points.map((point) => point.label).join(', ') }));
 
   return (
     <Figure label={label} data={data} style={styles.figure}>
-      <Stack gap={6}>
-        <Titles quadrants={quadrants.slice(0, 2)} />
-        <View style={styles.grid}>
-          <Svg width="100%" height="100%">
-            {corners.map(({ left, top }, at) => (
-              <Rect
-                key={at}
-                x={percent(left + 0.005)}
-                y={percent(top + 0.005)}
-                width="49%"
-                height="49%"
-                rx={8}
-                fill={raised}
-                stroke={border}
-              />
-            ))}
-          </Svg>
-          {placed.map(({ number, color, place }) => (
-            <Badge key={number} number={number} color={color} style={[styles.badge, place]} />
+      {chunk(quadrants, 2).map((pair, row) => (
+        <View key={row} style={styles.pair}>
+          {pair.map((quadrant) => (
+            <Quadrant key={quadrant.label} label={quadrant.label} points={quadrant.points.map(place)} />
           ))}
         </View>
-        <Titles quadrants={quadrants.slice(2)} />
-      </Stack>
+      ))}
     </Figure>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { width: '100%', maxWidth: 400, alignSelf: 'center' },
-  titles: { flexDirection: 'row', gap: 8 },
-  title: { flex: 1 },
-  grid: { height: 272 },
-  badge: { position: 'absolute', margin: -BADGE / 2 },
+  figure: { gap: 4 },
+  pair: { flexDirection: 'row', gap: 4 },
+  quadrant: { flex: 1, minWidth: 0 },
+  inside: { flexGrow: 1, minHeight: 140, padding: 8 },
+  title: { marginBottom: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', paddingVertical: 1 },
+  dot: { marginRight: 5 },
 });

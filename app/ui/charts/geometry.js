@@ -1,6 +1,3 @@
-import minBy from 'lodash/minBy.js';
-import range from 'lodash/range.js';
-
 export const percent = (fraction) => `${fraction * 100}%`;
 
 /** The point at `turn` (0 to 1, clockwise from the top) on a circle around the origin. */
@@ -26,18 +23,8 @@ export function slicePath(from, to, radius) {
 /** Roughly how many ems a text takes. Kana, kanji and emoji are about twice as wide as Latin letters. */
 export const emsOf = (text) => [...text].reduce((ems, letter) => ems + (letter > '\u2E7F' ? 1 : 0.58), 0);
 
-const SPOTS_ACROSS = 4;
-const SPOTS = range(SPOTS_ACROSS).flatMap((column) =>
-  range(SPOTS_ACROSS).map((row) => ({ x: (column + 0.5) / SPOTS_ACROSS, y: (row + 0.5) / SPOTS_ACROSS })),
-);
-
-/** Moves each point (0 to 1 both ways) to the nearest free spot of a grid, so that equal points stay apart. */
-export function spread(points) {
-  const free = new Set();
-  return points.map((point) => {
-    if (!free.size) SPOTS.forEach((spot) => free.add(spot));
-    const spot = minBy([...free], ({ x, y }) => Math.hypot(x - point.x, y - point.y));
-    free.delete(spot);
-    return { ...point, ...spot };
-  });
+/** Where a value stands, 0 to 1, within its half of an axis that is cut at `split`. A half with no width gives 0.5. */
+export function withinHalf(value, split, values) {
+  const [from, to] = value >= split ? [split, Math.max(...values)] : [Math.min(...values), split];
+  return to > from ? (value - from) / (to - from) : 0.5;
 }
