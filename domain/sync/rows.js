@@ -25,8 +25,9 @@ export function editedRow(previous, record, opened) {
 }
 
 /** A fresh row with the stamp that it keeps from now on, so that sending it twice is the same as sending it once. */
-export function stampedRow({ record, unsent: { fresh: _fresh, after, ...unsent } }, clock) {
-  return { record: { ...record, updatedAt: finalStamp({ updatedAt: record.updatedAt, after }, clock) }, unsent };
+export function stampedRow({ record, unsent: { own, base, after } }, clock) {
+  const updatedAt = finalStamp({ updatedAt: record.updatedAt, after }, clock);
+  return { record: updatedAt === record.updatedAt ? record : { ...record, updatedAt }, unsent: { own, base } };
 }
 
 /** The row for a version that the server once had, and may have lost. */
@@ -34,8 +35,10 @@ export const resentRow = (record) => ({ record, unsent: {} });
 
 export const isWaiting = (row) => Boolean(row.unsent) && !row.record.rejected;
 
-export const changeOf = ({ record, unsent }, device) =>
-  unsent.own ? { ...record, device, base: unsent.base } : record;
+export function changeOf({ record, unsent }, device) {
+  const { type, id, updatedAt, deleted, data } = record;
+  return unsent.own ? { type, id, updatedAt, deleted, data, device, base: unsent.base } : record;
+}
 
 /** Whether the row still holds this version, with no edit since. */
 export const holds = (row, record) => !row.unsent?.fresh && isEqual(row.record, record);

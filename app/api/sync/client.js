@@ -1,6 +1,7 @@
 import { firstBatch, sendingOrder } from '#domain/sync/batches.js';
 import { LIMITS } from '#domain/sync/limits.js';
-import { answeredRow, changeOf, holds, resentRow, stampedRow, takesPulled } from '#domain/sync/rows.js';
+import { answeredRow, changeOf, holds, isWaiting, resentRow, stampedRow, takesPulled } from '#domain/sync/rows.js';
+import { pipeline } from './pipeline.js';
 
 // A reading of the server's clock is older than this only if the app slept, or the device's clock was set meanwhile.
 const CLOCK_TRUSTED_MS = 35_000;
@@ -14,7 +15,7 @@ export function createSyncClient({ table, requests, now, newId }) {
   const allAgain = () => [...rows.values()].filter((row) => !row.unsent).map((row) => resentRow(row.record));
 
   /** Stores what a reply taught. It is dropped if another tab has moved on since the request was made. */
-  const settle = (since, reply, rowsOf) =>
+  const settle = ({ since, reply }, rowsOf) =>
     table.commit(() => {
       const state = table.state();
       if (state.cursor !== since) return undefined;
@@ -28,23 +29,25 @@ export function createSyncClient({ table, requests, now, newId }) {
       return damaged && { rows: allAgain(), state: { device } };
     });
 
-  /** Pulls every page. Gives a reading of the server's clock. */
-  async function pull() {
-    for (;;) {
-      const since = table.state().cursor;
-      const askedAt = now();
-      const reply = await requests.pull(since);
-      const ahead = Date.parse(reply.serverTime) - now();
-      // After a reset every row counts as unsent, so the server's older version cannot replace it.
-      const isTaken = (record) => {
-        const row = rows.get(record.id);
-        return reply.reset && row ? holds(row, record) : takesPulled(row, record);
-      };
-      const pulled = () => reply.changes.filter(isTaken).map((record) => ({ record }));
-      const settled = reply.cursor === since || (await settle(since, reply, pulled));
-      if (settled && !reply.more) return { askedAt, ahead };
-    }
+  async function fetchPage(since) {
+    const askedAt = now();
+    const reply = await requests.pull(since);
+    return { since, reply, askedAt, ahead: Date.parse(reply.serverTime) - now() };
   }
+
+  function storePage(page) {
+    const { changes, cursor, reset } = page.reply;
+    // After a reset every row counts as unsent, so the server's older version cannot replace it.
+    const isTaken = (record) => {
+      const row = rows.get(record.id);
+      return reset && row ? holds(row, record) : takesPulled(row, record);
+    };
+    return cursor === page.since || settle(page, () => changes.filter(isTaken).map((record) => ({ record })));
+  }
+
+  /** Gives the last page, which is also a reading of the server's clock. */
+  const pull = () =>
+    pipeline(fetchPage(table.state().cursor), ({ reply }) => reply.more && fetchPage(reply.cursor), storePage);
 
   const stampEdits = (queue, { askedAt, ahead }) =>
     table.commit(() => {
@@ -55,40 +58,40 @@ export function createSyncClient({ table, requests, now, newId }) {
       return { rows: fresh.map((row) => stampedRow(row, clock)), state: { device: newId(), ...table.state() } };
     });
 
-  function answered(sent, rejected) {
-    const reasons = new Map(rejected.map(({ id, reason }) => [id, reason]));
-    return sent
-      .filter((record) => holds(rows.get(record.id), record))
-      .map(({ id }) => answeredRow(rows.get(id), reasons.get(id)));
+  /** Sends nothing at the queue's end, or when an edit or another tab has put its order or stamps out of date. */
+  function sendBatch(queue, start, since) {
+    const next = queue.slice(start, start + LIMITS.pushRecords).map((id) => rows.get(id));
+    if (!next.length || next.some((row) => !isWaiting(row) || row.unsent.fresh)) return undefined;
+    const { device } = table.state();
+    const changes = firstBatch(next.map((row) => changeOf(row, device)));
+    const sent = next.slice(0, changes.length).map((row) => row.record);
+    return requests.push(changes, since).then((reply) => ({ since, reply, sent, end: start + sent.length }));
   }
 
-  /** Sends the queue. Gives false when it stopped short, or the server has more to pull. */
-  async function push(queue) {
-    let more = false;
-    for (let start = 0; start < queue.length;) {
-      const next = queue.slice(start, start + LIMITS.pushRecords).map((id) => rows.get(id));
-      // An edit or another tab has changed the queue, so its order and stamps must be worked out again.
-      if (next.some(({ unsent, record }) => !unsent || unsent.fresh || record.rejected)) return false;
-      const { cursor: since, device } = table.state();
-      const changes = firstBatch(next.map((row) => changeOf(row, device)));
-      const sent = next.slice(0, changes.length).map((row) => row.record);
-      const reply = await requests.push(changes, since);
-      if (!(await settle(since, reply, () => answered(sent, reply.rejected))) || reply.reset) return false;
-      start += changes.length;
-      more = reply.more;
-    }
-    return !more;
+  function storeAnswers(batch) {
+    const reasons = new Map(batch.reply.rejected.map(({ id, reason }) => [id, reason]));
+    const unedited = () => batch.sent.filter((record) => holds(rows.get(record.id), record));
+    return settle(batch, () => unedited().map(({ id }) => answeredRow(rows.get(id), reasons.get(id))));
   }
+
+  const push = (queue) =>
+    pipeline(
+      sendBatch(queue, 0, table.state().cursor),
+      ({ reply, end }) => !reply.reset && sendBatch(queue, end, reply.cursor),
+      storeAnswers,
+    );
 
   /** Resolves when nothing is left to send or to pull. Rejects at the first request or write that fails. */
   return async function sync() {
-    for (let done = false; !done;) {
+    for (;;) {
       if (table.state().damaged) await recover();
-      const clock = await pull();
+      const lastPage = await pull();
+      if (!lastPage) continue;
       if (!waiting.size) return;
       const queue = sendingOrder(waiting, (id) => rows.get(id)?.record);
-      await stampEdits(queue, clock);
-      done = (await push(queue)) && !waiting.size;
+      await stampEdits(queue, lastPage);
+      const lastBatch = await push(queue);
+      if (lastBatch && !lastBatch.reply.more && !waiting.size) return;
     }
   };
 }

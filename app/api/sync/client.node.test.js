@@ -172,6 +172,21 @@ test('two tabs that edit and sync at once lose nothing', async () => {
   assert.deepEqual((await tab.restart()).contents(), await account.onServer());
 });
 
+test('two tabs that push and pull many pages at once, with a line that drops, end with all of them', async () => {
+  const { account, one, two } = await twoDevices();
+  const tab = await account.device({ disk: one.disk });
+  await Promise.all([one, two].map((device) => device.store.save(times(2500, () => step()))));
+  await two.sync();
+  let count = 0;
+  one.around = (_name, send) => send().then((reply) => (++count % 3 ? reply : Promise.reject(new LineDropped())));
+  const keepTrying = () =>
+    one.sync().catch((error) => (error instanceof LineDropped ? keepTrying() : Promise.reject(error)));
+  await Promise.all([keepTrying(), tab.sync()]);
+  const all = await account.onServer();
+  assert.equal(all.length, 5000);
+  assert.deepEqual((await one.restart()).contents(), all);
+});
+
 test('the page of a Wi-Fi sign-in is not taken for a reply', async () => {
   const page = async () => ({ data: '<html>Welcome</html>' });
   await assert.rejects(syncRequests({ post: page }).push([]), /did not come from the sync server/);
