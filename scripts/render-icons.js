@@ -1,10 +1,10 @@
 // node scripts/render-icons.js: draws the icon, splash and favicon in assets/ from the companion's own art.
-import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import * as mouse from '../app/components/companion/art/dormouse.js';
 import { POSE_BOX, POSES } from '../app/components/companion/art/poses.js';
 import { atRest, dot, line, placed, svgOf } from '../app/components/companion/art/svg.js';
+import { launchOptions } from '../e2e/support/browser.js';
 
 const reading = atRest(POSES.reading);
 const around = (scale, markup) => placed(`translate(100 100) scale(${scale}) translate(-104 -104)`, markup);
@@ -24,8 +24,7 @@ const ICONS = {
   'favicon.png': { side: 96, svg: svgOf(face, [28, 4, 144, 144]) },
 };
 
-const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch(launchOptions);
 for (const [file, { side, svg }] of Object.entries(ICONS)) {
   const page = await browser.newPage({ viewport: { width: side, height: side } });
   await page.setContent(`<body style="margin: 0; line-height: 0">${svg}</body>`);
