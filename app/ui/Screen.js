@@ -7,7 +7,7 @@ import { useT } from './i18n';
 import { useLayout } from './layout';
 import { goBack } from './links';
 import { Text } from './Text';
-import { GUTTER, TOUCH, useColors } from './theme';
+import { GUTTER, HEADER_HEIGHT, TOUCH, useColors } from './theme';
 
 /** What the route table knows of a screen: its `title` key, whether it is a stack's `root`, and if it has `tabs`. */
 export const RouteInfo = createContext({ root: true });
@@ -19,7 +19,10 @@ function Header({ title, action }) {
   const { top } = useSafeAreaInsets();
   const { cramped } = useLayout();
   return (
-    <View style={[styles.header, { paddingTop: top, backgroundColor: colors.card, borderColor: colors.border }]}>
+    <View
+      role="banner"
+      style={[styles.header, { paddingTop: top, backgroundColor: colors.card, borderColor: colors.border }]}
+    >
       <View style={[styles.side, cramped && styles.snug]}>
         {!route.root && <IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={goBack} />}
       </View>
@@ -106,7 +109,13 @@ export function List({ contentContainerStyle, wide, ...props }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
-  side: { minWidth: TOUCH * 2 + 8, minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
+  side: {
+    minWidth: TOUCH * 2 + 8,
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+  },
   snug: { minWidth: TOUCH },
   actions: { justifyContent: 'flex-end' },
   title: { flex: 1, paddingVertical: 4 },

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { Button } from './Button';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './Button';
 import { Inline, Stack } from './Card';
 import { translate } from './i18n';
-import { useLayout } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { Palette, PALETTES } from './theme';
+import { HEADER_HEIGHT, Palette, PALETTES } from './theme';
 
 const host = {};
 
@@ -25,7 +25,7 @@ export const confirm = async ({ title, message, action, cancel = translate('comm
     ],
   })) === true;
 
-/** A short message at the foot of the screen. With `undo` it stays longer and offers Undo. */
+/** A short message under the header. With `undo` it stays longer and offers Undo. */
 export const toast = (message, { undo } = {}) => host.setNote({ message, undo, key: Date.now() });
 
 /** Runs a write to the device's store. If it fails the student is told, and the result is undefined. */
@@ -40,7 +40,7 @@ export async function trySaving(write) {
 export function MessageHost() {
   const [question, setQuestion] = useState(null);
   const [note, setNote] = useState(null);
-  const { rail } = useLayout();
+  const { top } = useSafeAreaInsets();
   useEffect(() => void Object.assign(host, { setQuestion, setNote }), []);
 
   const answer = (value) => {
@@ -60,13 +60,22 @@ export function MessageHost() {
           visible
           duration={note.undo ? 10000 : 4000}
           onDismiss={() => setNote(null)}
-          wrapperStyle={[styles.toastArea, !rail && styles.aboveTabs]}
+          wrapperStyle={[styles.toastArea, { top: top + HEADER_HEIGHT }]}
           style={styles.toast}
         >
           <Palette value={PALETTES.dark}>
-            <Inline spread wrap>
-              <Text variant="callout">{note.message}</Text>
-              {note.undo && <Button kind="plain" label={translate('common.undo')} onPress={undo} style={styles.undo} />}
+            <Inline gap={0} style={styles.toastLine}>
+              <Inline spread wrap gap={0} style={styles.toastWords}>
+                <Text variant="callout">{note.message}</Text>
+                {note.undo && <Button kind="plain" label={translate('common.undo')} onPress={undo} />}
+              </Inline>
+              <IconButton
+                icon="close"
+                size={18}
+                tone="secondary"
+                label={translate('common.dismiss')}
+                onPress={() => setNote(null)}
+              />
             </Inline>
           </Palette>
         </Snackbar>
@@ -90,8 +99,9 @@ export function MessageHost() {
 }
 
 const styles = StyleSheet.create({
-  toastArea: { alignItems: 'center' },
-  aboveTabs: { bottom: 120 },
+  // At the foot of the screen it would cover the main button, or be covered by the keyboard.
+  toastArea: { bottom: 'auto', alignItems: 'center' },
   toast: { width: '92%', maxWidth: 480, borderRadius: 12 },
-  undo: { marginVertical: -12 },
+  toastLine: { marginVertical: -10, marginRight: -12 },
+  toastWords: { flex: 1 },
 });

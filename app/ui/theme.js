@@ -54,6 +54,7 @@ export const PALETTES = {
 export const RADIUS = { button: 8, group: 10, card: 12 };
 export const GUTTER = 16;
 export const TOUCH = 44;
+export const HEADER_HEIGHT = 48;
 
 export const Palette = createContext(PALETTES.light);
 export const useColors = () => useContext(Palette);
