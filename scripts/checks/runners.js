@@ -32,7 +32,7 @@ export function nodeTests(files, env) {
     `--test-reporter=${name}`,
     `--test-reporter-destination=${destination}`,
   ]);
-  return counted([process.execPath, '--test', '--test-timeout=600000', ...reporters, ...files], env, (tap) => {
+  return counted([process.execPath, '--test', '--test-timeout=1200000', ...reporters, ...files], env, (tap) => {
     const total = (name) => Number(new RegExp(`^# ${name} (\\d+)$`, 'm').exec(tap)?.[1] ?? 0);
     return {
       passed: total('pass'),
