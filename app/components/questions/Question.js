@@ -14,7 +14,7 @@ function Option({ text, mark, chosen, onPress }) {
   return (
     <Tap role="radio" label={text} checked={chosen} onPress={onPress} style={[styles.option, look]}>
       <Icon name={icon} tone={tone} />
-      <Text>{text}</Text>
+      <Text style={styles.words}>{text}</Text>
     </Tap>
   );
 }
@@ -59,6 +59,8 @@ export function Question({ title, item, chosen, onChoose }) {
 }
 
 const styles = StyleSheet.create({
+  // With no minimum width, a word too long for the row breaks and is not clipped.
+  words: { flex: 1, minWidth: 0 },
   option: {
     minHeight: TOUCH,
     flexDirection: 'row',
