@@ -2,7 +2,8 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
 import sortBy from 'lodash/sortBy.js';
-import { toInstant } from './dates.js';
+import { dayOf, toInstant } from './dates.js';
+import { planStatus } from './plans/progress.js';
 import { RECORD_TYPES } from './records/index.js';
 
 export const EXPORT_VERSION = 1;
@@ -34,5 +35,6 @@ export function buildExport({ user, records, now }) {
     for (const row of lists[sourceType])
       row[name] = latest[row.id] ? linesOf(latest[row.id], fields) : (row[name] ?? null);
   }
+  for (const row of lists.plan) row.status = planStatus({ data: row }, dayOf(now));
   return { format: 'reading-timer', version: EXPORT_VERSION, exportedAt: toInstant(now), user, records: lists };
 }

@@ -38,3 +38,16 @@ test('an empty account has a list for every type, and a type from a later versio
     { page: 12, id: later.id, userId: fixture.user.id, updatedAt: later.updatedAt },
   ]);
 });
+
+test('a plan past its end date is exported as done', () => {
+  const plans = ['2026-03-01', '2026-04-01'].map((endDate) => ({
+    type: 'plan',
+    id: endDate,
+    data: { endDate, status: 'active' },
+  }));
+  const exported = buildExport({ user: { id: 'user' }, records: plans, now: Date.parse('2026-03-15T12:00Z') });
+  assert.deepEqual(
+    exported.records.plan.map(({ status }) => status),
+    ['done', 'active'],
+  );
+});
