@@ -1,9 +1,10 @@
 import { I18n } from 'i18n-js';
 import memoize from 'lodash/memoize.js';
+import en from '../../assets/locales/en.json';
+import ja from '../../assets/locales/ja.json';
 import { currentLanguage, useLanguage } from '../stores/language';
-import { translations } from './translations';
 
-const i18n = new I18n(translations, { defaultLocale: 'en' });
+const i18n = new I18n({ en, ja }, { defaultLocale: 'en' });
 // Japanese has one form for every count.
 i18n.pluralization.register('ja', (_, count) => (count === 0 ? ['zero', 'other'] : ['other']));
 
