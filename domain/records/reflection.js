@@ -70,6 +70,8 @@ export const entryFingerprint = (entry) =>
 /** Whether an entry has changed since it was reflected on. Both are the records' `data`. */
 export const isOutdated = ({ fingerprint }, entry) => Boolean(fingerprint) && fingerprint !== entryFingerprint(entry);
 
+export const REPORT_REASONS = ['wrong', 'hurtful', 'unsafe', 'unhelpful'];
+
 /** A student's report that an AI result was wrong or hurtful. */
 export const resultReport = {
   orderBy: 'createdAt',
