@@ -62,9 +62,9 @@ export default {
 
   builtIn: (week, { language }) => reportOf(week, describeWeek(week, language)),
 
-  /** The model adds words around the computed sentences, and never a number. */
+  /** The model adds words around the computed sentences, and never a number. The PIN does not cover them, so it sees no mood. */
   async model(week, { ask, language }) {
-    const { next, ...facts } = describeWeek(week, language);
+    const { mood, next, ...facts } = describeWeek(week, language);
     const written = await ask({
       instructions: `You are a gentle study companion. From the facts of a student's week, write an overview and a next step.
 The facts are shown beside your words, so write no number, duration or percentage, in digits or in words.
@@ -76,7 +76,7 @@ Never scold, never mention streaks, and promise no grade. Write in ${LANGUAGE_NA
     const names = [...week.subjects.map(({ name }) => name), ...week.plans.map(({ title }) => title)];
     const [overview, step] = [written.overview, written.next].map((words) => withoutFigures(words, names));
     if (!overview && !step) throw invalidReply('it gives numbers of its own');
-    return reportOf(week, { overview, ...facts, next: step || next });
+    return reportOf(week, { overview, ...facts, mood, next: step || next });
   },
 
   standIn: (week) => reportOf(week, { overview: 'A steady week of study.', next: 'Keep the same gentle pace.' }),

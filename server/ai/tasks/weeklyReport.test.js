@@ -28,7 +28,7 @@ test('a week under way is held only to the days so far, and a heavy one is told 
   assert.match(time, /than the same days of last week/);
   assert.match(plans, /with 45 min to go/);
   assert.match(next, /^English: end your next session/);
-  assert.match(report({ moods: [1, 2] }).next, /Rest counts/);
+  assert.match(report({ moods: [1, 2] }).mood, /Rest counts/);
 });
 
 test('seconds are summed before they are rounded, and a lone subject is not also the one to improve', () => {
@@ -82,4 +82,16 @@ test('any week gives a storable report with every slot filled, in both languages
     recordType.schema.validateSync({ ...result, createdAt: '2026-03-09T00:00:00Z' }, { strict: true });
   };
   fc.assert(fc.property(week, fc.constantFrom('en', 'ja'), holds), { seed: 1 });
+});
+
+test('J5: only the section that the PIN covers depends on the moods, with either engine', async () => {
+  const uncovered = async (moods, language) => {
+    let told;
+    const ask = async (question) => ((told = question), { overview: 'A steady week.', next: 'Carry on.' });
+    const written = byKey(await task.model(weekWith({ moods }), { language, ask }));
+    return [told, ...[written, report({ moods }, language)].map(({ mood: _mood, ...rest }) => rest)];
+  };
+  for (const language of ['en', 'ja'])
+    for (const moods of [[1, 1], [5]])
+      assert.deepEqual(await uncovered(moods, language), await uncovered([], language));
 });

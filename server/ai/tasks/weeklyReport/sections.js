@@ -15,7 +15,6 @@ const DEEP = 4;
 const STEP_MIN = 25;
 
 const plural = (key, count) => `${key}.${count === 1 ? 'one' : 'other'}`;
-const isHeavy = (moods) => moods.length > 0 && mean(moods) < HEAVY_MOOD;
 
 function duration(total, say) {
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
@@ -58,20 +57,19 @@ function subjectSections({ subjects }, say) {
   };
 }
 
+/** The PIN covers this section alone, so nothing else in a report may depend on the moods. */
 function moodSection({ moods }, say) {
   if (moods.length === 0) return '';
   const average = mean(moods);
-  const tone = isHeavy(moods) ? 'heavy' : average >= BRIGHT_MOOD ? 'bright' : 'level';
+  const tone = average < HEAVY_MOOD ? 'heavy' : average >= BRIGHT_MOOD ? 'bright' : 'level';
   return say(`mood.${tone}`, {
     average: average.toFixed(1),
     notes: say(plural('notes', moods.length), { count: moods.length }),
   });
 }
 
-/** Rest comes first, then the plan that is furthest behind, then the shallowest subject. */
-function nextStep({ subjects, plans, moods, daysSoFar }, say) {
-  if (isHeavy(moods)) return say('next.rest');
-
+/** The plan that is furthest behind, or else the shallowest subject. */
+function nextStep({ subjects, plans, daysSoFar }, say) {
   const behind = plans.filter(({ minutes, targetMin }) => minutes < Math.floor((targetMin * daysSoFar) / 7));
   const plan = minBy(behind, ({ minutes, targetMin }) => minutes / targetMin);
   if (plan) {
