@@ -1,14 +1,14 @@
 import { object } from 'yup';
 import { addDays, monthOf } from '#domain/dates.js';
 import { creditsOf, TEST_RECEIPT } from '#domain/quota.js';
-import { id, requiredText } from '#domain/records/fields.js';
+import { requiredText } from '#domain/records/fields.js';
+import { readRequestId } from '../ai/request.js';
 import { ApiError } from '../errors.js';
 import { adsLeftToday, rewardAd, showsAds } from './ads.js';
 import { withUserLock } from './lock.js';
 import { readMonth, termsOf } from './months.js';
 import { setTier } from './tier.js';
 
-const adBonusSchema = object({ requestId: id().required() }).strict().required();
 const purchaseSchema = object({ receipt: requiredText(10000) })
   .strict()
   .required();
@@ -53,9 +53,9 @@ export async function quotaRoutes(app, { engine }) {
   app.get('/ai/quota', (request) => describe(request.user));
 
   app.post('/ai/ad-bonus', async ({ body, user }) => {
-    const { requestId } = adBonusSchema.validateSync(body);
+    const requestId = readRequestId(body);
     if (!showsAds(config, user)) throw new ApiError(403, 'no_ads', 'This account is shown no ads.');
-    await withUserLock(db, user.id, (trx) => rewardAd(trx, termsOf(app, user), requestId.toLowerCase()));
+    await withUserLock(db, user.id, (trx) => rewardAd(trx, termsOf(app, user), requestId));
     return describe(user);
   });
 
