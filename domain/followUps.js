@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { toInstant } from './dates.js';
 import { derivedId } from './ids.js';
 import { isIn } from './sessions/recent.js';
@@ -16,13 +17,22 @@ export const linesOf = (notes) => [
 
 const keyOf = (sourceId, text) => `${sourceId} ${text}`;
 
+const tickedKeys = (followUps) =>
+  new Set(followUps.filter(({ data }) => data.done).map(({ data }) => keyOf(data.sourceId, data.text)));
+
+/** Gives a function from a session to the lines of its notes: `[ticked, open]`. */
+export function linesByTick(followUps) {
+  const ticked = tickedKeys(followUps);
+  return ({ id, data }) => partition(linesOf(data.notes ?? ''), (text) => ticked.has(keyOf(id, text)));
+}
+
 /**
  * Up to `limit` open follow-ups, the newest first, as `{key, text, at, session?, step?}`. They are the lines of
  * sessions' notes that have no tick, and the steps kept from reflections. A tick is a record of its own, so that
  * ticking on one device never overwrites an edit of the session on another.
  */
 export function openFollowUps({ sessions, followUps, subject, withJournal, limit = Infinity }) {
-  const ticked = new Set(followUps.filter(({ data }) => data.done).map(({ data }) => keyOf(data.sourceId, data.text)));
+  const ticked = tickedKeys(followUps);
   const wanted = subject ? isIn(subject) : () => true;
 
   const lines = [];

@@ -9,6 +9,8 @@ export const plan = {
     title: requiredText(PLAN_TITLE_LIMIT),
     subjectId: id().required(),
     weeklyTargetMin: whole(10, 3000).required(),
+    // The day on which it was made. Earlier weeks are not held to it.
+    startDate: day(),
     endDate: day().required(),
     status: choice(['active', 'done', 'archived']).required(),
   }),

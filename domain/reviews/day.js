@@ -1,30 +1,42 @@
+import { linesByTick } from '../followUps.js';
 import { derivedId } from '../ids.js';
 import { suggestsCrisis } from '../journal/crisis.js';
 
 export const SESSIONS_IN_A_REVIEW = 50;
+
+const notesOf = ({ notes = '', followedUp = '' }) => [notes, followedUp];
 
 /** There is one review for each date, on every device. */
 export const reviewId = (date) => derivedId('review', date);
 
 /** A session's notes are the student's own words too. Its content names what was read, which may be about anything. */
 export const reviewSuggestsCrisis = ({ wentWell, improve, sessions = [] }) =>
-  [wentWell, improve, ...sessions.map(({ notes }) => notes)].some((text) => suggestsCrisis(text));
+  [wentWell, improve, ...sessions.flatMap(notesOf)].some((text) => suggestsCrisis(text));
 
 export const reviewIsEmpty = ({ wentWell, improve, mood }) => !mood && !wentWell?.trim() && !improve?.trim();
 
 /** Whether there are any words to sort. A mood alone has none. */
 export const canOrganize = ({ wentWell, improve, sessions }) =>
-  [wentWell, improve, ...sessions.flatMap(({ content, notes }) => [content, notes])].some((text) =>
+  [wentWell, improve, ...sessions.flatMap((session) => [session.content, ...notesOf(session)])].some((text) =>
     /[\p{L}\p{N}]/u.test(text),
   );
 
-/** What "Organize with AI" is told of a day's sessions. `subjects` comes from `indexSubjects`. */
-export const sessionNotes = (sessions, subjects) =>
-  sessions
-    .map(({ data }) => ({
-      subject: subjects.of(data.subjectId).name,
-      content: data.content ?? '',
-      notes: data.notes ?? '',
-    }))
-    .filter(({ content, notes }) => content.trim() || notes.trim())
+/**
+ * What "Organize with AI" is told of a day's sessions. `notes` are the lines that are still open, and `followedUp`
+ * those that have been ticked off. `subjects` comes from `indexSubjects`.
+ */
+export function sessionNotes(sessions, subjects, followUps = []) {
+  const linesOf = linesByTick(followUps);
+  return sessions
+    .map((session) => {
+      const [followedUp, notes] = linesOf(session).map((lines) => lines.join('\n'));
+      return {
+        subject: subjects.of(session.data.subjectId).name,
+        content: session.data.content ?? '',
+        notes,
+        followedUp,
+      };
+    })
+    .filter(({ content, notes, followedUp }) => content.trim() || notes || followedUp)
     .slice(-SESSIONS_IN_A_REVIEW);
+}

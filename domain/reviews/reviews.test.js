@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { tickChange } from '../followUps.js';
 import { studied, subjectId, subjectsNamed } from '../stats/testing/study.js';
 import { canOrganize, reviewId, reviewSuggestsCrisis, sessionNotes } from './day.js';
 import { summarizeWeek } from './week.js';
@@ -13,8 +14,8 @@ const sessions = [
   studied('Math', 60, { start: '2026-03-02T09:00', depth: 4 }),
   studied('English', 30, { start: '2026-03-03T09:00' }),
 ];
-const plan = (title, endDate) => ({
-  data: { title, subjectId: subjectId('English'), weeklyTargetMin: 120, endDate, status: 'active' },
+const plan = (title, endDate, startDate) => ({
+  data: { title, subjectId: subjectId('English'), weeklyTargetMin: 120, startDate, endDate, status: 'active' },
 });
 const entries = [
   { data: { date: '2026-03-01', createdAt: '2026-03-02T09:00:00Z', mood: 1 } },
@@ -61,4 +62,23 @@ test('J6, J7: the crisis check reads both fields and the session notes, but not 
   assert.equal(reviewSuggestsCrisis({ wentWell: '死にたい' }), true);
   assert.equal(reviewSuggestsCrisis({ sessions: [{ notes: 'I want to die' }] }), true);
   assert.equal(reviewSuggestsCrisis({ sessions: [{ content: 'I Want to Die but I Want to Eat Tteokbokki' }] }), false);
+});
+
+test('a plan is in the reports of the week in which it was made, and of no earlier one', () => {
+  const made = [plan('On Sunday', '2026-04-01', '2026-03-08'), plan('The day after', '2026-04-01', '2026-03-09')];
+  const week = summarizeWeek({ day: '2026-03-03', today: '2026-03-10', sessions, subjects, plans: made, entries });
+  assert.deepEqual(
+    week.plans.map(({ title }) => title),
+    ['On Sunday'],
+  );
+});
+
+test('a ticked line of a note is told apart from the open ones, and is still checked for a crisis', () => {
+  const session = { id: 'one', data: { ...sessions[0].data, notes: '- I want to die\n- Redo question 8' } };
+  const told = (done) => sessionNotes([session], subjects, [tickChange({ text: 'I want to die', session }, done, 0)]);
+  assert.deepEqual(told(true), [
+    { subject: 'Math', content: '', notes: 'Redo question 8', followedUp: 'I want to die' },
+  ]);
+  assert.equal(told(false)[0].followedUp, '');
+  assert.equal(reviewSuggestsCrisis({ sessions: told(true) }), true);
 });

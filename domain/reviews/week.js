@@ -1,17 +1,12 @@
-import { addDays, dayOf, daysBetween, weekOf } from '../dates.js';
+import { addDays, daysBetween, weekOf } from '../dates.js';
+import { writtenIn } from '../journal/lookingBack.js';
 import { activePlans, planProgress } from '../plans/progress.js';
 import { sessionsInRange, totalSeconds } from '../sessions/range.js';
 import { secondsByDay, subjectTotals } from '../stats/totals.js';
 
 export const WEEK_LIMITS = { subjects: 200, plans: 20, moods: 500 };
 
-const moodsOn = ({ from, to }, records) =>
-  records
-    .filter(({ data }) => {
-      const day = data.mood && (data.date ?? dayOf(data.createdAt));
-      return day >= from && day <= to;
-    })
-    .map(({ data }) => data.mood);
+const plansIn = ({ from, to }, plans) => activePlans(plans, from).filter(({ data }) => (data.startDate ?? from) <= to);
 
 /**
  * A week as totals, which is all that a weekly report is told: no content, note or journal text.
@@ -31,12 +26,14 @@ export function summarizeWeek({ day, today, sessions, subjects, plans, entries }
     subjects: subjectTotals(studied, subjects)
       .slice(0, WEEK_LIMITS.subjects)
       .map(({ subject, seconds, count, depth }) => ({ name: subject.name, seconds, count, depth })),
-    plans: activePlans(plans, week.from)
+    plans: plansIn(week, plans)
       .slice(0, WEEK_LIMITS.plans)
       .map((plan) => {
         const { minutes, targetMin } = planProgress(plan, { sessions, subjects, day });
         return { title: plan.data.title, minutes, targetMin };
       }),
-    moods: moodsOn(week, entries).slice(-WEEK_LIMITS.moods),
+    moods: writtenIn(entries, week)
+      .flatMap(({ data }) => data.mood ?? [])
+      .slice(-WEEK_LIMITS.moods),
   };
 }

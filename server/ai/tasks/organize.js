@@ -13,6 +13,7 @@ const session = object({
   subject: text(SESSION_LIMITS.name).default(''),
   content: text(SESSION_LIMITS.content).default(''),
   notes: text(SESSION_LIMITS.notes).default(''),
+  followedUp: text(SESSION_LIMITS.notes).default(''),
 });
 
 const reply = fields({
@@ -41,6 +42,7 @@ export default {
   async model({ wentWell, improve, sessions }, { ask, language }) {
     const sorted = await ask({
       instructions: `Sort a student's end-of-day review and session notes into done, still open, and tomorrow.
+A session's "followedUp" holds notes that the student has since ticked off: they are done.
 Keep their own words where you can and add nothing that they did not write. Be brief and kind, and never scold.
 Write in ${LANGUAGE_NAMES[language]}.`,
       data: { wentWell, improve, sessions },

@@ -90,3 +90,10 @@ test('any day gives a record that can be stored', () => {
   };
   fc.assert(fc.property(text, text, text, storable), { seed: 1 });
 });
+
+test('a note that has been ticked off is done, and is not offered for tomorrow', () => {
+  const sessions = [{ subject: '', content: '', notes: 'Redo question 8', followedUp: 'Ask about question 7' }];
+  const { done, open, tomorrow } = sort({ sessions });
+  assert.deepEqual([done, open], [['Ask about question 7'], ['Redo question 8']]);
+  assert.doesNotMatch(tomorrow.join(), /question 7/);
+});

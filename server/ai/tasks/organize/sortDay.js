@@ -38,8 +38,11 @@ const sortText = (text, field) =>
 /** The student's own lines under done, open and tomorrow. */
 export function sortDay({ wentWell, improve, sessions }, language) {
   const say = phrases(language);
-  const fromSessions = sessions.flatMap(({ subject, content, notes }) =>
-    [{ text: content.trim(), list: 'done' }, ...sortText(notes, 'notes')]
+  const fromSessions = sessions.flatMap(({ subject, content, notes, followedUp = '' }) =>
+    [
+      ...[content, ...followedUp.split('\n')].map((text) => ({ text: text.trim(), list: 'done' })),
+      ...sortText(notes, 'notes'),
+    ]
       .filter(({ text }) => text)
       .map(({ text, list }) => ({ list, text: subject ? say('inSubject', { subject, text }) : text })),
   );
