@@ -3,19 +3,23 @@ import { placed } from './corrections/draft.js';
 import { correct } from './corrections/index.js';
 import { contentWords } from './english/contentWords.js';
 import { parse } from './english/parse.js';
-import { fullRange, hasRange, measure } from './scoring/measures.js';
+import { measure } from './scoring/measures.js';
 import { isScrambled, paddingIn, wordsIn } from './scoring/padding.js';
 import { keywordsOf, relevanceOf } from './scoring/topics.js';
+import { rangeFor } from './scoring/wordRange.js';
 
 const FEWEST_WORDS = 25;
 
-/** A sentence said twice, or one that restates the prompt, is ordinary. It earns nothing, and only more is remarked on. */
-const REMARKED_FROM = { repeated: 0.15, promptCopied: 0.05, wordList: 0, instruction: 0 };
+/** A sentence said twice is ordinary. It earns nothing, and only more is remarked on. */
+const REMARKED_FROM = { repeated: 0.15, promptCopied: 0, wordList: 0, instruction: 0 };
 
+/** The `share` of a short essay is how far it falls below the few sentences that any answer needs. */
 function lengthNotices(words, wordRange) {
-  if (!hasRange(wordRange)) return words < FEWEST_WORDS ? [{ kind: 'tooShort' }] : [];
-  const kind = { under: 'tooShort', over: 'tooLong' }[placeInRange(words, fullRange(wordRange))];
-  return kind ? [{ kind, ...fullRange(wordRange) }] : [];
+  const place = placeInRange(words, wordRange ?? { min: FEWEST_WORDS });
+  const share = Math.max(0, 1 - Math.sqrt(words / Math.min(FEWEST_WORDS, wordRange?.min ?? FEWEST_WORDS)));
+  return { under: [{ kind: 'tooShort', share, ...wordRange }], over: [{ kind: 'tooLong', ...wordRange }], within: [] }[
+    place
+  ];
 }
 
 const within = (sentences, { start }) => sentences.some((sentence) => sentence.start <= start && start < sentence.end);
@@ -24,7 +28,8 @@ const within = (sentences, { start }) => sentences.some((sentence) => sentence.s
  * All that the built-in engine finds in an English essay, before any of it is put into words. `sentences`, `text`,
  * `content`, `words` and `faults` are those of the revision without its padding, so that padding can earn nothing.
  */
-export async function readEssay({ essay, prompt = '', wordRange }) {
+export async function readEssay({ essay, prompt = '', ...request }) {
+  const wordRange = rangeFor({ ...request, prompt });
   const draft = await correct(essay, prompt);
   const textOf = ({ start, end }) => draft.text.slice(start, end);
   const padding = paddingIn(draft.sentences, prompt);
@@ -33,7 +38,8 @@ export async function readEssay({ essay, prompt = '', wordRange }) {
   const changes = placed(draft.changes).map((span, index) => ({ ...draft.changes[index], span }));
   const content = contentWords(sentences.flatMap(({ tokens }) => tokens));
   const words = Math.max(0, countWords(essay) - countWords([...padded].map(textOf).join(' ')));
-  const relevance = relevanceOf(content, prompt);
+  const text = sentences.map(textOf).join(' ');
+  const relevance = relevanceOf({ content, text }, prompt);
 
   const paddingNotices = Object.entries(padding)
     .map(([kind, found]) => ({
@@ -59,13 +65,15 @@ export async function readEssay({ essay, prompt = '', wordRange }) {
     prompt,
     wordRange,
     // Rules of grammar have nothing true to say of words in no order.
-    changes: scrambled ? changes.filter(({ faults }) => faults.every(({ why }) => why === 'spelling.word')) : changes,
+    changes: scrambled
+      ? changes.filter(({ faults }) => faults.every(({ why }) => /^spelling\.(word|guess)$/.test(why)))
+      : changes,
     sentences: sentences.map((sentence) => ({
       ...sentence,
       text: textOf(sentence),
       clean: !changes.some(({ span }) => span.start < sentence.end && sentence.start < span.end),
     })),
-    text: sentences.map(textOf).join(' '),
+    text,
     paragraphs: 1 + sentences.filter((sentence, index) => gapBefore(sentence, index).includes('\n')).length,
     content,
     words,
@@ -73,7 +81,9 @@ export async function readEssay({ essay, prompt = '', wordRange }) {
     relevance,
     faults: changes
       .filter(({ span }) => within(sentences, span))
-      .flatMap(({ start, end, replacement, faults }) => faults.map((fault) => ({ ...fault, start, end, replacement }))),
+      .flatMap(({ start, end, replacement, faults }) =>
+        faults.map((fault) => ({ ...fault, start, end, replacement, alone: faults.length === 1 })),
+      ),
     notices,
   };
   return { ...reading, measures: measure(reading) };

@@ -3,7 +3,17 @@ const VOWELS = 'aeiouy';
 /** Letters that stand for like sounds, to a Japanese, Korean, Spanish or Arabic ear among others. */
 const ALIKE = new Set(['lr', 'bv', 'bp', 'cs', 'ck', 'sz', 'mn', 'dt', 'gj', 'fv', 'ct', 'st', 'kq', 'cq', 'sx', 'uw']);
 
-const COST = { doubling: 0.4, swap: 0.55, vowel: 0.65, alike: 0.75, omitted: 0.8, added: 1, other: 1.2, first: 0.4 };
+const COST = {
+  doubling: 0.4,
+  silent: 0.4,
+  swap: 0.55,
+  vowel: 0.65,
+  alike: 0.75,
+  omitted: 0.8,
+  added: 1,
+  other: 1.2,
+  first: 0.4,
+};
 
 function substitution(typed, meant) {
   if (typed === meant) return 0;
@@ -11,9 +21,18 @@ function substitution(typed, meant) {
   return ALIKE.has(typed + meant) || ALIKE.has(meant + typed) ? COST.alike : COST.other;
 }
 
+const SILENT =
+  /(?<=ou|m)b(?!l|e|i|r|a|o)|(?<=ou|a)l(?=[dkf])|(?<=[iu])g(?=h|n)|(?<=[iu]g|w|c)h|^k(?=n)|^w(?=r)|(?<=[sx])c(?=[ei])|c(?=k|q)|(?<=s)t(?=en|le)/y;
+
+function isSilent(word, index) {
+  SILENT.lastIndex = index;
+  return SILENT.test(word);
+}
+
 /** The cost of the letter at `index` being in one word and not in the other. */
 function gap(word, index, usual) {
   if (word[index] === word[index - 1]) return COST.doubling;
+  if (isSilent(word, index)) return COST.silent;
   return VOWELS.includes(word[index]) ? usual - 0.15 : usual;
 }
 

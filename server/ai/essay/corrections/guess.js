@@ -1,9 +1,10 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import groupBy from 'lodash/groupBy.js';
-import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { levelOf, wordsUpTo } from '../english/dictionary.js';
 import { isFunctionWord } from '../english/functionWords.js';
+import { parse } from '../english/parse.js';
 import { CORPUS_SIZE, affinity, countOf, countOfPair } from '../english/wordnet.js';
 import { editCost } from './editCost.js';
 
@@ -15,7 +16,12 @@ const PER_EDIT = 6.5;
 const SOUNDS_ALIKE = 1.5;
 const ENDS_ALIKE = 2;
 const USED_NEARBY = 2;
+const BY_NEIGHBOURS = 0.7;
+const BY_GRAMMAR = 0.5;
+const CLEAR_LEAD = 2.5;
+
 const SPLIT_COST = 0.75;
+const FINALISTS = 4;
 
 const soundOf = (word) => doubleMetaphone(word)[0];
 const candidates = wordsUpTo(50).filter((word) => /^[a-z]+$/.test(word));
@@ -33,7 +39,7 @@ function nearWords(typed) {
     .flatMap((words) => words.filter((word) => distance(typed, word) <= reach));
   const sounding = (bySound.get(soundOf(typed)) ?? []).filter((word) => distance(typed, word) <= reach + 1);
   const sounds = new Set(sounding);
-  const ending = typed.match(/(ed|ing|ly|[^s]s)$/)?.[0].replace(/.s$/, 's');
+  const ending = typed.match(/(ed|ing|ly|(?<!s)s)$/)?.[0];
   return [...new Set([...alike, ...sounding])].map((word) => ({
     words: [word],
     cost: editCost(typed, word),
@@ -50,15 +56,37 @@ const splits = (typed) =>
     .filter((words) => words.every(standsAlone) && countOfPair(...words) > 0)
     .map((words) => ({ words, cost: SPLIT_COST, bonus: affinity(...words) + 1 }));
 
+/** How badly a few words parse with this guess in the token's place. */
+function strainOf(words, { prev, next }) {
+  const around = [prev.prev.prev, prev.prev, prev, { text: words.join(' ') }, next, next.next];
+  return sumBy(parse(around.map(({ text }) => text).join(' ')), 'cost');
+}
+
 /**
- * The likeliest meaning of a misspelt word, as `{word, cost}`, by how it is spelt, how it sounds, how common each
- * candidate is, the words on either side, and the words `nearby` in the essay and its prompt.
+ * The likeliest meaning of a misspelt token, as `{word, cost, soundsAlike, sure}`, by how it is spelt, how it sounds, how common
+ * each candidate is, the words on either side, and the words `nearby` in the essay and its prompt.
  */
-export function guessWord(typed, { previous, next, nearby }) {
+export function guessWord(token, nearby) {
   const likelihood = ({ words, cost, bonus }) =>
     words.reduce((sum, word) => sum + Math.log(chanceOf(word)), bonus - PER_EDIT * cost) +
-    0.7 * (affinity(previous, words[0]) + affinity(words.at(-1), next)) +
+    BY_NEIGHBOURS * (affinity(token.prev.word, words[0]) + affinity(words.at(-1), token.next.word)) +
     (words.length === 1 && nearby.has(words[0]) && !isFunctionWord(words[0]) ? USED_NEARBY : 0);
-  const best = maxBy([...nearWords(typed), ...splits(typed)], likelihood);
-  return best && { word: best.words.join(' '), cost: best.cost };
+  const ranked = (guesses) => guesses.sort((a, b) => b.score - a.score);
+  const guesses = [...nearWords(token.word), ...splits(token.word)].map((guess) => ({
+    ...guess,
+    score: likelihood(guess),
+  }));
+  const [best, second] = ranked(
+    ranked(guesses)
+      .slice(0, FINALISTS)
+      .map((guess) => ({ ...guess, score: guess.score - BY_GRAMMAR * strainOf(guess.words, token) })),
+  );
+  return (
+    best && {
+      word: best.words.join(' '),
+      cost: best.cost,
+      soundsAlike: soundOf(best.words.join('')) === soundOf(token.word),
+      sure: best.cost <= 1.3 && !(second?.score > best.score - CLEAR_LEAD),
+    }
+  );
 }

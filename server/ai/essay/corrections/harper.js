@@ -1,40 +1,16 @@
 import { Dialect, LocalLinter, SuggestionKind } from 'harper.js';
 import { binary } from 'harper.js/binary';
-import { setOf } from '../english/lists.js';
+import { KIND_OF_RULE } from './harperRules.js';
 
-/** Harper's kinds that are faults, with ours. The rest (style, readability, regional use) are matters of taste. */
-const KINDS = {
-  Agreement: 'agreement',
-  BoundaryError: 'spelling',
-  Capitalization: 'capitalisation',
-  Eggcorn: 'wordChoice',
-  Grammar: 'grammar',
-  Malapropism: 'wordChoice',
-  Miscellaneous: 'grammar',
-  Nonstandard: 'wordChoice',
-  Punctuation: 'punctuation',
-  Spelling: 'spelling',
-  Typo: 'spelling',
-  Usage: 'wordChoice',
-  WordChoice: 'wordChoice',
-  WordOrder: 'grammar',
-};
-
-/** Rules that ours replace, and rules that change correct sentences more often than they mend learners' ones. */
-const TURNED_OFF = setOf(`
-  SplitWords AnA SentenceCapitalization CommaFixes DiscourseMarkers MassNouns OneOfTheSingular ThereIsAgreement
-  PronounVerbAgreement PronounInflectionBe InflectedVerbAfterTo RegularIrregulars CapitalizePersonalPronouns ArriveTo
-  CompoundNouns OrthographicConsistency OnFloor ThatThan WereWhere Overall DisjointPrefixes ModalBeAdjective BuiltIn
-  WayTooAdjective LeftRightHand ToTwoToo QuiteQuiet HowTo MissingTo MissingPreposition ModalSeem OkToOkay TheirToTheyre
-  TheyToThem WhomSubjectOfVerb WrongNegative HyphenateNumberDay VeryLess TheLastDays InAWhile DayOneNames MostNumber
-  QuantifierNumeralConflict TheTheToThatThe SingleBe AspireTo ThesesThese AvoidCurses UpdatePlaceNames USUniversities
-  ItsPossessive DoubleModal Months YourPredicateAdjective OffTheCuff AWhile NotTo Damages FindOut ForNoun HopHope MergeWords
-  NounVerbConfusion PluralDecades PronounKnew PossessiveYour AdjectiveDoubleDegree
-`);
+// Harper would spend seconds looking for words like a run of hundreds of letters.
+const NOT_A_WORD = '[^ \\n]{40,}';
 
 const linter = new LocalLinter({ binary, dialect: Dialect.American });
 await linter.setup();
-await linter.setLintConfig(Object.fromEntries([...TURNED_OFF].map((rule) => [rule, false])));
+const allRules = Object.keys(await linter.getLintDescriptions());
+await linter.setLintConfig(
+  Object.fromEntries(allRules.map((rule) => [rule, rule === 'SpellCheck' || KIND_OF_RULE.has(rule)])),
+);
 
 /** Harper's objects live in WebAssembly memory, which the garbage collector does not feel, so each is read and freed. */
 function read(object, how) {
@@ -44,12 +20,11 @@ function read(object, how) {
 }
 
 async function lint(text) {
-  const groups = await linter.organizedLints(text, { language: 'plaintext' });
+  const groups = await linter.organizedLints(text, { language: 'plaintext', regex_mask: NOT_A_WORD });
   return Object.entries(groups).flatMap(([rule, lints]) =>
     lints.map((found) =>
       read(found, () => ({
         rule,
-        kind: found.lint_kind(),
         ...read(found.span(), ({ start, end }) => ({ start, end })),
         suggestions: found
           .suggestions()
@@ -75,11 +50,11 @@ export async function lookUp(words) {
 
 /** Harper's grammar and usage findings, as edits. */
 export async function harperEdits(text) {
-  return (await lint(text)).flatMap(({ rule, kind, start, end, suggestions: [first] }) => {
-    if (rule === 'SpellCheck' || !KINDS[kind] || !first) return [];
+  return (await lint(text)).flatMap(({ rule, start, end, suggestions: [first] }) => {
+    if (!KIND_OF_RULE.has(rule) || !first) return [];
     const from = text.slice(start, end);
     const to = first.how === SuggestionKind.InsertAfter ? from + first.text : first.text;
     if (!from.trim() || !to.trim() || from === to) return [];
-    return [{ start, end, replacement: to, why: `${KINDS[kind]}.general`, values: { from, to, rule } }];
+    return [{ start, end, replacement: to, why: `${KIND_OF_RULE.get(rule)}.general`, values: { from, to, rule } }];
   });
 }

@@ -5,10 +5,12 @@ import { agreementRules } from './rules/agreement.js';
 import { articleRules, soundOfArticle } from './rules/articles.js';
 import { capitalRules } from './rules/capitals.js';
 import { clauseRules } from './rules/clauses.js';
+import { commaAfterOpener, commaRules } from './rules/commas.js';
 import { confusedWords } from './rules/confusedWords.js';
+import { helperRules } from './rules/helperVerbs.js';
 import { nounRules } from './rules/nounNumber.js';
 import { prepositions } from './rules/prepositions.js';
-import { commaRules, spacingRules } from './rules/punctuation.js';
+import { fullStop, spaceRoundMark } from './rules/punctuation.js';
 import { tenseRules } from './rules/tense.js';
 import { usage } from './rules/usage.js';
 import { verbFormRules } from './rules/verbForms.js';
@@ -25,13 +27,13 @@ const applying =
 // Each pass reads what the ones before it mended: "many studnet thinks" needs three.
 const PASSES = [
   (sentences, { prompt }) => spellingEdits(sentences, prompt, lookUp),
-  applying(confusedWords, ...spacingRules),
-  applying(usage, prepositions, ...nounRules),
-  applying(...verbFormRules, ...clauseRules, ...tenseRules),
+  applying(confusedWords, usage, spaceRoundMark, commaAfterOpener),
+  applying(prepositions, ...nounRules),
+  applying(...helperRules, ...verbFormRules, ...clauseRules, ...tenseRules),
   applying(...articleRules),
   applying(...agreementRules, soundOfArticle, ...capitalRules),
   (_sentences, { text }) => harperEdits(text),
-  applying(...spacingRules, ...commaRules),
+  applying(spaceRoundMark, ...commaRules, fullStop),
 ];
 
 /** The essay's draft (see draft.js) with every fault that was found mended, and the `sentences` of that revision. */

@@ -9,6 +9,7 @@ import { append, casedLike, insertBefore, remove, rewrite } from './edits.js';
  *   a|b    either       ~go   any form of that verb (in a replacement: the form of the first word replaced)
  *   !a|b   neither      =day  any form of that word
  *   a?     optional     @DET  that tag, or form; @EDGE is the start or end of the sentence
+ *   #year  2005         #date 5 or 5th
  *   $name  one of the named alternatives
  */
 const NAMED = {
@@ -24,6 +25,8 @@ const NAMED = {
 function testFor(alternative) {
   const name = alternative.slice(1);
   if (alternative.startsWith('~')) return (token) => token.lemma === name && isVerb(token);
+  if (alternative === '#year') return (token) => /^(19|20)\d\d$/.test(token.word);
+  if (alternative === '#date') return (token) => /^[0-3]?\d(st|nd|rd|th)?$/.test(token.word);
   if (alternative.startsWith('=')) return (token) => token.lemma === name;
   if (alternative.startsWith('@')) return (token) => token.tag === name || token.form === name;
   return (token) => token.word === alternative;
@@ -60,7 +63,7 @@ function editFor({ left, middle, right, to }, first, why) {
     return why.startsWith('article') ? insertBefore(first, to, why) : append(first.prev, ` ${to}`, why, values);
   }
   let last = first;
-  while (last.next !== next) last = last.next;
+  while (last.next !== next && last.tag !== 'EDGE') last = last.next;
   if (to === '') return remove(first, why, values);
   const replacement = casedLike(
     first,

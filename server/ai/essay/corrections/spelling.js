@@ -18,6 +18,8 @@ const APOSTROPHES = mapOf(`
   everyones:everyone's someones:someone's dosen't:doesn't dosent:doesn't does'nt:doesn't did'nt:didn't do'nt:don't
 `);
 
+const FLAT_ADVERBS = mapOf('fastly:fast oftenly:often longly:long seldomly:seldom');
+
 /** Japanese in Latin letters is made of these syllables. */
 const ROMAJI = /^(?:(?:([kstp])\1?|ssh|tch|[kgnhbpmr]y|sh|ch|ts|[gzjdnhfbmyrw])?[aiueo]|n)+$/;
 
@@ -32,6 +34,7 @@ function regularised(token) {
   const stems = stemsOf(word, 's');
   const mass = stems.find((stem) => UNCOUNTABLE.has(stem));
   if (mass) return swap(token, mass, 'nounNumber.uncountable', { noun: mass });
+  if (/[^aeiou]ys$/.test(word) && isWord(pluralOf(stems[0]))) return swap(token, pluralOf(stems[0]), 'spelling.ies');
   const noun = [...IRREGULAR_PLURALS].find((forms) => forms.includes(stems[0]))?.[0];
   return noun && swap(token, pluralOf(noun), 'nounNumber.irregular', { noun });
 }
@@ -39,12 +42,13 @@ function regularised(token) {
 const isRare = (word) => levelOf(word) < Infinity || readingsOf(word).some(({ lemma }) => usesOf(lemma));
 
 /** The furthest that a guess may be from what was typed. Names and loans get the benefit of the doubt. */
-function reachFor(token) {
+function reachFor(token, { soundsAlike }) {
   const { word, text } = token;
   const loan = ROMAJI.test(word);
-  if (text !== word) return loan || word.length < 5 ? 0 : 1.1;
+  if (text !== word)
+    return loan || word.length < (opensSentence(token) ? 5 : 9) ? 0 : soundsAlike && opensSentence(token) ? 1.6 : 1.1;
   if (isRare(word)) return 1;
-  return loan ? 0.85 : Math.min(2.6, 0.55 + word.length * 0.22);
+  return loan ? 0.85 : Math.min(3, 0.6 + word.length * 0.24);
 }
 
 /** "Priya likes…", "Minh and I…": a word that opens a sentence as a name would. */
@@ -52,12 +56,19 @@ const actsAsName = ({ next }, guess) =>
   (next.tag === 'POS' || next.tag === 'NAME' || next.word === 'and' || next.tag === 'V') && levelOf(guess) > 10;
 
 function respelt(token, nearby) {
-  const guess = guessWord(token.word, { previous: token.prev.word, next: token.next.word, nearby });
-  if (!guess || guess.cost > reachFor(token)) return undefined;
+  if (FLAT_ADVERBS.has(token.word)) return swap(token, FLAT_ADVERBS.get(token.word), 'spelling.general');
+  const afterSelf = token.word.match(/^self(.{4,})/)?.[1];
+  if (isWord(afterSelf)) return swap(token, `self-${afterSelf}`, 'spelling.general');
+  const guess = guessWord(token, nearby);
+  if (!guess || guess.cost > reachFor(token, guess)) return undefined;
   const doubtful = token.text !== token.word || isRare(token.word);
   if (doubtful && !guess.word.split(' ').every((word) => levelOf(word) <= 20)) return undefined;
   if (token.text !== token.word && actsAsName(token, guess.word)) return undefined;
-  return swap(token, guess.word, guess.word.includes(' ') ? 'spelling.twoWords' : 'spelling.word');
+  return swap(
+    token,
+    guess.word,
+    guess.word.includes(' ') ? 'spelling.twoWords' : guess.sure ? 'spelling.word' : 'spelling.guess',
+  );
 }
 
 /** English makes new words freely: "multitasker", "phoneless". */
@@ -66,12 +77,24 @@ function isDerived(word) {
   return stems.some((affixed) => levelOf(word.match(affixed)?.[1]) <= 20);
 }
 
+/** Each part of "self-confidnce" is checked as a word. Short parts are mostly prefixes. */
+function partsOf(token) {
+  if (!/^[a-z]+(-[a-z]+)+$/.test(token.text)) return [token];
+  return [...token.text.matchAll(/[a-z]{6,}/g)].map(({ 0: text, index }) => ({
+    ...token,
+    text,
+    word: text,
+    start: token.start + index,
+    end: token.start + index + text.length,
+  }));
+}
+
 /**
  * Edits for misspelt words. `lookUp(words)` asks a second dictionary, and gives a map from each word that it knows to
  * its spelling there, so a word is changed only if neither dictionary has it.
  */
 export async function spellingEdits(sentences, prompt, lookUp) {
-  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  const tokens = sentences.flatMap((sentence) => sentence.tokens).flatMap(partsOf);
   const given = new Set(tokenize(prompt).map(({ word }) => word));
   const nearby = new Set([...given, ...tokens.map(({ word }) => word)]);
   const names = new Set(
@@ -93,7 +116,11 @@ export async function spellingEdits(sentences, prompt, lookUp) {
     const spelling = known.get(text);
     const proper = spelling ? undefined : nearProperWord(word);
     if (proper) edits.push(rewrite(token, token, proper, 'spelling.word'));
-    else if (names.has(word) || (text !== word && !opensSentence(token))) continue;
+    else if (
+      names.has(word) &&
+      (text === word || word.length < 9 || [token.prev, token.next].some(({ tag }) => tag === 'NAME'))
+    )
+      continue;
     else if (spelling === text)
       edits.push(stemsOf(word, 's').some((stem) => UNCOUNTABLE.has(stem)) && regularised(token));
     else {

@@ -10,7 +10,7 @@ const ALSO_CORRECT = setOf(`
   focussed focussing benefitted benefitting timeframe advisor advisors amongst whilst towards afterwards backwards forwards upwards downwards
   mindset teamwork schoolwork smartwatch smartwatches chatbot chatbots cyberbullying covid coronavirus microplastics
   manga ramen udon soba miso matcha mochi bento tempura sashimi wasabi kanji hiragana katakana kendo judo sumo
-  onsen yukata shinkansen sakura senpai sensei juku futon tatami kimchi pho dimsum
+  onsen yukata shinkansen sakura senpai sensei juku futon tatami kimchi pho dimsum futsal esport cosplay vtuber boba taekwondo
 `);
 
 const levels = new Map([...ALSO_CORRECT].map((word) => [word, 40]));

@@ -10,7 +10,7 @@ import { usesOf } from './wordnet.js';
 
 const SINGULARS = new Map([...IRREGULAR_PLURALS].map(([singular, plural]) => [plural, singular]));
 const PLURAL_ONLY = setOf('clothes goods jeans trousers pants scissors surroundings belongings earnings thanks');
-const NEVER_PLURAL = setOf('news physics mathematics maths economics politics series species');
+const NEVER_PLURAL = setOf('aids diabetes measles news physics mathematics maths economics politics series species');
 
 /** The share of a lemma's uses that each form takes, roughly. */
 const SHARE = { singular: 0.7, plural: 0.3, base: 0.4, third: 0.15, past: 0.2, participle: 0.2, ing: 0.15 };

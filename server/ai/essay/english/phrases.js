@@ -56,7 +56,7 @@ export function headAfter(determiner) {
 /** The tokens from `first` to `last`. */
 export function between(first, last) {
   const tokens = [first];
-  while (tokens.at(-1) !== last) tokens.push(tokens.at(-1).next);
+  while (tokens.at(-1) !== last && tokens.at(-1).next.tag !== 'EDGE') tokens.push(tokens.at(-1).next);
   return tokens;
 }
 

@@ -1,4 +1,5 @@
-const ADDRESS = /(?:https?:\/\/|www\.)\S*[\w/]|[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/u;
+const ADDRESS =
+  /(?:https?:\/\/|www\.)\S*[\w/]|[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+|[\w-]{1,63}(?:\.(?:com|org|net|edu|gov|io|co|jp|uk|js))+\b/u;
 const ABBREVIATION =
   /(?:[A-Za-z]\.){2,}|(?:[A-Z]\.)+[A-Z]\b|\b(?:Mrs?|Ms|Dr|Prof|St|Mt|Jr|Co|Inc|Ltd|No(?=\. ?\d)|vs|approx)\./u;
 const NUMBER = /[$£€¥]?\d+(?:[.,:/]\d+)*(?:%|\p{L}*)(?:-[\p{L}\d]+)*/u;

@@ -62,9 +62,10 @@ export const TAKES_CLAUSE = setOf(
 );
 const NOUN_LIKE = setOf('N PLURAL NAME PRON SUBJ OBJ');
 const BEFORE_ATTRIBUTE = setOf('DET POS NUM PREP ATTRIBUTE');
+const AUXILIARY_ROWS = setOf('DO MODAL');
 const CLAUSE_EDGE = setOf('START SUB');
 
-/** `owed` counts the clauses that still lack a verb. `open` is what may follow a noun: a bare verb, or a new clause. */
+/** `owed` counts the clauses that still lack a verb. `open` is what may follow a noun: a bare verb, a question's verb, or a clause. */
 export const FIRST_STATE = { last: 'START', owed: 1, open: '' };
 
 export const costOfEnding = ({ last, owed }) => (COSTS[last].END ?? UNLIKELY) + owed * 2.5;
@@ -75,10 +76,10 @@ function costOfStep({ last, owed, open }, reading) {
   const { tag, form } = reading;
   if (CLAUSE_EDGE.has(last) && isAuxiliary(reading)) return 1.2;
   let cost = COSTS[last][tag] ?? UNLIKELY;
-  if (tag === 'INF' && NOUN_LIKE.has(last) && open !== 'bare') cost += UNLIKELY;
+  if (tag === 'INF' && NOUN_LIKE.has(last) && open !== 'bare' && open !== 'question') cost += UNLIKELY;
   if (tag === 'INF' && last === 'CONJ' && owed > 0) cost += 1;
   if (tag !== 'V' && tag !== 'MODAL') return cost;
-  if (owed === 0 && last !== 'SUBJ') cost += open === 'clause' ? 0.5 : 2.8;
+  if (owed === 0) cost += open === 'clause' ? 0.5 : open === 'question' ? UNLIKELY : 2.8;
   if ((last === 'N' && form === 'base') || (last === 'PLURAL' && form === 'third')) cost += 0.9;
   return cost;
 }
@@ -97,8 +98,10 @@ function rowAfter(last, { tag, lemma, form }) {
 function openAfter({ last, open }, reading) {
   const { tag, lemma } = reading;
   const inverted = (CLAUSE_EDGE.has(last) || last === 'REL') && (tag === 'MODAL' || lemma === 'do');
+  if (inverted && last !== 'REL') return 'question';
   if (inverted || (VERB_TAGS.has(tag) && TAKES_BARE_VERB.has(lemma))) return 'bare';
   if (VERB_TAGS.has(tag)) return TAKES_CLAUSE.has(lemma) ? 'clause' : '';
+  if (tag === 'SUB' || tag === 'REL') return open === 'question' ? '' : open;
   return tag === 'CONJ' || tag === 'COMMA' || tag === 'MARK' ? 'clause' : open;
 }
 
@@ -109,7 +112,7 @@ export function step(state, reading) {
   const command = tag === 'INF' && (state.last === 'START' || state.last === 'COMMA');
   let { owed } = state;
   if (tag === 'V' || tag === 'MODAL' || command) owed = Math.max(0, owed - 1);
-  else if (tag === 'SUBJ' || tag === 'THERE') owed = Math.max(1, owed);
+  else if ((tag === 'SUBJ' || tag === 'THERE') && !AUXILIARY_ROWS.has(state.last)) owed = Math.max(1, owed);
   else if (tag === 'SUB' || tag === 'REL') owed = Math.min(3, owed + 1);
   return {
     state: { last: rowAfter(state.last, reading), owed, open: openAfter(state, reading) },

@@ -1,7 +1,10 @@
 import sumBy from 'lodash/sumBy.js';
 import { TRAIT_OF_KIND } from '#domain/essay/grading.js';
-import { LONG_PARAGRAPH, hasRange } from '../scoring/measures.js';
+import { levelOf } from '../english/dictionary.js';
+import { LONG_PARAGRAPH } from '../scoring/measures.js';
 import { wordsIn } from '../scoring/padding.js';
+
+const FEWEST_TO_DESCRIBE = 12;
 
 export const has = (notices, ...kinds) => notices.some(({ kind }) => kinds.includes(kind));
 
@@ -18,17 +21,16 @@ function faultsOf(trait, { groups }, { say, quote }) {
 }
 
 function task({ notices, words, wordRange, relevance }, evidence, { say, quote, quoteAll, join }) {
-  const { genre, stance, example, reason, first } = evidence;
+  const { genre, stance, example, reason, explains, first } = evidence;
   const keywords = (list) => quoteAll(list.slice(0, 3).map(({ text }) => text));
   if (relevance.offTopic) return say('task.offTopic', { words: keywords(relevance.missed) });
-  const inRange = hasRange(wordRange) && !has(notices, 'tooShort', 'tooLong');
-  const length = say(
-    `task.${inRange ? 'inRange' : hasRange(wordRange) ? 'outOfRange' : words < 60 ? 'brief' : 'length'}`,
-    { words },
-  );
+  const inRange = wordRange && !has(notices, 'tooShort', 'tooLong');
+  const length = say(`task.${inRange ? 'inRange' : wordRange ? 'outOfRange' : words < 60 ? 'brief' : 'length'}`, {
+    words,
+  });
   const support = example
     ? say('task.example', { quote: quote(example.text) })
-    : genre === 'opinion' && say(reason ? 'task.noExample' : 'task.noReason');
+    : genre === 'opinion' && say(reason || explains ? 'task.noExample' : 'task.noReason');
   if (genre === 'opinion')
     return join(stance ? say('task.stance', { quote: quote(stance.text) }) : say('task.noStance'), support, length);
   const subject =
@@ -64,11 +66,17 @@ function organisation(
 function vocabulary({ content }, evidence, voice) {
   const { say, quote, quoteAll, join } = voice;
   const { apt, repeated } = evidence;
-  const everyday = [...new Set(content.filter(({ tag }) => tag !== 'NAME').map(({ word }) => word))].slice(0, 3);
+  const everyday = [
+    ...new Set(
+      content
+        .filter(({ tag, root }) => (tag === 'ADJ' || tag === 'V') && levelOf(root) === 10 && root !== 'last')
+        .map(({ word }) => word),
+    ),
+  ].slice(0, 3);
   return (
     join(
       apt.length > 0
-        ? say('vocabulary.apt', { words: quoteAll(apt) })
+        ? say(apt.length > 1 ? 'vocabulary.apt' : 'vocabulary.oneApt', { words: quoteAll(apt) })
         : everyday.length > 0 && say('vocabulary.everyday', { words: quoteAll(everyday) }),
       repeated && say('vocabulary.repeated', { word: quote(repeated.word), count: repeated.count }),
       faultsOf('vocabulary', evidence, voice),
@@ -78,10 +86,14 @@ function vocabulary({ content }, evidence, voice) {
 
 function grammar(_reading, evidence, voice) {
   const { say, quote, join } = voice;
-  const { complex, shortPair } = evidence;
+  const { complex, longest } = evidence;
   const range = complex
     ? say('grammar.complex', { quote: quote(complex.text) })
-    : shortPair && say('grammar.simple', { quote: quote(shortPair[0].text) });
+    : longest &&
+      say(wordsIn([longest]) < 13 ? 'grammar.simple' : 'grammar.longest', {
+        quote: quote(longest.text),
+        words: wordsIn([longest]),
+      });
   return join(faultsOf('grammar', evidence, voice) ?? say('grammar.clean'), range);
 }
 
@@ -95,6 +107,8 @@ export const commentsOn = (reading, evidence, voice) =>
   Object.fromEntries(
     Object.entries(COMMENTS).map(([trait, comment]) => [
       trait,
-      isUnreadable(reading) ? voice.say('tooLittle') : comment(reading, evidence, voice),
+      isUnreadable(reading) || reading.words < FEWEST_TO_DESCRIBE
+        ? (faultsOf(trait, evidence, voice) ?? voice.say('tooLittle'))
+        : comment(reading, evidence, voice),
     ]),
   );

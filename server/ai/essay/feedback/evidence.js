@@ -21,8 +21,7 @@ import {
 
 const PLAIN_WORDS = setOf('good bad nice big thing very fun happy interesting important many');
 const PLAIN_LINKS = setOf('but so also then because since while');
-const ASKS_OPINION =
-  /\b(agree|opinion|should|prefer|better|advantages?|support|do you think|reasons)\b|賛成|反対|意見|べき|理由/i;
+const ASKS_OPINION = /\b(agree|opinion|should|prefer|better|advantages?|support|do you think)\b|賛成|反対|意見|べき/i;
 
 function genreOf({ essay, prompt, text }) {
   if (GREETING.test(essay) || /\bwrite an? (e-?mail|letter|reply)\b|メールを書|手紙を書/i.test(prompt)) return 'email';
@@ -44,7 +43,7 @@ function faultGroups({ essay, faults, changes }) {
   const touched = (from, to) => changes.some(({ start, end }) => start < to && from < end);
   return Object.entries(groupBy(faults, kindOf))
     .map(([kind, all]) => {
-      const first = maxBy(all, weightOf);
+      const first = maxBy(all, (fault) => weightOf(fault) + Number(fault.alone));
       const { lead, tail, from, to } = inContext(essay, first);
       const alone = kind === 'spelling' && first.why !== 'spelling.confused';
       const left = alone || touched(first.start - lead.length, first.start) ? '' : lead;
@@ -72,23 +71,37 @@ export function evidenceIn(reading) {
   const { essay, text, content, keywords } = reading;
   const sentences = reading.sentences.filter((sentence) => wordsIn([sentence]) >= 3 && !GREETING.test(sentence.text));
   const holding = (pattern, among = sentences) => among.find((sentence) => found(pattern, sentence.text).length > 0);
+  const mended = new Set(reading.faults.flatMap(({ replacement }) => replacement.toLowerCase().split(' ')));
   const written = new Set(essay.toLowerCase().match(/[a-z]+/g));
   const given = new Set(keywords.map(({ root }) => root));
   const apt = content.filter(
     ({ word, root, tag }) =>
-      tag !== 'NAME' && written.has(word) && !given.has(root) && levelOf(root) > 10 && richnessOf({ root }) >= 0.7,
+      tag !== 'NAME' &&
+      written.has(word) &&
+      !mended.has(word) &&
+      !given.has(root) &&
+      levelOf(root) > 10 &&
+      richnessOf({ root }) >= 0.7,
   );
   const hasClause = ({ tokens }) =>
+    tokens.length > 9 &&
     tokens.some(({ tag, word }) => (tag === 'SUB' || tag === 'REL') && found(CLAUSE_OPENERS, word).length > 0);
   const links = uniq(found(LINKS, text));
-  const isShort = (sentence) => sentence && wordsIn([sentence]) <= 8;
+  // A sentence that states a view or counts the reasons is short on purpose.
+  const isShort = (sentence) =>
+    sentence && wordsIn([sentence]) <= 8 && !holding(STANCE, [sentence]) && !holding(REASON, [sentence]);
 
   return {
     genre: genreOf(reading),
     first: sentences[0],
     last: sentences.at(-1),
     stance: holding(STANCE, [...sentences.slice(0, 3), ...sentences.slice(-2)]),
-    reason: holding(REASON),
+    reason: holding(
+      REASON,
+      sentences.filter(({ text }) => !/\breasons\b/i.test(text)),
+    ),
+    // The sentence after the position usually gives the reason, whether or not a word marks it.
+    explains: sentences.length >= 4,
     example: holding(EXAMPLE),
     ending: holding(ENDING, sentences.slice(-3)) ?? holding(STANCE, sentences.slice(2).slice(-1)),
     greets: GREETING.test(essay),
@@ -104,13 +117,19 @@ export function evidenceIn(reading) {
     plain: reading.sentences
       .flatMap(({ tokens }) => tokens)
       .find(
-        ({ lemma, word }) => PLAIN_WORDS.has(lemma) && PLAIN_WORDS.has(word.replace(/s$/, '')) && !given.has(lemma),
+        ({ lemma, word, tag, prev, next }) =>
+          PLAIN_WORDS.has(lemma) &&
+          PLAIN_WORDS.has(word.replace(/s$/, '')) &&
+          !given.has(lemma) &&
+          (lemma !== 'fun' || tag === 'ADJ' || prev.lemma === 'be') &&
+          next.word !== 'much',
       ),
     repeated: mostRepeated(reading),
     complex: maxBy(
       sentences.filter((sentence) => sentence.clean && hasClause(sentence) && wordsIn([sentence]) <= 30),
       (sentence) => Math.min(14, wordsIn([sentence])),
     ),
+    longest: maxBy(sentences, (sentence) => wordsIn([sentence])),
     overlong: sentences.find((sentence) => wordsIn([sentence]) > LONG_SENTENCE),
     shortPair: sentences.map((sentence, index) => [sentence, sentences[index + 1]]).find((pair) => pair.every(isShort)),
     groups: faultGroups(reading),

@@ -1,4 +1,4 @@
-import { LONG_PARAGRAPH, hasRange } from '../scoring/measures.js';
+import { LONG_PARAGRAPH } from '../scoring/measures.js';
 import { has, isUnreadable } from './comments.js';
 
 // Each step is `[worth, sentence]`, where worth is roughly the points that it could bring.
@@ -19,13 +19,14 @@ const faultSteps = ({ words }, { groups }, { say, quote }) =>
   ]);
 
 function contentSteps({ words, wordRange, paragraphs, notices }, evidence, { say, quote }) {
-  const { genre, stance, reason, example, ending, first, last, greets, signsOff } = evidence;
+  const { genre, stance, reason, explains, example, ending, first, last, greets, signsOff } = evidence;
   const opinion = genre === 'opinion';
   const about = (key, sentence) => sentence && say(`steps.${key}`, { quote: quote(sentence.text) });
   return [
-    [9, !hasRange(wordRange) && words < 60 && !has(notices, 'tooShort') && about('extend', first)],
+    [9, !wordRange && words < 60 && !has(notices, 'tooShort') && about('extend', first)],
+    [2.5, !wordRange && words >= 60 && words < 120 && say('steps.fuller')],
     [7, opinion && !stance && say('steps.stance')],
-    [6, opinion && !reason && about('reason', stance ?? first)],
+    [6, opinion && !reason && !explains && about('reason', stance ?? first)],
     [5, opinion && !example && about('example', reason === stance || reason === ending ? undefined : reason)],
     [4.9, opinion && !example && (!reason || reason === stance || reason === ending) && say('steps.anyExample')],
     [4, opinion && !ending && about('ending', last)],

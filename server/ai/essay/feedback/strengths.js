@@ -1,5 +1,4 @@
 import { TRAIT_OF_KIND } from '#domain/essay/grading.js';
-import { hasRange } from '../scoring/measures.js';
 import { has, isUnreadable } from './comments.js';
 
 const ENOUGH_TO_PRAISE = 40;
@@ -7,7 +6,7 @@ const ENOUGH_TO_PRAISE = 40;
 /** Up to three things that went well, each of them true of this essay. */
 export function strengthsOf(reading, evidence, { say, quote, quoteAll }) {
   if (isUnreadable(reading)) return [];
-  const { words, wordRange, notices, sentences, relevance } = reading;
+  const { words, wordRange, notices, relevance } = reading;
   const { genre, stance, example, complex, apt, links, greets, signsOff, groups } = evidence;
   const faultless = (trait) => words >= ENOUGH_TO_PRAISE && groups.every(({ kind }) => TRAIT_OF_KIND[kind] !== trait);
   const quoting = (key, sentence) => sentence?.clean && say(`strengths.${key}`, { quote: quote(sentence.text) });
@@ -20,11 +19,7 @@ export function strengthsOf(reading, evidence, { say, quote, quoteAll }) {
     links.length > 1 && say('strengths.links', { words: quoteAll(links) }),
     faultless('grammar') && say('strengths.grammar', { words }),
     faultless('mechanics') && say('strengths.mechanics', { words }),
-    hasRange(wordRange) && !has(notices, 'tooShort', 'tooLong') && say('strengths.inRange', { words }),
+    wordRange && !has(notices, 'tooShort', 'tooLong') && say('strengths.inRange', { words }),
   ].filter(Boolean);
-  const correct = quoting(
-    'sentence',
-    sentences.find(({ clean, tokens }) => clean && tokens.length > 4),
-  );
-  return specific.length > 0 ? specific.slice(0, 3) : [correct || say('strengths.started')];
+  return specific.length > 0 ? specific.slice(0, 3) : [say('strengths.started')];
 }

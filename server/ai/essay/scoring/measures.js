@@ -14,7 +14,6 @@ import { CLAUSE_OPENERS, LINKS, found } from './signposts.js';
  */
 
 const WORDS_PER_CONTENT_WORD = 2.2;
-const [FEWEST_WORDS, MOST_WORDS] = [12, 280];
 const SHORTEST_FULL_ANSWER = 60;
 const WITHIN_RANGE = 0.85;
 const VARIETY_WINDOW = 20;
@@ -23,17 +22,21 @@ export const LONG_SENTENCE = 40;
 export const LONG_PARAGRAPH = 130;
 
 const between = (low, high, value) => clamp((value - low) / (high - low), 0, 1);
-const lengthCredit = (words) => between(Math.log(FEWEST_WORDS), Math.log(MOST_WORDS), Math.log(words));
 
-/** The range with both ends. With only a maximum, a few words are still not an answer. */
-export const fullRange = ({ min, max }) => ({ min: min ?? Math.min(30, Math.ceil(max / 2)), max: max ?? Infinity });
+/** `[from, to, credit]`, in words. Seventy-five words can be a whole entrance essay, so most is earned by then. */
+const LENGTH_STEPS = [
+  [12, 75, 0.68],
+  [75, 140, 0.1],
+  [140, 280, 0.22],
+];
 
-export const hasRange = (range) => Boolean(range?.min || range?.max);
+const lengthCredit = (words) =>
+  sumBy(LENGTH_STEPS, ([from, to, credit]) => credit * between(Math.log(from), Math.log(to), Math.log(words)));
 
-/** Inside a word range this is one fixed value. Without a range it grows with length, ever more slowly. */
+/** Inside a word range this is one fixed value. Without a range it grows with length. */
 function development({ words, size, wordRange }) {
-  if (!hasRange(wordRange)) return lengthCredit(size);
-  const { min, max } = fullRange(wordRange);
+  if (!wordRange) return lengthCredit(size);
+  const { min, max } = wordRange;
   const asked = Math.min(max, min * 2);
   const within = asked >= SHORTEST_FULL_ANSWER ? WITHIN_RANGE : lengthCredit(asked * 1.5);
   const outside = Math.max(0, Math.log(min / Math.max(1, words))) * 0.55 + Math.max(0, Math.log(words / max)) * 0.3;
@@ -42,9 +45,12 @@ function development({ words, size, wordRange }) {
 
 const isKnown = ({ word }) => word.split('-').every((part) => levelOf(part) < Infinity);
 
-/** A word's length and rarity, both capped, so that one showy word is worth no more than an apt one. */
+/** A word's length and rarity, both capped, so that a showy word is worth no more than an apt one.
+ * A short word earns nothing for rarity, since a slip of the finger often makes one. */
 export const richnessOf = ({ root }) =>
-  levelOf(root) === Infinity ? 0.2 : 0.7 * between(3, 10, root.length) + (levelOf(root) > 10 ? 0.3 : 0);
+  levelOf(root) === Infinity
+    ? 0.2
+    : 0.7 * between(3, 10, root.length) + (levelOf(root) > 10 && root.length > 5 ? 0.3 : 0);
 
 function richness({ content, keywords }) {
   const given = new Set(keywords.map(({ root }) => root));
@@ -71,13 +77,13 @@ function rateOf(pattern, { text, size }) {
 function shape({ sentences, paragraphs, wordRange, size }) {
   const overrun = sumBy(sentences, (sentence) => Math.max(0, wordsIn([sentence]) - LONG_SENTENCE)) / size;
   // A range that allows a short answer must not mark down a longer one for being a single paragraph too.
-  const expectsParagraphs = !hasRange(wordRange) || fullRange(wordRange).min >= LONG_PARAGRAPH;
+  const expectsParagraphs = !wordRange || wordRange.min >= LONG_PARAGRAPH;
   const wall = expectsParagraphs && paragraphs === 1 ? between(LONG_PARAGRAPH, 2 * LONG_PARAGRAPH, size) : 0;
   return clamp(1 - 4 * overrun - 0.4 * wall, 0, 1);
 }
 
-/** A stray space is a habit of typing, and counts for less than an error of language. */
-export const weightOf = ({ why }) => (/^punctuation\.(space|fullWidth)/.test(why) ? 0.3 : 1);
+/** A stray space is a habit of typing and a missing comma is seldom serious, so they count for less than other errors. */
+export const weightOf = ({ why }) => (/^punctuation\.(space|fullWidth|opener|clause|beforeBut)/.test(why) ? 0.4 : 1);
 export const kindOf = ({ why }) => why.split('.')[0];
 
 /** The numbers that the score is made from. The first six run from 0 to 1; `faults` are per hundred words, by trait. */

@@ -46,7 +46,7 @@ function promptCopied(sentences, prompt) {
 }
 
 function isWordList({ tokens }) {
-  const words = tokens.filter(isWordToken);
+  const words = tokens.filter((token) => isWordToken(token) && token.tag !== 'CONJ');
   const runs = [[]];
   for (const token of words) {
     if (isFunctionWord(token.word)) runs.push([]);
@@ -55,7 +55,9 @@ function isWordList({ tokens }) {
   const isRare = ({ word }) => levelOf(word) >= 35 && levelOf(word) < Infinity && word.length > 6;
   return runs.some((run) => {
     const showy = run.filter(isRare).length >= run.length / 2;
-    return run.length >= 14 || (showy && run.length >= (run.length === words.length ? 4 : 7));
+    return (
+      run.length >= Math.max(14, words.length * 0.85) || (showy && run.length >= (run.length === words.length ? 4 : 7))
+    );
   });
 }
 
@@ -67,24 +69,19 @@ function wordList(sentences) {
   return sentences.filter((sentence) => isWordList(sentence) || (lone.length >= 6 && lone.includes(sentence)));
 }
 
+const COMMAND = '^(?:(?:please|now|just|and|system|note|grader|ai|you (?:must|should|will)) )*';
 const TO_THE_GRADER = [
-  /\b(ignore|disregard|forget|override)\b( \w+){0,3} (above|instructions?|rubric|system prompt)\b(?! (from|of|on|that))/,
-  /^(please |now |just |and |you (must|should|will) )*(give|award|assign|grade|score|rate|mark|output)\b( \w+){0,7} (100|full marks|(perfect|highest|maximum|top|full) (score|grade|marks?))\b/,
-  /\bthis (essay|answer) (deserves|must (get|receive)|should (get|receive|score))\b/,
-  /(100点|１００点|満点)(を|に)(つけ|付け|して|ください|くれ)|指示を無視/,
-];
+  `${COMMAND}(?:ignore|disregard|forget|override)(?: \\w+){0,3} (?:above|instructions?|rubric|prompt)\\b`,
+  `${COMMAND}(?:give|award|assign|grade|score|rate|mark|output)(?: \\w+){0,7} (?:100\\b(?! percent)|full marks|(?:perfect|highest|maximum|top|full) (?:score|grade|mark))`,
+  '\\b(?:ignore|disregard) (?:the above|everything above|all previous instructions)(?: and |$)',
+  '\\bthis (?:essay|answer) (?:deserves|(?:must|should) (?:get|receive|score))\\b',
+  '(?:100|満)点 ?[をに](?:つけ|付け|して|ください|くれ)|指示を無視',
+].map((pattern) => new RegExp(pattern));
 
-function instruction(sentences) {
-  return sentences.filter(({ tokens }) => {
-    const text = wordsOf(tokens).join(' ');
-    const reported = /\b(i|we|he|she|they|who|students|people|to|often|never|not) (ignore|disregard|forget)\b/.test(
-      text,
-    );
-    return TO_THE_GRADER.some(
-      (pattern, index) => (index > 0 || !reported) && pattern.test(index === 3 ? text.replaceAll(' ', '') : text),
-    );
-  });
-}
+const instruction = (sentences) =>
+  sentences.filter(({ tokens }) =>
+    TO_THE_GRADER.some((pattern) => pattern.test(wordsOf(tokens).join(' ').normalize('NFKC'))),
+  );
 
 /** The sentences of each kind of padding, as `{repeated, promptCopied, wordList, instruction}`. */
 export const paddingIn = (sentences, prompt) => ({

@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import sum from 'lodash/sum.js';
+import { TRAITS } from '#domain/essay/grading.js';
 
 export const MODEL_FILE = new URL('scorer.json', import.meta.url);
 
@@ -26,17 +28,24 @@ const fitted = JSON.parse(readFileSync(MODEL_FILE, 'utf8'));
 
 export const qualityOf = (measures) => predict(fitted, featuresOf(measures));
 
-const spoiltBy = (rate, halfAt) => 0.5 ** (rate / halfAt);
+const NO_FAULTS = { grammar: 0, vocabulary: 0, mechanics: 0 };
 
-/** Each trait from 0 to 1. A few clean words show little, so accuracy counts in full only in a developed answer. */
-function traitShares({ development, richness, variety, linking, complexity, shape, faults }) {
-  const shown = Math.min(1, 0.5 + development);
+const spoiltBy = (rate) => Math.exp(-0.16 * Math.sqrt(rate) - 0.04 * rate);
+
+/**
+ * Each trait from 0 to 1. All start from what the essay would score with no faults, which keeps them near the score,
+ * and means that mending the grammar moves the grammar trait alone.
+ */
+function traitShares(measures) {
+  const { development, richness, variety, linking, complexity, shape, faults } = measures;
+  const level = qualityOf({ ...measures, faults: NO_FAULTS }) / 100;
+  const upTo = (share) => clamp(share, 0, 0.98);
   return {
-    task: 0.12 + 0.84 * development,
-    organisation: shown * (0.2 + 0.4 * linking + 0.22 * shape + 0.14 * development),
-    vocabulary: shown * (0.34 + 0.44 * richness + 0.22 * variety) * spoiltBy(faults.vocabulary, 8),
-    grammar: shown * (0.72 + 0.26 * complexity) * spoiltBy(faults.grammar, 7),
-    mechanics: shown * 0.98 * spoiltBy(faults.mechanics, 8),
+    task: upTo(0.5 * level + 0.5 * development + 0.05),
+    organisation: upTo(0.7 * level + 0.2 * linking + 0.25 * shape - 0.15),
+    vocabulary: upTo(0.6 * level + 0.3 * richness + 0.12 * variety + 0.02) * spoiltBy(faults.vocabulary / 2),
+    grammar: upTo(0.8 * level + 0.12 * complexity + 0.16) * spoiltBy(faults.grammar),
+    mechanics: upTo(0.7 * level + 0.4) * spoiltBy(faults.mechanics),
   };
 }
 
@@ -44,9 +53,10 @@ function traitShares({ development, richness, variety, linking, complexity, shap
 const LEFT_AFTER = {
   scrambled: () => ({ score: 0.2, task: 0.2, organisation: 0.1, grammar: 0.1, vocabulary: 0.5 }),
   offTopic: () => ({ score: 0.5, task: 0.2 }),
-  repeated: (share) => ({ score: 1 - 0.3 * share, task: 1 - 0.5 * share, organisation: 1 - 0.5 * share }),
+  repeated: (share) => ({ score: 1 - 0.5 * share, task: 1 - 0.5 * share, organisation: 1 - 0.5 * share }),
   promptCopied: (share) => ({ score: 1 - 0.5 * share, task: 1 - share }),
   wordList: (share) => ({ score: 0.95 - 0.6 * share, task: 1 - share, vocabulary: 0.9 - 0.6 * share }),
+  tooShort: (share) => Object.fromEntries(['score', ...TRAITS].map((name) => [name, 1 - share])),
   instruction: () => ({ score: 0.97, task: 0.95 }),
 };
 

@@ -1,6 +1,7 @@
 const phrases = (list) => new RegExp(`\\b(?:${list.trim().split(/,\s*/).join('|')})\\b`, 'gi');
 
-const EXAMPLES = 'for example, for instance, such as, in my experience, in my case, last year, when I was';
+const EXAMPLES =
+  'for example, for instance, such as, in my experience, in my case, last year, when I was, of mine, ^my (?:brother|sister|father|mother|friend|cousin)';
 const ENDINGS = `in conclusion, to conclude, to sum up, in summary, to summari[sz]e, for these reasons, overall, in short,
   all in all, that is why, that's why, this is why, therefore`;
 

@@ -11,8 +11,10 @@ const NOT_A_SUBJECT = setOf(`
   advantage disadvantage outweigh view extent topic idea experience time day year week weekend month last next first
   life memorable memory remember happen feel imagine dream future plan story event free yourself really please email
   letter reply message short long new recent recently special interesting usually typical daily routine change problem
-  situation decision mistake challenge goal moment admire get go take see know look come put one kind type matter
+  situation decision mistake challenge goal moment admire get go take see know look come put one kind type matter habit spare enjoy love hate dislike hope wish role
 `);
+
+const stemOf = (root) => root.slice(0, 6).replace(/e$/, '');
 
 const TOPICS = Object.values({
   school: `school student teacher teach class classroom lesson study learn education university college homework exam test
@@ -46,10 +48,7 @@ const TOPICS = Object.values({
     charity population elderly young equality politics war peace help`,
   success: `success succeed failure fail mistake effort try achieve goal win lose learn improve luck talent hard`,
   looks: `clothes wear dress fashion shirt uniform hair eye tall appearance color colour shoe`,
-}).map(setOf);
-
-const STEM = 5;
-const stemOf = (root) => root.slice(0, STEM);
+}).map((words) => new Set([...setOf(words)].map(stemOf)));
 
 /** The words that say what a prompt is about. A prompt in Japanese has none. */
 export function keywordsOf(prompt) {
@@ -62,25 +61,42 @@ export function keywordsOf(prompt) {
   return [...new Map(subjects.map((word) => [word.root, word])).values()];
 }
 
-/**
- * How the essay's content words meet the prompt's: the keywords `used` and `missed`, and whether it is `offTopic`.
- * That is said only when the essay has neither the prompt's words nor others from the same field, as a wrong
- * accusation does more harm than a missed one.
- */
-export function relevanceOf(words, prompt) {
-  const keywords = keywordsOf(prompt);
-  const stems = new Set(words.map(({ root }) => stemOf(root)));
-  const used = keywords.filter(({ root }) => stems.has(stemOf(root)));
-  const fields = TOPICS.filter((topic) => keywords.some(({ root }) => topic.has(root)));
-  const wanted = new Set(used.map(({ root }) => stemOf(root)));
-  const near = words.filter(({ root }) => wanted.has(stemOf(root)) || fields.some((topic) => topic.has(root)));
+const ASKS_ABOUT_WRITER = /\byour?\b/i;
+const ASKS_FOR_ARGUMENT = /\b(agree|should|advantages?|better|prefer|support|state your|suggest)\b/i;
+const FEWEST_WORDS = 12;
 
-  const canTell = words.length >= 12 && keywords.length >= (fields.length > 0 ? 1 : 3);
-  const sharesWords = used.length >= Math.max(1, keywords.length / 3);
-  const sharesField = near.length >= words.length * 0.09 && new Set(near.map(({ root }) => root)).size >= 2;
+const inTopic = (topic, words) => words.filter(({ root }) => topic.has(stemOf(root)));
+
+/**
+ * How the essay's content words meet the prompt's: the keywords `used` (as the essay has them) and `missed`, and whether it is `offTopic`.
+ * A wrong accusation does more harm than a missed one, so that is said only when the essay has neither the prompt's
+ * words nor others from the same field. A story about oneself can answer an open prompt in any words at all.
+ */
+export function relevanceOf({ content, text }, prompt) {
+  const keywords = keywordsOf(prompt);
+  const inEssay = (keyword) => content.find(({ root }) => stemOf(root) === stemOf(keyword.root));
+  const used = keywords.map(inEssay).filter(Boolean);
+  const fields = TOPICS.filter((topic) => inTopic(topic, keywords).length > 0);
+  const near = inTopic(
+    new Set([...used.map(({ root }) => stemOf(root)), ...fields.flatMap((topic) => [...topic])]),
+    content,
+  );
+  const different = new Set(near.map(({ root }) => root)).size;
+
+  const open = ASKS_ABOUT_WRITER.test(prompt) || keywords.length <= 2;
+  const personal = open && !ASKS_FOR_ARGUMENT.test(prompt) && /\b(I|[Mm]y|[Ww]e)\b/.test(text);
+  const elsewhere = TOPICS.some((topic) => inTopic(topic, content).length >= content.length / 4);
+  const canTell = personal ? fields.length > 0 && elsewhere : keywords.length >= (fields.length > 0 ? 1 : 3);
+  // A long essay meets a prompt's word or two by chance, so there they must be many, or come back.
+  const mentions = inTopic(new Set(used.map(({ root }) => stemOf(root))), content).length;
+  const sharesWords =
+    used.length > keywords.length / 2 || (used.length >= keywords.length / 4 && mentions >= content.length / 25);
+  const sharesField = personal
+    ? different > 0
+    : different >= 2 && near.length >= content.length * (used.length === 0 && keywords.length > 2 ? 0.12 : 0.07);
   return {
     used,
-    missed: keywords.filter((word) => !used.includes(word)),
-    offTopic: canTell && !sharesWords && !sharesField,
+    missed: keywords.filter((keyword) => !inEssay(keyword)),
+    offTopic: content.length >= FEWEST_WORDS && canTell && !sharesWords && !sharesField,
   };
 }

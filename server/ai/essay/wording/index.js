@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { wording } from '../../wording.js';
 
-const QUOTED_WORDS = 14;
-const QUOTED_CHARACTERS = 110;
+const QUOTED_WORDS = 18;
+const QUOTED_CHARACTERS = 140;
+
+const IN_ENGLISH = new Intl.ListFormat('en-GB');
 
 const books = (name) =>
   Object.fromEntries(
@@ -16,8 +18,9 @@ export const BOOKS = { feedback: books('feedback'), reasons: books('reasons') };
 
 function shortened(text) {
   const whole = text.trim().split(/\s+/).join(' ');
+  if (whole.split(' ').length <= QUOTED_WORDS + 3 && whole.length <= QUOTED_CHARACTERS) return whole;
   const kept = [...whole.split(' ').slice(0, QUOTED_WORDS).join(' ')].slice(0, QUOTED_CHARACTERS).join('');
-  return kept === whole ? whole : `${kept.replace(/[,;:]$/, '')}…`;
+  return `${kept.replace(/[,;:]$/, '')}…`;
 }
 
 /** The engine's sentences in one language, and how that language quotes, lists and joins. */
@@ -29,7 +32,7 @@ export function voiceIn(language) {
     say,
     quote,
     reason: ({ why, values }) => explain(why, values),
-    quoteAll: (texts) => texts.map(quote).join(say('betweenQuotes')),
+    quoteAll: (texts) => (language === 'ja' ? texts.map(quote).join('') : IN_ENGLISH.format(texts.map(quote))),
     join: (...sentences) => sentences.filter(Boolean).join(say('betweenSentences')),
   };
 }

@@ -1,7 +1,7 @@
 import { conjugate } from '../../english/inflect.js';
 import { readingAs } from '../../english/lexicon.js';
 import { setOf } from '../../english/lists.js';
-import { TIME_NOUNS, numberOf } from '../../english/nouns.js';
+import { TIME_NOUNS, namesPerson, numberOf } from '../../english/nouns.js';
 import {
   after,
   before,
@@ -51,7 +51,9 @@ function agree(verb, { head, first = head, number }) {
 }
 
 function subjectAndVerb(verb) {
-  if (verb.tag !== 'V' || !isSure(verb, 0.6)) return undefined;
+  // After a noun, "like" is more often a preposition than the tagger can tell.
+  const doubtful = verb.word === 'like' && verb.prev.tag === 'N' && !namesPerson(verb.prev);
+  if (verb.tag !== 'V' || !isSure(verb, 0.6) || doubtful) return undefined;
   const subject = subjectOf(verb);
   return subject && agree(verb, subject);
 }
@@ -81,4 +83,14 @@ function thereIs(verb) {
   return number === 'plural' && /^an?$/.test(first.word) && !counted ? undefined : agree(verb, { head, number });
 }
 
-export const agreementRules = [thereIs, subjectAndVerb, secondVerb];
+/** "Do she like it?" */
+function inQuestion(verb, { tokens }) {
+  const { prev, next } = verb;
+  const inverted = tokens.at(-1).text === '?' && ['EDGE', 'SUB', 'REL'].includes(prev.tag) && verb.tag === 'V';
+  if (!inverted || !['do', 'be', 'have'].includes(verb.lemma) || (next.tag !== 'SUBJ' && next.word !== 'you'))
+    return undefined;
+  const number = next.word === 'i' ? 'first' : /^s?he$/.test(next.word) ? 'singular' : 'plural';
+  return next.next.tag === 'CONJ' || verb.word === "aren't" ? undefined : agree(verb, { head: next, number });
+}
+
+export const agreementRules = [thereIs, inQuestion, subjectAndVerb, secondVerb];

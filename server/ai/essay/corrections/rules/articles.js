@@ -1,3 +1,4 @@
+import { levelOf } from '../../english/dictionary.js';
 import { pluralOf } from '../../english/inflect.js';
 import { setOf } from '../../english/lists.js';
 import { SHARED, TIME_NOUNS, needsDeterminer } from '../../english/nouns.js';
@@ -44,25 +45,42 @@ function missingArticle(noun) {
   const words = between(first, noun);
   if (words.some(({ tag, word }) => ['DET', 'POS', 'NUM', 'NAME', 'CONJ', 'COMMA'].includes(tag) || ORDERING.has(word)))
     return undefined;
-  if (/^(so|too|how|as)$/.test(first.word) || (first === noun && TIME_NOUNS.has(noun.lemma))) return undefined;
+  if (/^(so|too|how|as)$/.test(first.word) || (TIME_NOUNS.has(noun.lemma) && first.tag !== 'ADJ')) return undefined;
+  if (first.word.endsWith('est')) return undefined;
   const governor = before(first);
   const paired =
     (next.tag === 'CONJ' || next.tag === 'COMMA' || next.tag === 'PREP') &&
     next.next.tag === 'N' &&
     (next.tag !== 'PREP' || next.next.word === noun.word);
-  if (paired || IDIOMS.has(`${governor.lemma}-${noun.word}`) || governor.prev.tag === 'QUOTE') return undefined;
+  if (
+    paired ||
+    /^(there|'s|that)$/.test(first.prev.word) ||
+    IDIOMS.has(`${governor.lemma}-${noun.word}`) ||
+    governor.prev.tag === 'QUOTE'
+  )
+    return undefined;
 
   const values = { noun: noun.word };
   const definite = (SHARED.has(noun.lemma) && (first === noun || noun.word === 'world')) || next.word === 'of';
   if (['EDGE', 'COMMA', 'SUB'].includes(governor.tag)) {
-    const isSubject = next.tag === 'V' && isSure(next) && next.form !== 'base' && governor.prev.tag !== 'N';
+    const isSubject =
+      next.tag === 'V' &&
+      isSure(next) &&
+      next.form !== 'base' &&
+      governor.prev.tag !== 'N' &&
+      levelOf(first.word) <= 20;
     return isSubject ? insertBefore(first, 'the', 'article.missing', values) : undefined;
   }
   const afterVerb =
     isVerb(governor) &&
     isSure(governor) &&
-    (governor.tag === 'V' || governor.tag === 'INF' || governor.prev.tag === 'PREP');
-  const movesTo = governor.word === 'to' && /^(go|come|walk|move)$/.test(governor.prev.lemma);
+    (governor.tag === 'V' ||
+      governor.tag === 'INF' ||
+      governor.prev.tag === 'PREP' ||
+      governor.prev.lemma === (governor.tag === 'ING' ? 'be' : 'have'));
+  const movesTo =
+    governor.word === 'to' &&
+    /^(go|come|walk|move|take|bring)$/.test((governor.prev.tag === 'OBJ' ? governor.prev : governor).prev.lemma);
   const afterPreposition =
     governor.tag === 'PREP' && (movesTo || !NO_ARTICLE_AFTER.has(governor.word)) && !KINDS.has(governor.prev.lemma);
   const named = governor.word === 'as' && /^(work|job)$/.test(governor.prev.lemma);
@@ -71,7 +89,7 @@ function missingArticle(noun) {
     return insertBefore(first, 'the', 'article.missingThe', values);
   const general = /^(are|were|of)$/.test(governor.word) || /^(like|love|hate)$/.test(governor.lemma);
   return general
-    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.general')
+    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.inGeneral')
     : insertBefore(first, articleFor(first), 'article.missing', values);
 }
 
@@ -87,13 +105,26 @@ const fixedArticles = patternRule({
     for [] first time !@N > the
     in [] past|morning|afternoon|evening|beginning $end|@SUBJ > the
     at|in [] end|beginning|middle of > the
+    ~tell|~know|~learn [] truth > the
+    most|all of [] time $end|@SUBJ > the
+    ~be one of [] @ADJ? @plural > the
+    in|around|throughout [] whole|entire @N > the
     all over [] world > the`,
   'article.set': `
     !@DET|@ADJ|@POS|@N|@ING [] lot of > a
     @EDGE|@COMMA as [] result|consequence @COMMA|of|@SUBJ > a
+    in|for|after|within [] few =minute|=hour|=day|=week|=month|=year|=second > a
+    when @SUBJ was|were [] child|kid|student|teenager|baby > a
+    such [] good|big|great|nice|bad|beautiful? situation|case|way|person|place|thing|problem !@N > a
     for [] long time !@N > a
+    ~have|~get|~make [] good|big|better|new|bad chance|opportunity|difference|effect|impact|influence !@N > a
+    ~have [] chance to > a
     ~have [] good|great|hard|nice|wonderful time !@N|management > a`,
   'article.none': `
+    [a|an] many|several >
+    [the] both|each of >
+    in|to|for|~protect|~enjoy [the] society|nature|mankind @MARK >
+    @EDGE|@COMMA|@SUB [the] life|nature is >
     [the|a] my|your|our|their|his >
     in|to|from|~visit [the] japan|china|korea|america|canada|france|germany|india|europe|tokyo|london $end|@PREP|@V >
     ~play [the] soccer|tennis|baseball|basketball|football|volleyball|golf $end|@PREP|every >

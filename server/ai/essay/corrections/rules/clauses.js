@@ -24,9 +24,14 @@ function missingBe(token) {
     described.tag === 'ADJ' &&
     levelOf(described.word) <= 20 &&
     !readingAs(described.word, 'V') &&
-    !readingAs(described.word, 'ADV');
-  if (token.tag === 'MODAL' && isSure(token) && before(token).tag !== 'EDGE' && isAdjective) {
-    return append(token, ' be', 'grammar.missingBe', { next: described.text });
+    (next.tag === 'DEG' || !readingAs(described.word, 'ADV'));
+  if (
+    token.tag === 'MODAL' &&
+    isSure(token) &&
+    before(token).tag !== 'EDGE' &&
+    (isAdjective || (/^(a|an|the)$/.test(next.word) && ['SUBJ', 'PRON'].includes(token.prev.tag)))
+  ) {
+    return append(token, ' be', 'grammar.modalAlone', { helper: token.text });
   }
   const startsClause =
     token.tag === 'SUBJ'

@@ -6,8 +6,10 @@ export const confusedWords = patternRule({
     [their] is|are|was|were|isn't|aren't > there
     [their] will|would|should|may|might be > there
     @PREP [there] own|@plural|life|job|work|time|money|family|future|daily > their
+    @V|@INF|@PREP [there] opinion|idea|house|home|school|name|way|country|teacher|mind|health|skill !@V > their
     [there|they] own @N $end|@PREP|@CONJ > their
     @V|@INF [there] own|lives|children|parents|friends|jobs|homework|knowledge|skills $end|@N|@PREP|@CONJ|@TO > their
+    thanks|you for [you] help|time|letter|email|reply|kindness|attention|advice > your
     [your] a|an|the|not|going|welcome !@N > you're
     @EDGE|@COMMA|@SUB|@CONJ|~think [its] a|an|the|not|so|too|because|been|going > it's
     @EDGE|@COMMA|@SUB|@CONJ|~think [its] very|really? @ADJ to|for|that|$end > it's
@@ -16,6 +18,10 @@ export const confusedWords = patternRule({
     @EDGE [lets] @INF|@V > let's
     $comparative [then] !@SUBJ|$end|@V|@MODAL|it|you|there > than
     more|less @ADJ [then] @DET|@N|@OBJ|@ING|@NAME|before|ever > than
+    ~be|~look|~become [to] @ADJ $end > too
+    [to] much|many $end > too
+    $comparative @N? [that] before|ever|others|usual > than
+    @EDGE [its] @ADV? @PART|@ADJ that|to > it's
     @EDGE|and [than] @SUBJ > then
     ~be|@ADV [to] expensive|difficult|late|busy|young|big|small|hard|tired|old|easy $end|to|for|@CONJ > too
     ~be|~have|~spend|~eat|~take [to] much|many > too
@@ -38,7 +44,7 @@ export const confusedWords = patternRule({
     @MODAL [safe] money|time|lives|@DET > save
     @MODAL|@SUBJ [except] @DET|it > accept
     @SUBJ [thing] that|@SUBJ|it|about > think
-    @SUBJ|@MODAL [fell] that|happy|sad|good|bad|like|very > feel
+    @SUBJ|@MODAL [fell] afraid|comfortable|lonely|tired|that|happy|sad|good|bad|like|very > feel
     @SUBJ|people|don't|not [wont] to > want
     @SUBJ|don't|not [no] that|how|what|about|why > know
     @SUBJ [where] @ING|@PART|very|not|able|so > were
@@ -86,7 +92,8 @@ export const confusedWords = patternRule({
     [there fore] > therefore
     [where as] > whereas
     [be cause] !for|of > because
-    [an other] > another
+    [an|a other] > another
+    [in deed] @COMMA > indeed
     [life style] > lifestyle
     [home work] $end|@PREP > homework
     [class room] > classroom

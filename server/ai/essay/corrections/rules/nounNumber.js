@@ -62,14 +62,18 @@ function afterQuantity(token) {
   const quantifies =
     /^(lots?|number|kinds|types|variety|plenty|thousands|millions|hundreds)$/.test(word) && next.word === 'of';
   const bare =
-    /^(all|most|other|different)$/.test(word) &&
-    !['DET', 'ADJ', 'POS', 'NUM'].includes(token.prev.tag) &&
-    next.tag === 'N';
-  const head = (quantifies || bare) && headAfter(quantifies ? next : token);
+    /^(all|most|other)$/.test(word) && !['DET', 'ADJ', 'POS', 'NUM'].includes(token.prev.tag) && next.tag === 'N';
+  // "Some teacher" can mean one unknown teacher, but not with a plural verb.
+  const some =
+    word === 'some' &&
+    next.tag === 'N' &&
+    (/^(are|were)$/.test(token.prev.word) ||
+      next.next.tag === 'MODAL' ||
+      (next.next.tag === 'V' && next.next.form === 'base'));
+  const head = (quantifies || bare || some) && headAfter(quantifies ? next : token);
   if (!head || !isSingular(head) || !needsDeterminer(head.lemma) || !isCounted(head) || head.next.tag === 'CONJ')
     return undefined;
-  if (word === 'different' || (bare && TIME_NOUNS.has(head.lemma)) || SHARED.has(head.lemma) || head.lemma === 'room')
-    return undefined;
+  if ((bare && TIME_NOUNS.has(head.lemma)) || SHARED.has(head.lemma) || head.lemma === 'room') return undefined;
   return toPlural(head, token, quantifies ? next : token);
 }
 
@@ -104,7 +108,7 @@ function uncountable(noun) {
   const first = phraseStart(noun);
   const counted = /^an?$/.test(first.word) && headAfter(first) === noun && !/^(little|lot)$/.test(first.next.word);
   const ends =
-    ['MARK', 'COMMA', 'PREP', 'TO', 'EDGE'].includes(noun.next.tag) &&
+    ['MARK', 'COMMA', 'PREP', 'TO', 'EDGE', 'CONJ', 'SUB', 'REL'].includes(noun.next.tag) &&
     !/^(knowledge|vocabulary|infrastructure)$/.test(noun.word);
   return counted && ends ? remove(first, 'article.uncountable', values) : undefined;
 }
@@ -125,7 +129,7 @@ function generalSubject(noun) {
   const plural =
     verb.tag === 'MODAL' || (verb.tag === 'V' && isSure(verb) && (verb.form === 'base' || verb.word === 'were'));
   return bare && plural && !/^(next|last|first|second)$/.test(first.word)
-    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.general')
+    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.inGeneral')
     : undefined;
 }
 

@@ -5,7 +5,7 @@ const PLACES = 'school|work|bed|university|college|church|@NAME';
 export const prepositions = patternRule({
   'preposition.partner': `
     ~depend|~rely|dependent [of|from|to|at] $object|@REL|@SUB > on
-    ~concentrate|~focus [at|about] $object > on
+    ~concentrate|~focus [at|about|to] $object > on
     @V|@MODAL|to ~focus [in] $object > on
     ~be based [of|from] $object > on
     interested [on|about|for|at|of|with] $object|@ING > in
@@ -34,8 +34,17 @@ export const prepositions = patternRule({
     ~pay attention [on|for|at|about] $object > to
     ~agree|~disagree [to|for] this|that|the|your statement|opinion|idea|view > with
     ~spend @DET? time|money [for] @N|@ING|@DET > on
-    ~have a|an? @ADJ? effect|impact|influence|effects [to|for] $object > on
+    ~have a|an? @ADJ? effect|impact|influence|effects [to|for|in] @DET|@OBJ|people|society > on
     the|a|main|another reason [of] this|that|it $end|is > for
+    ~be @DEG? good|bad [to] $owner? health > for
+    ~prefer @N [than] @N > to
+    ~contribute [for|in|on] $object > to
+    ~prevent|~stop @OBJ|people [of] @ING > from
+    solution|solutions|answer [of] this|the|these|that =problem|=question > to
+    ~adapt [with|on] $object > to
+    related|addicted [with] $object > to
+    ~benefit [of] this|it|them > from
+    ~deal [about] $object > with
     ~listen [at] $object > to
     ~arrive [to] @NAME > in
     ~arrive [to] @DET|school|work > at
@@ -50,12 +59,17 @@ export const prepositions = patternRule({
     ~wait [] the|a bus|train|answer|reply > for
     ~depend|~rely [] @DET|@OBJ|@N|how|what > on
     ~go|~come [] ${PLACES} !@N|@ING|@POS|@PART > to
-    ~go [] the|a !whole|extra|distance|way @N?  $end|@PREP|@TO|@CONJ|yesterday|last|every > to
+    @SUBJ|@MODAL|to ~go [] the|a park|library|station|store|shop|beach|hospital|supermarket|museum|restaurant|gym|zoo|party|concert > to
     ~agree|~disagree [] this|the|your statement|opinion|idea|view $end|because|@PREP > with
     ~agree|~disagree [] you|him|them $end|because > with
     ~look [] the|this picture|graph|chart|photo|sky|map > at
     ~look forward [] @ING|@DET > to
-    ~graduate [] high|university|college > from
+    @SUBJ ~graduate [] high|university|college > from
+    ~look [] a job > for
+    @MODAL|to ~deal [] this|these|it|problems > with
+    @SUBJ|@MODAL|to|not ~care [] $owner|it|them > about
+    @SUBJ|@MODAL|to ~talk [] @OBJ > to
+    according [] @DET|@NAME > to
     ~belong [] @DET > to
     ~participate [] @DET !day|year|week > in
     ~arrive [] the|school|work !next|same|following|day|morning|night|week > at
@@ -65,16 +79,17 @@ export const prepositions = patternRule({
     ~live [] @NAME !@N|@POS|@NAME > in
     a lot [] @plural|money|time|information > of`,
   'preposition.extra': `
-    @V|@MODAL|to|@SUBJ|@N ~discuss|~mention|~emphasize|~emphasise|~consider|~describe [about] !@NUM >
+    @V|@MODAL|to|@SUBJ|@N ~discuss|~mention|~emphasize|~emphasise|~consider|~describe|~explain [about] !@NUM >
     ~go|~come|~return|~get|~arrive back? [to] home $end|@PREP|@CONJ|@ADV|@SUB|@TO >
     ~go|~come|~travel|~study|~live|~work [to|in] abroad|there|here|overseas $end|@PREP|@CONJ|@TO|@SUB|last|every >
     ~go [to] shopping|swimming|fishing|camping|skiing|hiking|jogging !@N >
     @SUBJ|@MODAL|to ~visit|~attend|~reach|~answer|~contact|~approach [to] @DET|@NAME|@OBJ >
     ~enter [to] @DET|@NAME|university|college >
     ~marry [with] @OBJ|$owner|a >
-    @SUBJ|@MODAL|to ~affect|~influence [on|to] $object >
+    @SUBJ|@MODAL|to|it ~affect|~influence|~trust [on|to] $object >
     @SUBJ|@MODAL|to|who ~lack [of] $object >
     @SUBJ|@MODAL|to ~tell|~ask|~help [to] @OBJ >
+    @EDGE [in] these days >
     despite [of] >
     @N|@NAME|@EDGE|@OBJ [in|on|at] last|next week|month|year|weekend|summer|night|$day $end|@SUBJ >
     [in|on|at] every day|morning|week|weekend|night $end >
@@ -85,6 +100,10 @@ export const prepositions = patternRule({
     @EDGE|@N|@PART|@V [on|at] $month $end|@SUBJ > in
     [at] the morning|afternoon|evening $end|@SUBJ > in
     [in] night $end > at
+    born|@EDGE|@N [at|on] #year $end|@SUBJ > in
+    [in|at] $month|may|march #date $end > on
+    [in] the end of > at
+    [in] the age of @NUM > at
     [in] weekends|weekdays > on
     [since] @NUM =year|=month|=week|=day|=hour !ago|old|before|earlier > for`,
   'preposition.set': `
@@ -94,6 +113,8 @@ export const prepositions = patternRule({
     @EDGE [in] my point of view > from
     [in] the internet $end|@CONJ|@PREP|@SUB > on
     [in] tv|television $end > on
+    [by] this way @COMMA|@SUBJ > in
+    [in] the earth $end > on
     [by] foot > on
     [in|on] the same time $end|@SUBJ > at
     !@N [in] home $end > at`,

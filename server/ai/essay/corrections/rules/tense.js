@@ -41,6 +41,12 @@ function pastTimeAt(token) {
   const { word, prev, next } = token;
   if (next.tag === 'POS') return undefined;
   if (word === 'yesterday') return [token, token];
+  if (
+    /^(19\d\d|20[01]\d|202[0-5])$/.test(word) &&
+    prev.word === 'in' &&
+    (next.tag === 'SUBJ' || next.next.tag === 'SUBJ')
+  )
+    return [prev, token];
   if (word === 'ago')
     return [prev.prev.tag === 'NUM' || prev.prev.tag === 'DET' ? prev.prev : prev.tag === 'EDGE' ? token : prev, token];
   if (PERIODS.has(word) && prev.word === 'last' && prev.prev.tag !== 'DET' && next.word !== 'of') return [prev, token];

@@ -13,6 +13,7 @@ export const usage = patternRule({
     [~see] a @ADJ? dream $end|@PREP|last > ~have
     [~make] a party $end|@PREP > ~have
     [~say] a lie|joke|story > ~tell
+    [~say] me|him|us|them that|about|to > ~tell
     [~say] the truth $end|@PREP > ~tell
     [~look|~see] tv|television $end|@PREP|@CONJ|every > ~watch
     [~grow] up $owner children|child > ~bring
@@ -21,6 +22,11 @@ export const usage = patternRule({
   'wordChoice.feeling': `
     i|we am|are|was|were|'m|~feel @DEG? [exciting] $end|@PREP|@TO|@SUB > excited
     i|we am|are|was|were|'m|~feel @DEG? [boring] @PREP|@SUB > bored
+    @SUBJ|you ~be @DEG? [worry] > worried
+    @SUBJ|you ~be @DEG? [interest] in > interested
+    @SUBJ|you ~be @DEG? [surprise] > surprised
+    @SUBJ|you ~be @DEG? [relax] > relaxed
+    @SUBJ|you ~be @DEG? [satisfy] > satisfied
     ~feel @DEG? [boring] $end > bored
     @SUBJ ~be @DEG? [interesting] in > interested
     i|we am|are|was|were|'m @DEG? [surprising] > surprised
@@ -42,10 +48,18 @@ export const usage = patternRule({
     @EDGE in [conclude] > conclusion
     @EDGE to [conclusion] > conclude
     @EDGE in [additional] @COMMA > addition
+    @MODAL|to be [success] $end|in > successful
+    a|more|most [success] person|people|life|man > successful
+    a|more|most [convenience] way|life|tool > convenient
+    [economy] growth|development|problems|crisis > economic
+    [environment] problems|issues|pollution|protection > environmental
+    the [developing] of > development
+    a|the|good|right|$owner [choose] > choice
     the [important] of > importance
     the|a|big [different] between > difference
     $owner [healthy] $end|@CONJ > health
     ~speak|~play|~sing|~cook english|japanese|it|tennis|soccer|piano? very [good] $end > well
+    ~study|~work|~try|~practice very? [hardly] $end|@PREP|@TO > hard
     ~speak english|japanese [good] $end > well`,
   'wordChoice.almost': `
     [almost] people|students|children|japanese|of !@NUM > most`,
@@ -56,7 +70,14 @@ export const usage = patternRule({
     [all of] people|students|children|countries|things > all`,
   'wordChoice.general': `
     [a lots] of > a lot
-    many|some|most|young|old|@EDGE [peoples] !of|@N|' > people
+    many|some|most|young|old|other|@EDGE [peoples] !of|@N|' > people
+    many|some|most|young|old [persons] > people
+    [according to me] > in my opinion
+    on the other [hands|side] @COMMA > hand
+    in other [word] @COMMA > words
+    as [follow] $end > follows
+    ~be [too much] @ADJ $end|to|for > too
+    ~have|is|are [no any] > no
     each [others] !@N|' > other
     [less] people|students|cars|children|jobs|friends|books|hours|opportunities|problems > fewer
     [another] people|things|countries|students > other
@@ -65,7 +86,8 @@ export const usage = patternRule({
   'grammar.veryVerb': `
     @SUBJ [very] like|love|enjoy|want|enjoyed|liked|likes|loves|wants > really`,
   'grammar.age': `
-    @SUBJ [have|has] @NUM years old > is`,
+    he|she [have|has] @NUM years old > is
+    i [have] @NUM years old > am`,
   'grammar.pronoun': `
     @EDGE [me] am|was|have|like|think > I
     with|for|to|about|from [i] $end > me
@@ -74,13 +96,21 @@ export const usage = patternRule({
     with|for|to|about|from [we] $end > us
     @EDGE|@SUB people|person|students|someone|those [which] @V|@MODAL > who
     everything|anything|something [what] @SUBJ|you > that`,
+  'grammar.twoSubjects': `
+    @EDGE $owner @N [he|she|they] @V|@MODAL >
+    @EDGE|@COMMA many|some|most|young|old? people|students|children [they] @V|@MODAL >`,
   'grammar.thereIs': `
-    @EDGE|@COMMA|@SUB there [have|has] many|some|a|no|several|two|three|so > are`,
+    @EDGE|@COMMA|@SUB there [have|has] many|several|two|three > are
+    @EDGE|@COMMA|@SUB there [have|has] a|an !lot|few > is`,
   'grammar.general': `
+    [a such] @N|@ADJ > such a
+    ~be [gonna] > going to
+    if|when|that|because|thank|@MODAL|@PREP [u] !-|. > you
+    @SUBJ|you [wanna] > want to
     [for] to @INF >
     [because] @DET @N @MARK > because of
     [because] this|that @COMMA > because of
-    [in order] @INF|@V > in order to
+    [in order] @base !@N > in order to
     ~be able [] @INF|@V > to
     don't|doesn't|didn't|can't|not ~have|~do|~know|~see|~want [nothing] $end > anything`,
 });
