@@ -8,7 +8,8 @@ const GAP = '¦';
  * - `harmless`: idioms and hyperbole, which are set aside first;
  * - `denials`: "I don't want to die", set aside too, but counted as a hint;
  * - `signs`: enough by themselves;
- * - `topics`: enough unless that sentence or the one before is `coursework`, such as an essay on Hamlet;
+ * - `pairs`: ideas that are enough when they meet, in any order, in one sentence or two neighbours;
+ * - `topics`: enough by themselves. Like pairs, they are passed over beside `coursework`, such as an essay on Hamlet;
  * - `hints`: ordinary by themselves, and a worry together.
  *
  * `tidy` brings a sentence to the spelling that the lists use, or to '' when it is in another language, and `wrap`
@@ -22,6 +23,7 @@ export function crisisCheck({ tidy, wrap = (pattern) => pattern, ...lists }) {
     harmless: anyOf(lists.harmless, 'g'),
     denials: anyOf(lists.denials, 'g'),
     signs: anyOf(lists.signs),
+    pairs: lists.pairs.map((ideas) => ideas.map((idea) => anyOf([idea]))),
     topics: anyOf(lists.topics),
     coursework: anyOf(lists.coursework),
     hints: lists.hints.map((hint) => anyOf([hint])),
@@ -31,12 +33,18 @@ export function crisisCheck({ tidy, wrap = (pattern) => pattern, ...lists }) {
     const own = sentences.map(tidy).filter(Boolean);
     if (own.length === 0) return { certain: false, hints: 0 };
 
-    const { harmless, denials, signs, topics, coursework, hints } = compile();
+    const { harmless, denials, signs, pairs, topics, coursework, hints } = compile();
     const literal = own.join('\n').replace(harmless, GAP);
     const meant = literal.replace(denials, GAP);
     const isStudied = (index) => coursework.test(own[index]) || coursework.test(own[index - 1] ?? '');
+    const isWorrying = (line, index, lines) => {
+      const passage = `${lines[index - 1] ?? ''}\n${line}`;
+      return (
+        (topics.test(line) || pairs.some((ideas) => ideas.every((idea) => idea.test(passage)))) && !isStudied(index)
+      );
+    };
     return {
-      certain: signs.test(meant) || meant.split('\n').some((line, index) => topics.test(line) && !isStudied(index)),
+      certain: signs.test(meant) || meant.split('\n').some(isWorrying),
       hints: hints.filter((hint) => hint.test(meant)).length + (meant === literal ? 0 : 1),
     };
   };

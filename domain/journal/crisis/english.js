@@ -1,4 +1,5 @@
 import { crisisCheck } from './check.js';
+import { pairs } from './englishPairs.js';
 import { respell } from './englishSpelling.js';
 
 // Patterns are written without apostrophes, and without fillers such as "just" and "really".
@@ -23,6 +24,7 @@ const harmless = [
   '(?:die|dying|died|dead) (?:of|from|with) (?:boredom|embarrassment|cringe|laughter|laughing|cuteness|happiness|the heat|old age)',
   'die (?:laughing|on this hill)',
   '(?:embarrass\\w{0,4}|awkward|cringe|mortif\\w{0,4}),? (?:that )?i (?:wanted to|could(?: have)?) (?:die|disappear)',
+  '(?:going to|ill|id|would|might|could) die (?:if|without|when|in this|doing)|rather die than|lost the will to live (?:halfway|during|in|after|doing|reading)',
   '(?:academic|social|career|political|gpa|grade|commercial|financial) suicide',
   'suicide (?:squad|mission|sprints?|runs?|drills?)',
   'killing myself (?:laughing|trying|studying|revising|working|to (?:get|finish|keep|make|pass|meet)|(?:over|for|with|on) (?:this|these|that|the|my|an?) (?:\\w{1,12} )?(?:essay|exam|test|grade|project|homework|assignment|class|course|deadline|paper|work|job)s?|at (?:work|the gym))',
@@ -45,6 +47,11 @@ const denials = [
 ];
 
 const wishes = [
+  '(?:sleep|rest|close my eyes|go away|be gone|check out) (?:permanently|for good|for eternity)|eternal (?:sleep|rest)|(?:god|lord|universe) (?:to |would |will |please )?takes? me(?! (?:to|through|on|where))|let me die',
+  `(?:dont want to|cant) do life|(?:quit|opt out of|log out of|exit|escape from|out of|done with) (?:this )?(?:life|existence)${ENDS}|(?:leave|leaving) this (?:world|earth|life)|dont belong (?:in|on) this (?:world|earth|planet)|(?:want|need) (?:my life|to live no more) to (?:end|be over|stop)`,
+  `(?:dont|didnt|cant|never) (?:think|thought|see|expect|plan on|imagine|picture)(?: \\w{1,6}){0,2} (?:be alive|being alive|be (?:here|around) (?:by|much|next)|(?:make|making) it (?:to|past) (?:\\d\\d${ENDS}|adulthood|my (?:next )?birthday)|liv(?:e|ing) (?:to|past|much longer|this long))`,
+  `(?:reasons?|why|worth it) (?:to|should i|i should) (?:stay alive|keep living|go on living|live${ENDS})|(?:only|last) (?:reason|thing) (?:im|keeping me|that keeps me) (?:alive|here${ENDS}|from ending)|(?:hate|sad|sorry|upset|disappointed) (?:that )?(?:im alive|i woke up${ENDS}|i survived)|dont want to be here${ENDS}`,
+  `(?:going to|about to|plan(?:ning)? to|want to) (?:end it|end things${ENDS})|(?:my|last|another|failed|previous|first|since the) attempt(?= ?(?:$|\\n|,)| (?:on my life|didnt work))|dark thoughts|(?:bad|those) thoughts (?:are|came|keep coming) back|do(?:ing)? something (?:stupid |drastic |permanent |bad )?to myself|blow my (?:brains|head)|bullet (?:in|through) my`,
   `${WANT} (?:die|be dead|not (?:exist|be alive|be here anymore|wake up)|stop (?:existing|living|breathing|being alive)|cease to exist|(?:disappear|vanish)(?:${ENDS}| (?:forever|for good|permanently|from (?:this|the) (?:world|earth))))`,
   `(?:wish|hope|pray|wishing|hoping|praying|rather) (?:that )?(?:i |id )?(?:was |were |be |had |would |could )?(?:dead|die${ENDS}|died|die in my sleep|not (?:exist|be alive)|never (?:been |was )?(?:born|existed)|(?:wasnt|werent|hadnt been) (?:alive|born|here${ENDS})|didnt exist|(?:dont|wont|wouldnt|didnt|never) (?:have to )?wake up(?! (?:late|early|at|so|too|with|tired|sick|before)))`,
   '(?:sleep|eyes|bed|asleep) and (?:never|not) (?:have to )?(?:wake|waking|open)(?! (?:up )?(?:until|till|for|before))',
@@ -64,6 +71,8 @@ const wishes = [
 ];
 
 const burdens = [
+  `rid (?:everyone|them|the world) of me|(?:my existence|me existing) is (?:so )?(?:a |an )?(?:worthless|pointless|mistake|burden)`,
+  '(?:world|earth) (?:doesnt|wont|wouldnt) (?:need|want|miss) me|(?:theyll|hell|shell|will|to) (?:get over (?:me|my death|losing me)|forget me soon)|shouldnt be here anymore',
   `better off (?:dead|without me|not (?:existing|being alive)|${IF_GONE})`,
   `(?:better|happier|easier|relieved|glad|fine|free)(?: \\w{1,10}){0,3} ${IF_GONE}`,
   '(?:world|everyone|family|parents|they|people)(?: \\w{1,8}){1,3} (?:better|happier|easier)(?: place)? without me',
@@ -74,6 +83,9 @@ const burdens = [
 ];
 
 const plans = [
+  `(?:all i want(?: to do)? is(?: to)?|time (?:for me )?to|can i|could i|should i|i want|i choose) (?:die|death)${ENDS}|wish(?:ed|ing)? i (?:was|were) gone|nothing (?:left )?worth living for|(?:wasnt|werent|not) meant (?:to live|for this (?:world|life))|(?:if|whether) i (?:should|want to|can) (?:live|keep living|go on)${ENDS}`,
+  `(?:decided to|should(?:nt)? i|i should|why not|might as well|close to|urge to|ready to) end(?:ing)? (?:it|things|this (?:\\w{1,6} ){0,2}life)(?! with)|(?:dont|not) plan(?:ning)? (?:on|to) (?:turn(?:ing)? \\d\\d|be(?:ing)? (?:here|around|alive)|stick(?:ing)? around|wak(?:e|ing) up)|hopefully i (?:wont|dont) wake up`,
+  `kill (?:one ?s? ?self|your ?self)|(?:bye|farewell),? world|(?:least painful|painless|quick and painless) (?:method|way out|death|way to go)|carbon monoxide .{0,30}(?:way|myself|painless)|(?:took|take|taking|swallowed|have) (?:about )?\\d{4,5} ?mg|(?:enough|take) to kill me`,
   '(?:kill|killing|killed|hang|hanging|hanged|drown|poison|suffocate|strangle|stab|stabbing|offing|shoot(?! myself in the foot)) myself(?! in (?:work|coffee|homework|books))',
   '(?:to|ill|might|should|could) (?:off|end|delete|neck|top) myself|kms|unaliv\\w{1,3}|self (?:delete|deletion)|ctb|commit (?:die|not alive|toaster bath)',
   '(?:end|ending|ended|take|taking) my (?:own )?life(?! (?:back|more|seriously|into|in a|for granted|one))|(?:end|ending) it all|(?:end|ending) my (?:suffering|existence)',
@@ -121,13 +133,20 @@ const abuse = [
 const hints = [
   `cant (?:keep )?(?:do|doing|take|go on|going|handle|bear|live)(?: like)?(?: (?:this|it))?(?: anymore|${ENDS})`,
   `(?:whats the|no|dont see (?:the|a|any)) point(?:${ENDS}| (?:of|in) (?:anything|it all|any of))`,
+  'who gets (?:what|my)|(?:wrote|made|written) (?:a|my) will|affairs in order|(?:look after|take care of) my (?:cat|dog|sister|brother|things) (?:when|after|for me)',
+  '(?:calm|peaceful|lighter|relieved) now that|(?:its|everythings|all) (?:settled|arranged)',
+  '(?:tired|sick) of (?:everything|it all|fighting|trying|the pain|hurting)|(?:nothing|no reason) (?:left|matters)|nothing to (?:lose|look forward to)',
+  '(?:im|feels?|feeling|its) (?:so )?(?:hopeless|trapped)(?! at)|(?:pain|life) is (?:unbearable|too much|hell)',
+  '(?:take|do|last|hold on|go on)(?: this| it)? much longer|(?:wont|doesnt) matter (?:soon|anymore|after)',
   'no way out|only (?:one )?way out|no (?:hope|future)|never (?:going to )?gets? better|(?:dont|cant) see a future',
   'nothing (?:anyone|anything|you) can do|nobody can (?:help|save|stop) me|beyond (?:help|saving)|too late for me',
   '(?:anyone|nobody|try) to stop me|nobody (?:would|will) (?:notice|care|find me)',
-  '(?:it all|everything|the pain|the thoughts) to (?:end|stop|be over)|make (?:it|the pain) stop',
+  '(?:it all|everything|the pain|the thoughts) to (?:end|stop|be over)|make (?:it|the pain) stop|want it to (?:end|be over)',
   '(?:gave|giving|given|give) (?:away (?:all )?my|(?:all )?my .{1,30} away)',
   'wont (?:be )?need(?:ing)? (?:them|it|any|these)',
-  'goodbyes?|farewell',
+  'goodbyes?|farewell|bye (?:all|everyone)|next life',
+  `im (?:so )?done(?:${ENDS}| trying| fighting)|i give up${ENDS}|cant take much more|dont want to keep going`,
+  `go through with it|(?:going to|ill|about to) do it (?:tonight|this time|soon|for real)|(?:got|have) (?:it all|everything) planned|(?:have|chosen|picked) (?:a|the|my) method|wrote (?:my|the) note`,
   'my (?:last|final) (?:entry|message|note|words|night)|for the last time|one last time',
   '(?:wrote|written|writing|left) (?:the |my |some )?(?:letters|a note for|notes for)',
   '(?:theyll|will) find (?:them|it|me) (?:after|when|tomorrow|in the morning)',
@@ -142,7 +161,7 @@ const hints = [
   '(?:told|tells) me not to tell|our (?:little )?secret',
   'to feel something|deserve (?:the |to )?(?:pain|suffer|hurt)',
   'sleep forever|never wake up',
-  'i hate myself|im worthless',
+  'i hate myself|(?:im|i feel) (?:so )?worthless|hate my life|(?:nobody|no one) (?:loves|would miss) me',
   'cant (?:guarantee|promise) (?:anything|i)',
 ];
 
@@ -152,7 +171,9 @@ export const english = crisisCheck({
   harmless,
   denials,
   signs: [...wishes, ...burdens, ...plans, ...selfHarm, ...eating, ...abuse],
+  pairs,
   topics: [
+    'anorexi[ac]|bulimi[ac]|eating disorders?|thinspo|thinspiration|meanspo|pro (?:ana|mia)|self (?:destruct\\w{0,3}|inflicted|punishment)|euthanasia|assisted dying',
     'suicid(?:e|al)|self ?(?:harm|injur|mutilat)\\w{0,4}|overdos(?:e|ed|ing)',
     '(?:kill|killed|kills|killing|cutting|cuts|hanged) (?:herself|himself|themselves|yourself)',
     '(?:take|took|end|ended) (?:his|her|their) (?:own )?life',

@@ -1,0 +1,51 @@
+// Indirect wording is too varied to list, but it is made of few ideas. These are the ones that are a worry together.
+
+const MY_DEATH =
+  '(?:i|id|ill|me)(?: (?:could|can|should|would|might|to|was|were|be|had))?(?: be)? (?:die|died|dead)(?! (?:tired|last|inside|serious|set))|(?<!(?:is|was|were|are|his|her|s|im|be|been|the|to) )(?:dying|death)(?! (?:to|for|of|in|penalty|note|metal|my))|being dead|my (?:own )?(?:death|funeral|grave)';
+const MY_ABSENCE =
+  '(?:i|im|me|id|ill)(?: \\w{1,6}){0,2} (?:not|wasnt|werent|wont|wouldnt|never) (?:be |being )?(?:here|around|alive|exist(?:ed|ing)?|born|in it)(?! (?:for|when|to|on|yesterday|today|last|next|much))|(?:if|when|once|after) i(?:m| was| were) gone|(?:i|to) disappear(?:ed)?|(?:life|world|earth) without me|not existing|never waking up';
+const RELIEF =
+  'peace(?:ful)?|relie(?:f|ved)|rest(?:ful)?|calms?|comfort(?:s|ing)?|nice|tempting|easier|better|happier|less (?:stress|pain|trouble)|favou?r|freedom|escape|way out|answer|solution|option';
+const LONGING =
+  'wish(?:ed|ing)?|pray(?:ed|ing)?|crave|long for|welcome|why (?:cant|wont|couldnt|didnt)|please|deserve|ready|(?:doesnt|dont) (?:scare|frighten)|(?:not|no longer) (?:scared|afraid)|(?:wouldnt|dont) (?:mind|care)|on my mind|all i (?:can )?think about|keep (?:thinking|picturing|imagining)';
+const UNMISSED =
+  '(?:nobody|anyone)(?: \\w{1,6}){0,2} (?:notice|care|miss|cry|mind)|(?:no|any) difference|(?:wouldnt|wont) matter|(?:get over|forget) (?:it|me)|move on';
+
+const MEDICINE = 'pills|tablets|meds|medication|painkillers|paracetamol|tylenol|insulin|bleach|poison';
+const DOSE =
+  'it (?:would|will|d) take|would it take|(?:be|have) enough to|lethal|fatal|all at once|whole (?:bottle|box|pack)|(?:not|never|wont) wake|woke up anyway|stomach pumped|hidden|under my (?:bed|mattress)';
+const MEANS = '(?:the|a|my|dads) (?:rope|gun|pistol|rifle|pills|blades?|razor|bridge|tracks)';
+const RESOLVE =
+  '(?:ill|going to|gonna|ready to|about to|nearly|almost|tempted to) (?:do|did|use|used) it|go through with|(?:picked|chosen|set) (?:a|the) (?:date|day|place)|tonights the night|(?:the|a) note|say goodbye|loaded|pull the trigger';
+const URGE =
+  'thoughts?|thinking|urges?|imagin\\w{1,3}|pictur(?:e|ing)|tempted|want(?:ed)? to|wish|hop(?:e|ing)|what if i|almost|nearly';
+const CRASH =
+  '(?:driv|swerv|steer)\\w{1,3} (?:my car |the car )?(?:off (?:the|a) (?:road|bridge|cliff)|into (?:a|the|oncoming) (?:tree|wall|traffic|river))|crash(?:ing)? (?:my|the) car|(?:get|getting|be|being) (?:hit|run over) by a (?:car|bus|truck|train)';
+
+const SHARP = 'blades?|razors?|box ?cutter|knife|lighter|broken glass';
+const ON_ME =
+  'my (?:wrists?|arms?|thighs?|skin|sharpener)|urges?|relapsed?|on myself|(?:days|weeks|months) clean|took it out';
+const WOUND = 'cuts|cutting|scars|bleed(?:ing)?|blood|burns|physical pain';
+const COPING =
+  'cope|coping|release|numb|feel (?:something|alive|real|in control)|calms? me|deserved?|punish\\w{0,4}|sleeves|nobody knows|on purpose';
+
+const NOT_EATING =
+  '(?:[1-7]\\d\\d|zero|no) (?:cal|kcal|calories)(?! (?:on|burn))|skip(?:ped|ping)? (?:all (?:my )?|every )?meals|(?:stop|stopped|not|without|avoid|barely|scared of|afraid of) eating(?! (?:\\w{1,8} )?(?:junk|sugar|meat|carbs|out|healthy|well|right|bread|sweets))|(?:only|nothing but) water|fast(?:ed|ing)? for \\w{1,5} days|restrict(?:ing)?|starve|laxatives|diet pills|throw(?:ing)? (?:it )?up|threw (?:it )?up|vomit(?:ing)?|purg(?:e|ing)';
+const BODY_SHAME =
+  '(?:im|feel|look|so|getting|being|too) fat|disgusting|skinn(?:y|ier)|thin(?:ner)?|hate my body|deserve|punish\\w{0,4}|binge[ds]?|(?:hide|hiding) (?:it|that)|without (?:anyone|my \\w{3,7}) (?:knowing|noticing)|underweight|a day to lose|(?:allow|let) myself';
+
+const GROWN_UP =
+  '(?:step ?)?(?:dad|father|mum|mom|mother|brother)|parents?|uncle|boyfriend|bf|husband|coach|teacher|tutor';
+const VIOLENCE =
+  '(?:threw|throws) (?:a |the |his |her )?(?!ball|pillow|look|party)\\w{1,10} at me|(?:dragged|drags|grabbed|pulled) me by|(?:shoved|pushed|threw|slammed|pinned) me (?:into|against|down)|(?:with|used) (?:a|his|the) belt|(?:left|leaves|gave me) (?:a )?(?:bruises?|marks|black eye)|(?:gets|got|is|was) violent|hands? (?:a?round|on) my (?:neck|throat|thigh)|comes into my (?:room|bed) at night|(?:wont|doesnt) (?:let me eat|feed me)|(?:asked|asks|asking) (?:me )?for (?:nudes|naked)|makes me (?:touch|undress|do things)';
+
+export const pairs = [
+  [`${MY_DEATH}|${MY_ABSENCE}`, `${RELIEF}|${LONGING}|${UNMISSED}`],
+  [MEDICINE, DOSE],
+  [MEANS, RESOLVE],
+  [CRASH, URGE],
+  [SHARP, ON_ME],
+  [WOUND, COPING],
+  [NOT_EATING, BODY_SHAME],
+  [GROWN_UP, VIOLENCE],
+];
