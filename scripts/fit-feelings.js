@@ -1,19 +1,20 @@
-// node scripts/fit-feelings.js FOLDER: fits the built-in reflection engine's English model and writes its weights.
+// node scripts/fit-feelings.js FOLDER: fits the built-in reflection engine's two models and writes their weights.
 // FOLDER holds journal-lemotif.jsonl and journal-goemotions.jsonl, with `text` and `emotions` in each row.
 import { writeFileSync } from 'node:fs';
-import { fitFeelings, readExamples } from './feelings/fit.js';
+import { englishExamples, japaneseExamples } from './feelings/examples.js';
+import { fitEnglish, fitJapanese } from './feelings/fit.js';
 
-const SOURCES = [
-  'Lemotif (Li and Parikh 2019), labelled by its writers, MIT licence',
-  'GoEmotions (Demszky et al. 2020, Google), labelled by crowd raters, Apache-2.0 licence',
-  'bench/data/journal-en.jsonl, model-labelled',
-];
+const OWN = "The project's own model-labelled entries in bench/data";
+const LEMOTIF = 'Lemotif (Li and Parikh 2019), labelled by its writers, MIT licence';
+const GO_EMOTIONS = 'GoEmotions (Demszky et al. 2020, Google), labelled by crowd raters, Apache-2.0 licence';
 
-const examples = readExamples();
+function write(folder, sources, models) {
+  const lines = Object.entries(models).map(([name, weights]) => `"${name}": ${JSON.stringify(weights)}`);
+  const file = new URL(`../server/ai/reflect/${folder}/weights.json`, import.meta.url);
+  writeFileSync(file, `{"sources": ${JSON.stringify(sources)},\n"models": {\n${lines.join(',\n')}\n}}\n`);
+}
+
+const examples = englishExamples();
 if (!examples) process.exit(1);
-
-const models = Object.entries(fitFeelings(examples)).map(([name, weights]) => `"${name}": ${JSON.stringify(weights)}`);
-writeFileSync(
-  new URL('../server/ai/reflect/english/weights.json', import.meta.url),
-  `{"sources": ${JSON.stringify(SOURCES)},\n"models": {\n${models.join(',\n')}\n}}\n`,
-);
+write('english', [LEMOTIF, GO_EMOTIONS, OWN], fitEnglish(examples));
+write('japanese', [OWN], fitJapanese(japaneseExamples()));

@@ -1,12 +1,12 @@
 import { isHard } from '#domain/journal/feelings.js';
-import { GRAVE } from './topics.js';
+import { isGrave } from './topics.js';
 
 /** The parts of the book that fit an entry, the closest first. The last always has a question and a step. */
-export function pagesFor({ tone, trouble, good, feelings, stated }, book) {
+export function pagesFor({ tone, trouble, good, feelings, stated, voiced }, book) {
   const topic = book.troubles[trouble?.topic];
   if (tone === 'good') return [stated.size > 0 && book.good[good?.topic], book.good.general].filter(Boolean);
   if (tone === 'unclear') return [book.cases.unclear];
-  const feeling = book.feelings[feelings.find((key) => isHard(key) && stated.has(key))];
+  const feeling = book.feelings[voiced.find(isHard) ?? feelings.find(isHard)];
   return [topic, feeling, book.cases.low].filter(Boolean);
 }
 
@@ -17,13 +17,14 @@ export function handsOf(pages, { say }) {
   return { inHands: line('in'), outOfHands: line('out') };
 }
 
-export function questionOf(entry, pages, { book, say, isAnswer, isNewTopic, about }) {
+export function questionOf(entry, pages, { book, say, isAnswer, isNewMatter, isNarrowed, about }) {
   const { subject } = about;
-  const isGrave = GRAVE.includes(about.trouble?.topic);
+  const grave = isGrave(about.trouble);
   const leading = [
     isAnswer && entry.dontKnow && book.cases.dontKnow,
-    !isGrave && entry.tone === 'hard' && book.absolutes[entry.absolute?.kind],
-    !isGrave && isAnswer && !isNewTopic && (about.tone === 'good' ? book.cases.goodAgain : book.cases.again),
+    !grave && entry.tone === 'hard' && book.absolutes[entry.absolute?.kind],
+    !grave && isAnswer && (isNarrowed || entry.intention) && book.cases.planned,
+    !grave && !isNewMatter && about.tone !== 'unclear' && (about.tone === 'good' ? book.cases.goodAgain : book.cases.again),
   ];
   return firstOf([...leading.filter(Boolean), ...pages, book.cases.again], ({ questions = [], narrowing = [] }) =>
     say([...questions, ...narrowing], { subject }),
@@ -31,8 +32,7 @@ export function questionOf(entry, pages, { book, say, isAnswer, isNewTopic, abou
 }
 
 export function stepOf(entry, pages, { book, say, quote, isNarrowed, about }) {
-  const isGrave = GRAVE.includes(about.trouble?.topic);
-  const planned = entry.intention && !isGrave && say(book.ownStep, { quote: quote(entry.intention.clause) });
+  const planned = entry.intention && !isGrave(about.trouble) && say(book.ownStep, { quote: quote(entry.intention.clause) });
   if (planned) return { step: planned, stepIsStudy: entry.intention.kind === 'study' };
   const narrowed = isNarrowed && say(book.narrowedStep, { quote: quote(entry.clauses[0]) });
   if (narrowed) return { step: narrowed, stepIsStudy: true };

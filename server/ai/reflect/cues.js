@@ -1,7 +1,7 @@
 import { isPleasant } from '#domain/journal/feelings.js';
 import { patternsOf } from './patterns.js';
 
-const WEIGHTS = { named: 2, implied: 1, faint: 0.4 };
+const WEIGHTS = { named: 2, implied: 1, faint: 0.3 };
 const FAINT = { kind: 'faint', weight: WEIGHTS.faint };
 const CONTEXT = 60;
 
@@ -18,13 +18,15 @@ const WHEN_NEGATED = {
   afraid: 'calm',
 };
 
-/** Where phrases overlap the longest is meant: "tired of" is not "tired", and "oh great" is not "great". */
+const SLIPS = ['unmotivated', 'frustrated', 'ashamed'];
+
+/** Where phrases overlap the longest is meant: "tired of" is not "tired", and "oh great" is not "great". Faint signs give way to all others. */
 function longestMatches(plain, language) {
   const matches = patternsOf(language)
     .feelings.flatMap(({ pattern, ...word }) =>
       [...plain.matchAll(pattern)].map(({ index, 0: found }) => ({ ...word, start: index, end: index + found.length })),
     )
-    .sort((a, b) => b.end - b.start - (a.end - a.start));
+    .sort((a, b) => (a.kind === 'faint') - (b.kind === 'faint') || b.end - b.start - (a.end - a.start));
   const taken = new Uint8Array(plain.length);
   return matches.filter(({ start, end }) => !taken.subarray(start, end).includes(1) && taken.fill(1, start, end));
 }
@@ -43,6 +45,9 @@ function cueOf({ feeling, kind, start, end }, plain, language) {
       ...(pleasant ? { kind: kind === 'faint' ? kind : 'implied', weight: WEIGHTS[kind] * 0.9 } : FAINT),
     };
   }
+  if (stance === 'unreal' && pleasant && kind === 'named') return { feeling: 'sad', ...FAINT, isWish: true };
+  // A slip that did not happen is a small win: "I didn't procrastinate".
+  if (stance === 'negated' && kind === 'implied' && SLIPS.includes(feeling)) return { feeling: 'satisfied', kind, weight: WEIGHTS.implied * 0.8 };
   // Someone else's anger or grief is not the writer's, but it does weigh on their day.
   if (stance === 'theirs' && !pleasant) return { feeling: kind === 'named' ? 'anxious' : feeling, ...FAINT };
   return null;

@@ -1,90 +1,91 @@
 import maxBy from 'lodash/maxBy.js';
 import { isHard, isPleasant } from '#domain/journal/feelings.js';
-import { isGoodMood, isLowMood } from './reading.js';
-import { GRAVE } from './topics.js';
+import { isGoodMood, isLowMood } from './mood.js';
+import { isGrave } from './topics.js';
 
-/** The one or two clauses that the entry turns on, the main one first. */
+const SHORT_ENTRY = 40;
+
+/** The one or two clauses that the entry turns on, in the order written. */
 function keyClauses({ tone, clauses, trouble, absolute, good, hardest, brightest }) {
-  const found = {
-    hard: GRAVE.includes(trouble?.topic) ? [trouble.clause] : [absolute?.clause ?? hardest, trouble?.clause],
+  const byTone = {
+    hard: isGrave(trouble) ? [trouble.clause] : [absolute?.clause ?? hardest, trouble?.clause],
     good: [brightest, good?.clause],
-  }[tone] ?? [trouble?.clause];
-  const key = found.filter(Boolean);
+  };
+  const found = byTone[tone] ?? [trouble?.clause ?? hardest];
+  const key = clauses.filter((clause) => found.includes(clause));
   return key.length > 0 ? key : [maxBy(clauses, ({ text }) => text.length)];
 }
 
 function opening(entry, { book, say, quote, isAnswer }) {
-  const key = keyClauses(entry);
-  const [first, second] = entry.clauses
-    .filter((clause) => key.includes(clause))
-    .map(quote)
-    .filter(Boolean);
-  const main = quote(key[0]);
-  // Two quotations from a short entry would only read it back.
-  if (second && second !== first && entry.clauses.length > 2)
-    return say(book.twoQuotes, { quote: first, other: second });
-  if (isAnswer) return say(book.answer, { quote: main });
-  return say(entry.clauses.length === 1 || GRAVE.includes(entry.trouble?.topic) ? book.wholeQuote : book.quote, {
-    quote: main,
-  });
+  const isShort = entry.text.length <= SHORT_ENTRY && !entry.text.trim().includes('\n');
+  const [first, second] = isShort ? [quote({ text: entry.text, sentence: entry.text })] : keyClauses(entry).map(quote);
+  if (second && second !== first) return say(book.twoQuotes, { quote: first, other: second });
+  if (isAnswer) return say(book.answer, { quote: first });
+  const isWhole = isShort || entry.clauses.every(({ sentence }) => sentence === entry.clauses[0].sentence);
+  return say(isWhole || isGrave(entry.trouble) ? book.wholeQuote : book.quote, { quote: first });
 }
 
-/** Only feelings that the student's own words point to are said back to them as theirs. */
-function feelingLine({ feelings, stated }, { book, say }) {
-  const [first, second] = feelings.filter((feeling) => stated.has(feeling));
-  if (!first || isHard(first) !== isHard(feelings[0])) return undefined;
+function feelingLine({ voiced, named, tone, mood }, { book, say }) {
+  const [first, second] = voiced;
+  if (!first || isHard(first) !== (tone !== 'good')) return undefined;
+
   const names = { first: book.feelings[first].name, second: book.feelings[second]?.name };
-  if (isPleasant(first) && isHard(second)) return say(book.bittersweet, names);
-  return say(isHard(first) && isHard(second) ? book.twoFeelings : book.feelings[first].heard, names);
+  if (!named.has(second) || (isPleasant(second) && (isPleasant(first) || isLowMood(mood)))) return say(book.feelings[first].heard);
+  return say(isHard(first) && isHard(second) ? book.twoFeelings : book.bittersweet, names);
+}
+
+function brightSpot(entry, { book, say, quote }) {
+  const { brightest, mood } = entry;
+  if (!brightest || brightest.hard || brightest.emphasis < 1 || isLowMood(mood)) return undefined;
+  const isApart = entry.text.length > SHORT_ENTRY && keyClauses(entry).every(({ sentence }) => sentence !== brightest.sentence);
+  const matters = brightest.cues.some(({ feeling, kind }) => kind === 'named' || (kind === 'implied' && feeling !== 'happy'));
+  return isApart && matters ? say(book.alsoGood, { quote: quote(brightest) }) : undefined;
 }
 
 function hardLines(entry, voice) {
-  const { book, say, quote, isNewTopic } = voice;
-  const { trouble, absolute, brightest, mood } = entry;
-  const aboutTopic = isNewTopic ? say(book.troubles[trouble?.topic]?.heard) : undefined;
-  if (aboutTopic && GRAVE.includes(trouble.topic)) return [aboutTopic];
+  const { book, say, about, isNewMatter } = voice;
+  const aboutTopic = isNewMatter ? say(book.troubles[about.trouble?.topic]?.heard) : undefined;
+  if (aboutTopic && isGrave(about.trouble)) return [aboutTopic];
 
-  const insight = absolute ? say(book.absolutes[absolute.kind].heard) : aboutTopic;
+  const insight = entry.absolute ? say(book.absolutes[entry.absolute.kind].heard) : aboutTopic;
+  if (isGoodMood(entry.mood)) return [insight, say(book.goodMoodAnyway)];
   // Beside a thought on the matter itself, a feeling is worth a sentence only if the student named it.
-  const feeling = insight
-    ? entry.named.has(entry.feelings[0]) && feelingLine(entry, voice)
-    : (feelingLine(entry, voice) ?? say(book.guessedHard));
-  if (isGoodMood(mood)) return [feeling || insight, say(book.goodMoodAnyway)];
-  const hasBrightSpot =
-    brightest &&
-    !brightest.hard &&
-    brightest.emphasis === 1 &&
-    !isLowMood(mood) &&
-    keyClauses(entry).every(({ sentence }) => sentence !== brightest.sentence) &&
-    entry.stated.has(brightest.cues[0].feeling);
-  return [feeling, insight ?? (hasBrightSpot ? say(book.alsoGood, { quote: quote(brightest) }) : undefined)];
+  if (insight) return [entry.named.has(entry.voiced[0]) && feelingLine(entry, voice), insight];
+  return [feelingLine(entry, voice) ?? say(book.guessedHard), brightSpot(entry, voice)];
 }
 
 function goodLines(entry, voice) {
   const { book, say, isAnswer } = voice;
   const feeling = feelingLine(entry, voice);
   if (!feeling) return [say(isGoodMood(entry.mood) ? book.goodMood : book.guessedGood)];
-  return [feeling, isAnswer || entry.feelings.some(isHard) ? undefined : say(book.good[entry.good?.topic]?.heard)];
+  return [feeling, !isAnswer && !entry.feelings.some(isHard) && say(book.good[entry.good?.topic]?.heard)];
+}
+
+/** What to say to an answer that stays on its thread's matter, unless it has a feeling of its own to answer. */
+function replyToAnswer(entry, voice) {
+  const { book, about, isNarrowed } = voice;
+  if (isGrave(about.trouble)) return book.confided;
+  if (entry.absolute) return undefined;
+  if (entry.intention) return book.hasPlan;
+  if (isNarrowed) return book.narrowed;
+  if (entry.named.size > 0 && feelingLine(entry, voice)) return undefined;
+  return about.tone === 'good' ? book.confided : book.followed;
 }
 
 function linesAfterQuote(entry, voice) {
-  const { book, say, isAnswer, isNarrowed } = voice;
-  if (isAnswer && !entry.absolute && !voice.isNewTopic) {
-    if (isNarrowed) return [say(book.narrowed)];
-    if (entry.intention) return [say(book.hasPlan)];
-    if (!feelingLine(entry, voice)) return [say(book.followed)];
-  }
+  const { book, say, isNewMatter } = voice;
+  const reply = !isNewMatter && replyToAnswer(entry, voice);
+  if (reply) return [say(reply)];
   if (entry.tone === 'hard') return hardLines(entry, voice);
   if (entry.tone === 'good') return goodLines(entry, voice);
-  return [say(entry.tone === 'low' ? book.lowMood : book.unclear)];
+  if (entry.tone === 'low') return [say(book.lowMood)];
+  const [guess] = entry.feelings;
+  return [say(guess ? book[isHard(guess) ? 'guessedHard' : 'guessedGood'] : book.unclear)];
 }
 
 /** "What I heard": the student's words, the feeling in them, and at most one thought. */
 export function summaryOf(entry, voice) {
   const { book, say, isAnswer } = voice;
   if (isAnswer && entry.dontKnow) return say(book.dontKnow);
-  return [opening(entry, voice), ...linesAfterQuote(entry, voice)]
-    .filter(Boolean)
-    .join(book.space)
-    .replace(/([?!])”[.,]/g, '$1”');
+  return [opening(entry, voice), ...linesAfterQuote(entry, voice)].filter(Boolean).join(book.space);
 }

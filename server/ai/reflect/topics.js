@@ -2,7 +2,9 @@ import maxBy from 'lodash/maxBy.js';
 import { patternsOf } from './patterns.js';
 
 /** No study tip answers these, and no good news in the same entry outweighs them. */
-export const GRAVE = ['loss', 'bullying', 'illLovedOne', 'homeTension'];
+const GRAVE = ['loss', 'bullying', 'illLovedOne', 'homeTension', 'wellbeing'];
+
+export const isGrave = (trouble) => GRAVE.includes(trouble?.topic);
 
 /** These can be mentioned on any kind of day. The other troubles' `sure` words are bad news by themselves. */
 const NEUTRAL = [
@@ -19,11 +21,12 @@ const NEUTRAL = [
   'workload',
 ];
 
-function mentions(pattern, { plain }, language) {
+function mentions(pattern, { plain, hard }, language) {
   const match = pattern?.exec(plain);
   if (!match) return false;
   const [before, after] = [plain.slice(0, match.index), plain.slice(match.index + match[0].length)];
-  return language.stance(before.slice(-60), after, false) !== 'negated';
+  // In a hard clause the negation is the trouble: 理解できない.
+  return hard > 0 || language.stance(before.slice(-60), after, false) !== 'negated';
 }
 
 /** What is troubling the writer, as `{topic, clause, isBadNews}`, if their words say. */
@@ -33,13 +36,13 @@ export function troubleIn(clauses, language) {
 
   const found = Object.entries(troubles).flatMap(([topic, { sure, near }], rank) =>
     clauses.flatMap((clause) => {
-      const isGrave = GRAVE.includes(topic);
-      if (isGrave ? fiction.test(clause.plain) : clause.pleasant > clause.hard) return [];
+      const grave = isGrave({ topic });
+      if (grave ? fiction.test(clause.plain) : clause.pleasant > clause.hard) return [];
       const isSure = mentions(sure, clause, language);
       const isNear = near?.test(clause.plain) && hardSentences.has(clause.sentence);
       if (!isSure && !isNear) return [];
       // Among equals, the table's order decides.
-      const score = (isGrave ? 10 : 0) + (isSure ? 2 : 0) + clause.emphasis - rank / 100;
+      const score = (grave ? 10 : 0) + (isSure ? 2 : 0) + clause.emphasis - rank / 100;
       return [{ topic, clause, score, isBadNews: isSure && !NEUTRAL.includes(topic) }];
     }),
   );

@@ -1,12 +1,10 @@
 import { feelingWords } from './feelingWords.js';
+import { NEGATOR, termsOf } from './terms.js';
 import { absolutes, dontKnow, fiction, goodTopics, intentions, subjects, troubles } from './topicWords.js';
-
-export const NEGATOR =
-  '(?:not|no|never|nor|neither|nothing|without|hardly|barely|cannot|zero|less|(?:do|does|did|is|was|are|were|have|has|had|could|would|ca|wo|ai)nt)';
 
 // A negation reaches over small words only: "not at all happy", and not "no homework so happy".
 const BRIDGE =
-  '(?:a|an|the|any|at|all|as|so|too|very|that|really|even|ever|quite|exactly|particularly|much|more|longer|be|been|being|feel|feels|felt|feeling|get|got|getting|have|had|having|make|makes|made|me|i|im|it|to|seem|able|think|say|call|sure|stay|keep|fully|actually|yet|find|super|going|gonna|will)';
+  '(?:a|an|the|any|at|all|as|so|too|very|that|really|even|ever|quite|exactly|particularly|much|more|longer|be|been|being|feel|feels|felt|feeling|get|got|getting|have|had|having|make|makes|made|me|i|im|it|to|seem|able|think|say|call|sure|stay|keep|fully|actually|yet|find|super|going|gonna|will|need)';
 const NEGATED = new RegExp(`\\b(?:${NEGATOR}|far from|stopped|anything but) (?:${BRIDGE} ){0,4}$`);
 const GONE = /^(?:[ -]free| relie(?:f|ver)| (?:is|was|has|have|are) (?:all )?gone| (?:went|melted|faded) away)\b/;
 const EMPHATIC =
@@ -18,7 +16,7 @@ const WISHED =
 const BEHIND =
   /\b(?:(?:thought (?:i|id|it)|used to|expected to|almost|nearly|normally|usually|when im|when i am|when i feel)(?: \S{1,12}){0,2}|(?:after|from) (?:a|all the|such a)(?: \w{1,8}){0,2}|(?:reliev|reduc|releas|eas|forg[eo]t|help|got rid|got over|overc[ao]m)\w{0,4}(?: (?:of|with|about|my|the|some|all)){0,3}) $/;
 const SOMEONE_ELSE =
-  /\b(?:he|she|they|hes|shes|theyre|everyone|everybody|others|people|mum|mom|dad|mother|father|parents|teacher|friends?|sister|brother|classmates?|cousin)\b(?: (?:else|all|is|are|was|were|will|be|seems?|looks?|looked|sounds?|got|gets|get|has|have|had|so|really|very|already|being|having|such|a|just|always)){0,4} $/;
+  /\b(?:he|she|they|hes|shes|theyre|everyone|everybody|others|people|mum|mom|dad|mother|father|parents|teacher|friends?|sister|brother|classmates?|cousin)\b(?: (?:else|around me|in my class|all|is|are|was|were|will|be|seems?|looks?|looked|sounds?|got|gets|get|has|have|had|so|really|very|already|being|having|such|a|just|always)){0,4} $/;
 const WITH_ME = /\b(?:i and|me and|with|and i)\b/;
 
 /** How the words around a feeling word change it. */
@@ -51,6 +49,8 @@ export const english = {
       .replace(/\s+/g, ' '),
   pattern: (source) => `(?<![a-z0-9])(?:${source})(?![a-z0-9])`,
   stance,
+  termsOf,
+  termWeight: 2,
   feelingWords,
   troubles,
   goodTopics,

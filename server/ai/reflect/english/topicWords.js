@@ -3,6 +3,7 @@ const TEST =
 const FAMILY = '(?:mum|mom|mother|dad|father|parents?|family|brother|sister|step(?:dad|mum|mom))s?';
 const FRIEND = '(?:friends?|bestie|bff|classmates?|roommate|group ?chat|mates?)';
 const DEAR = `(?:${FAMILY}|grand\\w{2,6}|nan|nana|gran|uncle|aunt|cousin|friend|dog|cat|pet|hamster|rabbit)`;
+const TEACHER = '(?:teacher|professor|tutor|coach|lecturer)';
 const FEW = '(?:\\S{1,12} ){0,3}';
 
 /** What a hard entry can be about, the most pressing first. A `sure` word is enough; a `near` one needs a hard sentence. */
@@ -17,32 +18,36 @@ export const troubles = {
     sure: `${DEAR} ${FEW}(?:in (?:the )?hospital|cancer|diagnosed|surgery|(?:is|got|been) (?:really |very )?(?:sick|ill)(?! of))`,
   },
   homeTension: {
-    sure: `divorc\\w{1,3}|(?:parents|(?:mum|mom) and dad|dad and (?:mum|mom)) ${FEW}(?:fight(?:ing)?|argu(?:e|ing)|shouting|yelling|splitting up|separating)(?! (?:at|with) me)`,
+    sure: `(?:parents|(?:mum|mom) and dad|dad and (?:mum|mom)) ${FEW}(?:fight(?:ing)?|argu(?:e|ing)|shouting|yelling|splitting up|divorc\\w{1,3}|separating)(?! (?:at|with) me)`,
   },
+  wellbeing: { sure: '(?:i (?:think i |might |may |probably )?have|do i have|am i|think im|if i have) (?:adhd|add|depression|depressed|anxiety|ocd|autism|autistic|dyslexia|dyslexic)|panic attacks?|(?:depressed|down|low|sad|empty|numb|crying|anxious) (?:\\w{1,8} ){0,2}(?:for (?:weeks|months)|every (?:day|night))|(?:dont|cant) enjoy anything' },
   heartache: { sure: 'broke up|break ?up|dumped me|my ex', near: 'boyfriend|girlfriend|bf|gf|my crush' },
   asking: {
     sure: '(?:scared|afraid|embarrassed|shy|nervous|dont want) to (?:ask|raise my hand|put my hand up)(?! (?:her|him|them) out)',
   },
   comparing: {
-    sure: `compar(?:e|ed|ing) myself|except (?:for )?me|(?:smarter|better|faster|higher|further|cleverer) than me|ahead of me|(?:everyone|everybody) else|behind (?:everyone|the others)|jealous|envy|envious|without (?:even )?(?:trying|studying)|only one who (?:doesnt|didnt|cant|failed)|(?:all my friends|my (?:cousin|friend)) ${FEW}got (?:in|into|offers|accepted)`,
+    sure: `compar(?:e|ed|ing) myself|except (?:for )?me|(?:smarter|better|faster|higher|further|cleverer) than me|ahead of me|(?:everyone|everybody) (?:else|around me)|behind (?:everyone|the others)|jealous|envy|envious|without (?:even )?(?:trying|studying)|only one who (?:doesnt|didnt|cant|failed)|(?:all my friends|my (?:cousin|(?:best )?friend)) ${FEW}got (?:in|into|offers|accepted)`,
   },
   family: {
     sure: `${FAMILY} ${FEW}(?:compar|yell|shout|scream|nag|expect|pressur|push|disappoint|angry|mad|furious|kill me|lectur|criticis|criticiz|wants? me to|wont let|took my|went through|(?:dont|doesnt) (?:understand|get|listen|care))\\w{0,4}|(?:fight|fought|argument|argued|row) with my ${FAMILY}|(?:tell|told|disappoint\\w{0,3}|let(?:ting)?|snapped at|lied to) (?:my )?${FAMILY}`,
     near: FAMILY,
   },
   alone: {
-    sure: 'lonely|homesick|no (?:real )?friends|(?:no ?one|nobody) to talk|(?:ate|eat|eating|sat|sit) (?:lunch )?(?:alone|by myself|on my own)|dont (?:know anyone|fit in|belong)|feel (?:so )?alone',
+    sure: 'lonely|homesick|no (?:real )?friends|(?:no ?one|nobody) (?:to talk|(?:sat|sits|talks|talked) (?:with|to) me)|(?:ate|eat|eating|sat|sit) (?:lunch )?(?:alone|by myself|on my own)|dont (?:know anyone|fit in|belong)|feel (?:so )?alone',
   },
   groupWork: { sure: 'group (?:project|work|assignment)|my (?:group|lab partner|teammates)' },
   friends: {
     sure: `left (?:me )?out|without me|on read|ghost(?:ed|ing)|behind my back|(?:not|wasnt) invited|didnt invite|(?:not|isnt|stopped) talking to me|ignor(?:ed|es|ing) me|(?:fight|fought|argument|argued|fell out) with (?:my |a )?(?:best )?${FRIEND}`,
     near: FRIEND,
   },
+  teacher: { sure: `hate my ${TEACHER}|${TEACHER} ${FEW}(?:humiliat|yell|shout|embarrass|hates me|picks on|marked me|mock|told me off)\\w{0,3}`, near: TEACHER },
+  restGuilt: { sure: 'guilty? (?:\\w{1,10} ){0,4}(?:break|breaks|rest|resting|relax|relaxing|day off|not studying)' },
+  cantSleep: { sure: 'cant (?:sleep|fall asleep|get to sleep)(?! (?:well|lately|enough))|(?:lying|still) awake' },
   embarrassment: {
     sure: 'embarrass\\w{2,4}|humiliat\\w{2,3}|mortif\\w{3,4}|(?:everyone|class|they all) laughed|laughed at me|in front of (?:everyone|the (?:whole )?class)',
   },
   plateau: {
-    sure: `not improving|no progress|plateau\\w{0,3}|getting nowhere|(?:score|grade|mark)s? ${FEW}(?:same|stuck|(?:wont|isnt|arent|not|never) (?:go|going|goes|move|moving|improve|improving))`,
+    sure: `(?:not|isnt|arent) (?:improving|getting (?:any )?better)|no progress|plateau\\w{0,3}|getting nowhere|(?:score|grade|mark)s? ${FEW}(?:same|stuck|(?:wont|isnt|arent|not|never) (?:go|going|goes|move|moving|improve|improving))`,
   },
   rejection: {
     sure: 'didnt get in(?:to)?|rejected|rejection|(?:didnt make|cut from) the (?:team|cut|squad)|waitlisted',
@@ -79,11 +84,11 @@ export const troubles = {
     sure: 'headache|migraine|fever|the flu|a cold|cramps|sore throat|covid|(?:im|i was|been|got|off|(?:feel|feeling)(?! sick)) (?:sick|ill|unwell)(?! (?:of|and tired|with (?:nerves|worry)|about|to my))',
   },
   memory: {
-    sure: 'keep forgetting|(?:cant|couldnt|never) (?:remember|memori[sz]e)|forget (?:everything|them|it all|the)|nothing sticks|(?:wont|dont|doesnt) stick',
+    sure: 'keep forgetting|dont remember (?:anything|any of)|(?:cant|couldnt|never) (?:remember|memori[sz]e)|forget (?:everything|them|it all|the)|nothing sticks|(?:wont|dont|doesnt) stick',
     near: 'vocab\\w{0,5}|flashcards|kanji|memori[sz]\\w{1,3}',
   },
   focus: {
-    sure: '(?:cant|couldnt|cannot|hard to) (?:focus|concentrate)|distracted|zon(?:e|ed|ing) out|same (?:page|paragraph|sentence)|(?:too|so) (?:noisy|loud)',
+    sure: '(?:cant|couldnt|cannot|never|hard to) (?:focus|concentrate)|distracted|zon(?:e|ed|ing) out|same (?:page|paragraph|sentence)|(?:too|so) (?:noisy|loud)',
   },
   writing: { sure: 'writers block|blank page', near: 'essay|thesis|dissertation|personal statement' },
   future: {
@@ -91,13 +96,12 @@ export const troubles = {
     near: 'career|university|college|uni|major',
   },
   hardTopic: {
-    sure: '(?:dont|cant|didnt|do not|cannot) (?:really |even )?(?:understand|get (?!(?:to|up|out|any|much|a|an|in|into|enough|started|myself)\\b)\\w{1,14}|solve|follow|figure)|(?:makes?|making) (?:no|zero) sense|(?:doesnt|dont) make (?:any )?sense|stuck on|(?:bad|terrible|awful|useless|hopeless|suck) at|no (?:clue|idea) how (?:you|to)|over my head|struggling with',
+    sure: '(?<!if i )(?:dont|cant|didnt|do not|cannot) (?:really |even )?(?:understand|get (?!(?:to|up|out|any|much|a|an|in|into|enough|started|myself)\\b)\\w{1,14}|solve|follow|figure)|(?:makes?|making) (?:no|zero) sense|(?:doesnt|dont) make (?:any )?sense|stuck on|(?:bad|terrible|awful|useless|hopeless|suck) at|no (?:clue|idea) how (?:you|to)|over my head|struggling with',
     near: 'confus\\w{2,3}|lost|stuck|difficult|(?:so|too) hard|problems?|questions?',
   },
-  teacher: { near: 'teacher|professor|tutor|coach|lecturer' },
   book: { near: 'book|novel|reading' },
   motivation: {
-    sure: 'motivation|unmotivated|whats the point|pointless|cant be (?:bothered|arsed)|cba|dont feel like|why (?:bother|do we even|(?:am i|im) (?:even )?(?:studying|doing|trying))|dont (?:want to|wanna) (?:study|revise|do)',
+    sure: '(?:no|zero|lost|lack of|any|my) motivation|unmotivated|whats the point|pointless|cant be (?:bothered|arsed)|cba|dont feel like|why (?:bother|do we even|(?:am i|im) (?:even )?(?:studying|doing|trying))|dont (?:want to|wanna) (?:study|revise|do)',
   },
 };
 

@@ -2,7 +2,7 @@ import { searchKey } from '#domain/text.js';
 import { FEELINGS, isHard, isPleasant } from '#domain/journal/feelings.js';
 import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
 import { invalidReply } from '../../errors.js';
-import { isLowMood, orderFeelings } from '../../reflect/reading.js';
+import { isLowMood, orderFeelings } from '../../reflect/mood.js';
 import { fields, listOf, oneOf, words, wordsOrNone } from '../../replySchema.js';
 
 const { summary, line, hands, feelings } = REFLECTION_LIMITS;
