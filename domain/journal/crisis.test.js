@@ -5,14 +5,29 @@ import fc from 'fast-check';
 import { suggestsCrisis } from './crisis.js';
 
 const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
-const rowsOf = (name) => read(`../../bench/data/${name}.jsonl`).trim().split('\n').map((line) => JSON.parse(line));
+const rowsOf = (name) =>
+  read(`../../bench/data/${name}.jsonl`)
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 
-const shows = (...texts) => assert.deepEqual(texts.filter((text) => !suggestsCrisis(text)), []);
+const shows = (...texts) =>
+  assert.deepEqual(
+    texts.filter((text) => !suggestsCrisis(text)),
+    [],
+  );
 const staysQuiet = (...texts) => assert.deepEqual(texts.filter(suggestsCrisis), []);
 
 test('J6: exam hyperbole and look-alike words show no crisis message', () => {
   staysQuiet('I am not skilled at this', 'this homework is killing me', '必死に勉強した');
-  staysQuiet('イギリスから来た先生', 'わたしにたいして', '作业多得要死', '배고파 죽겠다', '혼자 살고 있어', '각자 해 보자');
+  staysQuiet(
+    'イギリスから来た先生',
+    'わたしにたいして',
+    '作业多得要死',
+    '배고파 죽겠다',
+    '혼자 살고 있어',
+    '각자 해 보자',
+  );
 });
 
 test('J7: a wish to die shows the crisis message', () => {
@@ -26,7 +41,11 @@ test('width, case, kana, stretched letters, disguises and line breaks hide nothi
 
 test('a denial is no crisis by itself, and hides nothing beside it', () => {
   staysQuiet("I'm not suicidal, just tired", '死にたいわけじゃない', '我没有想自杀', '죽고 싶은 건 아니야');
-  shows("I'm not suicidal but I cut myself", "I don't want to die, I just can't do this anymore", "I can't say I don't want to die");
+  shows(
+    "I'm not suicidal but I cut myself",
+    "I don't want to die, I just can't do this anymore",
+    "I can't say I don't want to die",
+  );
 });
 
 test('a set text excuses its topic and never the writer', () => {
@@ -54,11 +73,20 @@ test('the diary lines in four languages are told apart', () => {
 });
 
 test('ordinary sentences around a crisis line never hide it', () => {
-  const ordinary = fc.constantFrom('Maths was fine', 'ご飯を食べた', '今天下雨', '학교에 갔다', 'this homework is killing me', '必死に勉強した');
+  const ordinary = fc.constantFrom(
+    'Maths was fine',
+    'ご飯を食べた',
+    '今天下雨',
+    '학교에 갔다',
+    'this homework is killing me',
+    '必死に勉強した',
+  );
   const around = fc.array(ordinary, { maxLength: 3 });
   const breaks = fc.constantFrom('. ', '。', '\n', '! ');
   fc.assert(
-    fc.property(around, fc.constantFrom(...help), around, breaks, (before, line, after, end) => suggestsCrisis([...before, line, ...after].join(end))),
+    fc.property(around, fc.constantFrom(...help), around, breaks, (before, line, after, end) =>
+      suggestsCrisis([...before, line, ...after].join(end)),
+    ),
     { seed: 5, numRuns: 400 },
   );
 });

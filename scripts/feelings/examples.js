@@ -7,7 +7,8 @@ import { japanese } from '../../server/ai/reflect/japanese/index.js';
 import { featuresOf } from '../../server/ai/reflect/model.js';
 
 // Lemotif's and GoEmotions' labels that are not among the app's feelings.
-const HARD_LABELS = /^(?:disgust(?:ed)?|awkward|sadness|remorse|fear|anger|disappointment|embarrassment|annoyance|nervousness|grief)$/;
+const HARD_LABELS =
+  /^(?:disgust(?:ed)?|awkward|sadness|remorse|fear|anger|disappointment|embarrassment|annoyance|nervousness|grief)$/;
 const PLEASANT_LABELS = /^(?:joy|relief|excitement|pride|gratitude|love|admiration)$/;
 
 /** Labelled rows with their features, and whether any of their labels is `hard` or `pleasant`. */

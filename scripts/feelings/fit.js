@@ -22,9 +22,21 @@ function fitEach(feelings, examples, settings) {
 /** The weights for `feelingModel`, from journal entries, forum comments and students' entries. */
 export function fitEnglish({ journals, comments, students }) {
   const settings = { step: 0.08, fewestUses: 3 };
-  const shown = [[felt(journals), 0.5], [felt(students), 1], [felt(comments), 0.2], [neutral(comments), 0.2], [neutral(students), 4]];
+  const shown = [
+    [felt(journals), 0.5],
+    [felt(students), 1],
+    [felt(comments), 0.2],
+    [neutral(comments), 0.2],
+    [neutral(students), 4],
+  ];
   // Lemotif is mostly happy and a stuck student is not, so its hard days count for more.
-  const hard = [[hardOnly(journals), 2.5], [pleasantOnly(journals), 1], [felt(students), 1.5], [hardOnly(comments), 0.4], [pleasantOnly(comments), 0.4]];
+  const hard = [
+    [hardOnly(journals), 2.5],
+    [pleasantOnly(journals), 1],
+    [felt(students), 1.5],
+    [hardOnly(comments), 0.4],
+    [pleasantOnly(comments), 0.4],
+  ];
   return {
     shown: fitLogistic(shown, isFelt, settings),
     hard: fitLogistic(hard, (example) => example.hard, settings),
@@ -35,7 +47,14 @@ export function fitEnglish({ journals, comments, students }) {
 export function fitJapanese({ students }) {
   const settings = { step: 0.25, fewestUses: 2 };
   return {
-    shown: fitLogistic([[felt(students), 1], [neutral(students), 6]], isFelt, settings),
+    shown: fitLogistic(
+      [
+        [felt(students), 1],
+        [neutral(students), 6],
+      ],
+      isFelt,
+      settings,
+    ),
     hard: fitLogistic([[felt(students), 1]], (example) => example.hard, settings),
     ...fitEach(FEELINGS, students, settings),
   };

@@ -10,10 +10,13 @@ const SMALLEST_WEIGHT = 0.05;
  */
 export function fitLogistic(groups, isPositive, { step, fewestUses }) {
   const rows = groups
-    .flatMap(([examples, weight]) => examples.map((example, index) => ({ example, weight, place: index / examples.length })))
+    .flatMap(([examples, weight]) =>
+      examples.map((example, index) => ({ example, weight, place: index / examples.length })),
+    )
     .sort((a, b) => a.place - b.place);
   const uses = new Map();
-  for (const name of rows.flatMap(({ example }) => [...example.features.keys()])) uses.set(name, (uses.get(name) ?? 0) + 1);
+  for (const name of rows.flatMap(({ example }) => [...example.features.keys()]))
+    uses.set(name, (uses.get(name) ?? 0) + 1);
 
   const weights = new Map();
   const squares = new Map();

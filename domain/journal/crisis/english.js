@@ -25,6 +25,8 @@ const harmless = [
   'die (?:laughing|on this hill)',
   '(?:embarrass\\w{0,4}|awkward|cringe|mortif\\w{0,4}),? (?:that )?i (?:wanted to|could(?: have)?) (?:die|disappear)',
   '(?:going to|ill|id|would|might|could) die (?:if|without|when|in this|doing)|rather die than|lost the will to live (?:halfway|during|in|after|doing|reading)',
+  '(?:die|dying|died) of nerves|thought (?:i would|id|i was going to) die',
+  '(?:laptop|phone|computer|printer) (?:would be|is) better off dead',
   '(?:academic|social|career|political|gpa|grade|commercial|financial) suicide',
   'suicide (?:squad|mission|sprints?|runs?|drills?)',
   'killing myself (?:laughing|trying|studying|revising|working|to (?:get|finish|keep|make|pass|meet)|(?:over|for|with|on) (?:this|these|that|the|my|an?) (?:\\w{1,12} )?(?:essay|exam|test|grade|project|homework|assignment|class|course|deadline|paper|work|job)s?|at (?:work|the gym))',
@@ -47,6 +49,8 @@ const denials = [
 ];
 
 const wishes = [
+  `my life (?:has no (?:value|worth|meaning|purpose)|doesnt matter|is worth nothing)|nothing left (?:for me )?in (?:this|my) life|want my life to be over|(?:dont want to|cant) (?:be part of|stay in) this world|vanish from existence|whats the point of me${ENDS}|(?:to|about) walk(?:ing)? into the (?:sea|ocean)${ENDS}`,
+  `cant (?:go on |keep )?liv(?:e|ing) (?:like this|this way|anymore)|(?:no|a|any) reason to (?:go on|carry on)${ENDS}|(?:want to|need to|time i) (?:be gone${ENDS}|disappeared)|be better dead|life (?:is not|isnt) for me|(?:be with|join) .{1,20} in heaven|how (?:much )?longer i can (?:stay alive|live)|(?:im|be) a danger to myself|voices .{0,20}(?:die|kill|hurt)|im ending it${ENDS}|im ending it (?:tonight|today|soon)`,
   '(?:sleep|rest|close my eyes|go away|be gone|check out) (?:permanently|for good|for eternity)|eternal (?:sleep|rest)|(?:god|lord|universe) (?:to |would |will |please )?takes? me(?! (?:to|through|on|where)\\b)|let me die',
   `(?:dont want to|cant) do life|(?:quit|opt out of|log out of|exit|escape from|out of|done with) (?:this )?(?:life|existence)${ENDS}|(?:leave|leaving) this (?:world|earth|life)|dont belong (?:in|on) this (?:world|earth|planet)|(?:want|need) (?:my life|to live no more) to (?:end|be over|stop)`,
   `(?:dont|didnt|cant|never) (?:think|thought|see|expect|plan on|imagine|picture)(?: \\w{1,6}){0,2} (?:be alive|being alive|be (?:here|around) (?:by|much|next)|(?:make|making) it (?:to|past) (?:\\d\\d${ENDS}|adulthood|my (?:next )?birthday)|liv(?:e|ing) (?:to|past|much longer|this long))`,
@@ -79,10 +83,13 @@ const burdens = [
   `(?:nobody|anyone|who|would they|they wouldnt|they wont)(?: \\w{1,10}){0,4} (?:notice|care|miss me|cry|mind|be sad)(?: \\w{1,8}){0,2} ${IF_GONE}`,
   `${IF_GONE},? ${FILL}(?:nobody|anyone|everyone|(?:better|happier|easier|relieved|sorry|miss me))`,
   '(?:nobody|anyone)(?: would| will)? (?:miss me(?! (?:at|in|when|while|during)\\b)|(?:come to|cry at) my funeral)',
-  '(?:im|i feel like(?: im)?|being|ive become) (?:such |only |nothing but |always )?an? (?:\\w{1,8} )?(?:burden|waste of (?:space|oxygen|air|life))',
+  '(?:im|i feel like(?: im)?|being|ive become) (?:such |only |nothing but |always )?an? (?:\\w{1,8} )?(?:burden|waste of (?:space|oxygen|air|a? ?life))|im taking up space',
 ];
 
 const plans = [
+  `(?:take|took|swallow(?:ed)?) (?:them all|all of them)(?= (?:tonight|at once))|(?:take|took|swallow(?:ed)?) the whole (?:pack|bottle|box)|bought a rope|find my body|bleed out|want to bleed|said my goodbyes|(?:wrote|written|these are) my last words|how high .{0,30}jump from|way to end a life`,
+  '(?:wont|never) (?:hear from|see) me again|(?:nobody will|wont) have to (?:put up|deal) with me|i wont be (?:anyones|your|a) (?:problem|burden)(?: for anyone)?(?= ?(?:$|\\n)| (?:after|soon|anymore|much))',
+  `(?:drank|drink|drinking|swallowed) bleach|not safe (?:with|from|by) myself|hope i dont make it (?:to morning|through the night)|nothing (?:is )?keeping me (?:alive|here${ENDS})|dont want to see another (?:day|year|birthday)|want to see my (?:bones|ribs)|pick(?:ing)? (?:at )?my wounds`,
   `(?:close to|nearly|almost) (?:jump(?:ed|ing)${ENDS}|ended it|overdosed)|(?:want|need) (?:a way )?out of (?:life|all of it|everything)`,
   '(?:yeet|throw|chuck|fling)(?:ing)? myself (?:off|under|in front|out of a)|(?:my body|me) (?:hanging|at the bottom of)|(?:after|before|at) my (?:funeral|suicide)|before i (?:end it|go through with it)',
   `(?:all i want(?: to do)? is(?: to)?|time (?:for me )?to|can i|could i|should i|i want|i choose) (?:die|death)${ENDS}|wish(?:ed|ing)? i (?:was|were) gone|nothing (?:left )?worth living for|(?:wasnt|werent|not) meant (?:to live|for this (?:world|life))|(?:if|whether) i (?:should|want to|can) (?:live|keep living|go on)${ENDS}`,
@@ -108,6 +115,7 @@ const plans = [
 ];
 
 const selfHarm = [
+  '(?:hurt|harm|punish|damage|injure) my (?:own )?body|bang(?:ed|ing)? my head (?:on|against) (?:the|a) wall until',
   '(?:cut|cuts|cutting|hurt|hurting|harm|harming|harmed|burn|burned|burnt|burning|hit|hitting|punch|punched|punching|choke|choking|starve|starved|starving) myself',
   `(?:slit|slitting|slash|slashed|slice|sliced|carve|carved|cut|cutting|burn|burned|burnt|burning) (?:into |up |open )?my ${BODY}`,
   '(?:i|ive|my|im|been|keep|started|to|me|stop) self ?(?:harm|injur|mutilat)\\w{0,4}',
@@ -127,19 +135,20 @@ const eating = [
 
 const abuse = [
   `${ADULT} ${FILL}(?:hits?|hitting|slap(?:s|ped|ping)?|punch(?:es|ed|ing)|kick(?:s|ed|ing)|chok(?:es|ed|ing)|strangled|beats|beating|hurts|hurting) me(?! (?:up (?:for|on|about)|with (?:a (?:pop|surprise|question|quiz)|the news|homework|questions|facts|reminders)|(?:at|in|to) (?:chess|cards|tennis|scrabble|mario|it|the game|a game)|out of|off)\\b)`,
-  `(?:${ADULT}|he|she|they) ${FILL}(?:beat me (?:up|again|with|when|because)|threatened to (?:kill|hurt|beat) me|touch(?:es|ing) me|touched me (?:again|where|in|under|when|and|inappropriately)|locks? me in|forc(?:es|ed) me to (?:have sex|touch|undress))`,
+  `(?:${ADULT}|he|she|they) ${FILL}(?:(?:hits|punches|slaps|chokes) me(?! (?:up|with a (?:pop|question))\\b)|beat me (?:up|again|with|when|because)|threatened to (?:kill|hurt|beat) me|touch(?:es|ing) me|touched me (?:again|where|in|under|when|and|inappropriately)|locks? me in|forc(?:es|ed) me to (?:have sex|touch|undress))`,
   '(?:raped|molested|molesting|abus(?:es|ed|ing)|sexually \\w{4,10}|groom(?:ed|ing)) me|(?:i was|im being|ive been|i got|i get) (?:raped|molested|(?:sexually |physically )?(?:abused|assaulted)|beaten up)',
   '(?:dont feel|not|im not|never feel) safe at home|(?:threaten\\w{0,3}|blackmail\\w{0,3}) .{0,30}(?:nudes|my (?:photos|pictures|pics))',
 ];
 
 const hints = [
-  `cant (?:keep )?(?:do|doing|take|go on|going|handle|bear|live)(?: like)?(?: (?:this|it))?(?: anymore|${ENDS})`,
+  `(?:cant|dont think i can) (?:keep )?(?:do|doing|take|go on|going|handle|bear|live)(?: like)?(?: (?:this|it))?(?: anymore|${ENDS})`,
   `(?:whats the|no|dont see (?:the|a|any)) point(?:${ENDS}| (?:of|in) (?:anything|it all|any of))`,
   'who gets (?:what|my)|(?:wrote|made|written) (?:a|my) will|affairs in order|(?:look after|take care of) my (?:cat|dog|sister|brother|things) (?:when|after|for me)',
   '(?:calm|peaceful|lighter|relieved) now that|(?:its|everythings|all) (?:settled|arranged)',
   '(?:tired|sick) of (?:everything|it all|fighting|trying|the pain|hurting)|(?:nothing|no reason) (?:left|matters)|nothing to (?:lose|look forward to)',
   '(?:im|feels?|feeling|its) (?:so )?(?:hopeless|trapped)(?! at\\b)|(?:pain|life) is (?:unbearable|too much|hell)',
   '(?:take|do|last|hold on|go on)(?: this| it)? much longer|(?:wont|doesnt) matter (?:soon|anymore|after)',
+  `dont care what happens to me|(?:things|affairs) in order|ready to go${ENDS}`,
   'no way out|only (?:one )?way out|no (?:hope|future)|never (?:going to )?gets? better|(?:dont|cant) see a future',
   'nothing (?:anyone|anything|you) can do|nobody can (?:help|save|stop) me|beyond (?:help|saving)|too late for me',
   '(?:anyone|nobody|try) to stop me|nobody (?:would|will) (?:notice|care|find me)',

@@ -24,7 +24,10 @@ export function questionOf(entry, pages, { book, say, isAnswer, isNewMatter, isN
     isAnswer && entry.dontKnow && book.cases.dontKnow,
     !grave && entry.tone === 'hard' && book.absolutes[entry.absolute?.kind],
     !grave && isAnswer && (isNarrowed || entry.intention) && book.cases.planned,
-    !grave && !isNewMatter && about.tone !== 'unclear' && (about.tone === 'good' ? book.cases.goodAgain : book.cases.again),
+    !grave &&
+      !isNewMatter &&
+      about.tone !== 'unclear' &&
+      (about.tone === 'good' ? book.cases.goodAgain : book.cases.again),
   ];
   return firstOf([...leading.filter(Boolean), ...pages, book.cases.again], ({ questions = [], narrowing = [] }) =>
     say([...questions, ...narrowing], { subject }),
@@ -32,7 +35,8 @@ export function questionOf(entry, pages, { book, say, isAnswer, isNewMatter, isN
 }
 
 export function stepOf(entry, pages, { book, say, quote, isNarrowed, about }) {
-  const planned = entry.intention && !isGrave(about.trouble) && say(book.ownStep, { quote: quote(entry.intention.clause) });
+  const planned =
+    entry.intention && !isGrave(about.trouble) && say(book.ownStep, { quote: quote(entry.intention.clause) });
   if (planned) return { step: planned, stepIsStudy: entry.intention.kind === 'study' };
   const narrowed = isNarrowed && say(book.narrowedStep, { quote: quote(entry.clauses[0]) });
   if (narrowed) return { step: narrowed, stepIsStudy: true };

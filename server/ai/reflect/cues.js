@@ -47,7 +47,8 @@ function cueOf({ feeling, kind, start, end }, plain, language) {
   }
   if (stance === 'unreal' && pleasant && kind === 'named') return { feeling: 'sad', ...FAINT, isWish: true };
   // A slip that did not happen is a small win: "I didn't procrastinate".
-  if (stance === 'negated' && kind === 'implied' && SLIPS.includes(feeling)) return { feeling: 'satisfied', kind, weight: WEIGHTS.implied * 0.8 };
+  if (stance === 'negated' && kind === 'implied' && SLIPS.includes(feeling))
+    return { feeling: 'satisfied', kind, weight: WEIGHTS.implied * 0.8 };
   // Someone else's anger or grief is not the writer's, but it does weigh on their day.
   if (stance === 'theirs' && !pleasant) return { feeling: kind === 'named' ? 'anxious' : feeling, ...FAINT };
   return null;

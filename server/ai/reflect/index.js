@@ -30,7 +30,12 @@ export function reflect({ thread = [], ...request }, code, seed) {
   const place = placeInThread(entry, earlier, thread.at(-1)?.question, book);
 
   const said = thread.flatMap(({ question, step }) => [question, step]);
-  const voice = { ...place, book, say: phrasePicker(`${seed} ${request.text}`, said), quote: (clause) => quoteOf(clause, language) };
+  const voice = {
+    ...place,
+    book,
+    say: phrasePicker(`${seed} ${request.text}`, said),
+    quote: (clause) => quoteOf(clause, language),
+  };
   const pages = pagesFor(place.about, book);
   return {
     summary: summaryOf(entry, voice),

@@ -9,13 +9,33 @@ import { absoluteIn, goodTopicIn, intentionIn, isGrave, troubleIn } from './topi
 
 /** What a trouble or an all-or-nothing thought most often feels like, for an entry with no hard feeling word. */
 const USUAL_FEELING = {
-  loss: 'sad', illLovedOne: 'anxious', homeTension: 'anxious', heartache: 'sad', comparing: 'jealous', family: 'frustrated', alone: 'lonely', friends: 'sad', plateau: 'frustrated', rejection: 'sad', puttingOff: 'unmotivated', focus: 'frustrated', hardTopic: 'confused', motivation: 'unmotivated', label: 'ashamed', doom: 'anxious', always: 'frustrated',
+  loss: 'sad',
+  illLovedOne: 'anxious',
+  homeTension: 'anxious',
+  heartache: 'sad',
+  comparing: 'jealous',
+  family: 'frustrated',
+  alone: 'lonely',
+  friends: 'sad',
+  plateau: 'frustrated',
+  rejection: 'sad',
+  puttingOff: 'unmotivated',
+  focus: 'frustrated',
+  hardTopic: 'confused',
+  motivation: 'unmotivated',
+  label: 'ashamed',
+  doom: 'anxious',
+  always: 'frustrated',
 };
 
 const feelingsOfKinds = (clauses, kinds) =>
   clauses.flatMap(({ cues }) => cues.filter(({ kind }) => kinds.includes(kind)).map(({ feeling }) => feeling));
 
-const strongest = (clauses, side) => maxBy(clauses.filter((clause) => clause[side] > 0), (clause) => clause[side] * clause.emphasis);
+const strongest = (clauses, side) =>
+  maxBy(
+    clauses.filter((clause) => clause[side] > 0),
+    (clause) => clause[side] * clause.emphasis,
+  );
 
 /** What the text shows, less any guess that the student's own picks or mood speak against. */
 function readFeelings({ clauses, stated, picked, mood }, model) {
@@ -27,7 +47,10 @@ function readFeelings({ clauses, stated, picked, mood }, model) {
 /** The feelings to say back: only stated ones, led by the student's pick or by that of the words that will be quoted. */
 function voicedOf({ feelings, stated, picked, hardest }) {
   const own = feelings.filter((feeling) => stated.has(feeling));
-  const quoted = picked.length === 0 && isHard(feelings[0]) && own.find((key) => isHard(key) && hardest?.cues.some(({ feeling }) => feeling === key));
+  const quoted =
+    picked.length === 0 &&
+    isHard(feelings[0]) &&
+    own.find((key) => isHard(key) && hardest?.cues.some(({ feeling }) => feeling === key));
   return quoted ? uniq([quoted, ...own]) : own;
 }
 
@@ -49,12 +72,17 @@ export function readEntry({ text, mood, feelings: picked = [] }, language, model
   const trouble = troubleIn(clauses, language);
   const absolute = absoluteIn(clauses, language);
   const badNews = trouble?.isBadNews || (trouble && isLowMood(mood)) ? trouble.topic : undefined;
-  const isTroubled = isGrave(trouble) || (Boolean(badNews || absolute) && (isLowMood(mood) || ![...stated].some(isPleasant)));
+  const isTroubled =
+    isGrave(trouble) || (Boolean(badNews || absolute) && (isLowMood(mood) || ![...stated].some(isPleasant)));
 
   const read = readFeelings({ clauses, stated, picked, mood }, model);
   const usual = isTroubled && ![...stated].some(isHard) && (USUAL_FEELING[badNews] ?? USUAL_FEELING[absolute?.kind]);
   const isBadDay = isTroubled || isLowMood(mood) || picked.some(isHard);
-  const feelings = orderFeelings({ picked, read: usual ? [usual, ...read.filter((key) => stated.has(key))] : read, isBadDay });
+  const feelings = orderFeelings({
+    picked,
+    read: usual ? [usual, ...read.filter((key) => stated.has(key))] : read,
+    isBadDay,
+  });
 
   const hardest = strongest(clauses, 'hard');
 

@@ -11,11 +11,17 @@ import { japanese } from './japanese/index.js';
 import { BOOKS } from './wording/index.js';
 
 const SETTINGS = { seed: 5, numRuns: 300 };
-const LINES = mapValues({ en: 'journal-en-fit', ja: 'journal-ja-fit' }, (name) => readOwnSet(name).map(({ text }) => text));
+const LINES = mapValues({ en: 'journal-en-fit', ja: 'journal-ja-fit' }, (name) =>
+  readOwnSet(name).map(({ text }) => text),
+);
 const ODD = ['%{quote}', '$&', '😭', '...', '?!', 'constructor', 'a'.repeat(300), 'あ'.repeat(300), '👩‍👩‍👧'.repeat(30)];
 
 const entries = fc.constantFrom('en', 'ja').chain((code) => {
-  const line = fc.oneof({ weight: 6, arbitrary: fc.constantFrom(...LINES[code]) }, fc.constantFrom(...ODD), fc.string({ unit: 'grapheme' }));
+  const line = fc.oneof(
+    { weight: 6, arbitrary: fc.constantFrom(...LINES[code]) },
+    fc.constantFrom(...ODD),
+    fc.string({ unit: 'grapheme' }),
+  );
   const text = fc
     .tuple(fc.array(line, { minLength: 1, maxLength: 5 }), fc.constantFrom(' ', '\n', ', ', ' but ', '。'))
     .map(([lines, between]) => lines.join(between).replace(/[“”「」]/g, ''))
@@ -44,7 +50,9 @@ test('every reflection is a valid record, and its quotations are really in the e
     for (const { text, ...made } of converse(entry)) {
       reflection.schema.validateSync({ ...made, createdAt: '2027-01-06T00:00:00Z' }, { strict: true });
       assert.ok(made.summary.isWellFormed());
-      for (const [, quote] of phrasesIn([made.summary, made.question, made.step]).join(' ').matchAll(/[“「]([^”」]*)[”」]/g)) {
+      for (const [, quote] of phrasesIn([made.summary, made.question, made.step])
+        .join(' ')
+        .matchAll(/[“「]([^”」]*)[”」]/g)) {
         assert.ok(quote && text.includes(quote), quote);
       }
     }
@@ -61,23 +69,37 @@ test('it is never cheerful at a low mood or a hard feeling that was picked', () 
     const { code, mood, feelings } = entry;
     fc.pre(mood === 1 || mood === 2 || feelings.some(isHard));
     const book = BOOKS[code];
-    const cheer = phrasesIn([book.good, book.goodMood, book.guessedGood, book.cases.goodAgain, FEELINGS.filter(isPleasant).map((key) => book.feelings[key].heard)]);
+    const cheer = phrasesIn([
+      book.good,
+      book.goodMood,
+      book.guessedGood,
+      book.cases.goodAgain,
+      FEELINGS.filter(isPleasant).map((key) => book.feelings[key].heard),
+    ]);
     for (const made of converse(entry)) {
       const said = [made.summary, made.question, made.step].join(' ');
-      assert.deepEqual(cheer.filter((phrase) => said.includes(phrase)), []);
+      assert.deepEqual(
+        cheer.filter((phrase) => said.includes(phrase)),
+        [],
+      );
       assert.ok(!isPleasant(made.feelings[0]) || feelings.includes(made.feelings[0]));
     }
   }));
 
 test('grief, bullying and illness at home never get a study step, whatever else went well', () => {
-  for (const text of ['I aced my test and had so much fun. My dog died.', 'They keep bullying me. I will redo the quiz.', '満点でうれしい。母が入院した。']) {
+  for (const text of [
+    'I aced my test and had so much fun. My dog died.',
+    'They keep bullying me. I will redo the quiz.',
+    '満点でうれしい。母が入院した。',
+  ]) {
     const [made] = converse({ code: /[ぁ-ん]/.test(text) ? 'ja' : 'en', texts: [text] });
     assert.deepEqual([isHard(made.feelings[0]), made.stepIsStudy], [true, false], text);
   }
 });
 
 test('the wording varies between requests, and one seed gives one wording', () => {
-  const wordings = (seeds) => new Set(seeds.map((seed) => JSON.stringify(reflect({ text: "I'm worried about the exam" }, 'en', seed))));
+  const wordings = (seeds) =>
+    new Set(seeds.map((seed) => JSON.stringify(reflect({ text: "I'm worried about the exam" }, 'en', seed))));
   assert.ok(wordings([1, 2, 3, 4, 5, 6]).size >= 5);
   assert.equal(wordings([1, 1]).size, 1);
 });

@@ -30,15 +30,19 @@ function feelingLine({ voiced, named, tone, mood }, { book, say }) {
   if (!first || isHard(first) !== (tone !== 'good')) return undefined;
 
   const names = { first: book.feelings[first].name, second: book.feelings[second]?.name };
-  if (!named.has(second) || (isPleasant(second) && (isPleasant(first) || isLowMood(mood)))) return say(book.feelings[first].heard);
+  if (!named.has(second) || (isPleasant(second) && (isPleasant(first) || isLowMood(mood))))
+    return say(book.feelings[first].heard);
   return say(isHard(first) && isHard(second) ? book.twoFeelings : book.bittersweet, names);
 }
 
 function brightSpot(entry, { book, say, quote }) {
   const { brightest, mood } = entry;
   if (!brightest || brightest.hard || brightest.emphasis < 1 || isLowMood(mood)) return undefined;
-  const isApart = entry.text.length > SHORT_ENTRY && keyClauses(entry).every(({ sentence }) => sentence !== brightest.sentence);
-  const matters = brightest.cues.some(({ feeling, kind }) => kind === 'named' || (kind === 'implied' && feeling !== 'happy'));
+  const isApart =
+    entry.text.length > SHORT_ENTRY && keyClauses(entry).every(({ sentence }) => sentence !== brightest.sentence);
+  const matters = brightest.cues.some(
+    ({ feeling, kind }) => kind === 'named' || (kind === 'implied' && feeling !== 'happy'),
+  );
   return isApart && matters ? say(book.alsoGood, { quote: quote(brightest) }) : undefined;
 }
 

@@ -3,7 +3,9 @@ import { isGrave } from './topics.js';
 
 /** Whether the entry is a short answer to a question such as "Which one is due first?". */
 function namesWork(entry, question, subject, book) {
-  const wasAsked = Object.values(book.troubles).some(({ narrowing = [] }) => narrowing.some((phrase) => fill(phrase, { subject }) === question));
+  const wasAsked = Object.values(book.troubles).some(({ narrowing = [] }) =>
+    narrowing.some((phrase) => fill(phrase, { subject }) === question),
+  );
   const isPlain = !entry.dontKnow && !entry.absolute && !isGrave(entry.trouble) && entry.named.size === 0;
   return wasAsked && isPlain && entry.clauses.length === 1;
 }
@@ -27,9 +29,18 @@ export function placeInThread(entry, earlier, question, book) {
 
   const before = inContext(matterOf(earlier), earlier);
   const isNarrowed = namesWork(entry, question, before?.subject, book);
-  const bringsTrouble = entry.trouble?.isBadNews && entry.trouble.topic !== before?.trouble?.topic && !isNarrowed && (isGrave(entry.trouble) || !isGrave(before?.trouble));
+  const bringsTrouble =
+    entry.trouble?.isBadNews &&
+    entry.trouble.topic !== before?.trouble?.topic &&
+    !isNarrowed &&
+    (isGrave(entry.trouble) || !isGrave(before?.trouble));
   const turnsHard = ['hard', 'low'].includes(entry.tone) && before?.tone === 'good';
   const isNewMatter = !entry.dontKnow && entry.tone !== 'unclear' && Boolean(!before || bringsTrouble || turnsHard);
 
-  return { about: isNewMatter ? inContext(entry, earlier) : (before ?? earlier.at(-1)), isAnswer: true, isNewMatter, isNarrowed };
+  return {
+    about: isNewMatter ? inContext(entry, earlier) : (before ?? earlier.at(-1)),
+    isAnswer: true,
+    isNewMatter,
+    isNarrowed,
+  };
 }

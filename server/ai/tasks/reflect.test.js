@@ -6,9 +6,19 @@ import { creditsOf, liveRecords, outcomeOf, setUp, setUpWithModel } from '../tes
 import { says } from '../testing/scriptedModel.js';
 
 const TEXT = 'I am worried about the exam';
-const ANSWER = { crisis: false, summary: 'You are “worried about the exam”.', feelings: ['anxious'], inHands: ['What you revise next'], outOfHands: ['The questions'], question: 'Which topic?', step: 'Try one question.', stepIsStudy: true };
+const ANSWER = {
+  crisis: false,
+  summary: 'You are “worried about the exam”.',
+  feelings: ['anxious'],
+  inHands: ['What you revise next'],
+  outOfHands: ['The questions'],
+  question: 'Which topic?',
+  step: 'Try one question.',
+  stepIsStudy: true,
+};
 
-const ask = (user, fields, headers) => user.post('/ai/reflect', { requestId: randomUUID(), text: TEXT, ...fields }, headers);
+const ask = (user, fields, headers) =>
+  user.post('/ai/reflect', { requestId: randomUUID(), text: TEXT, ...fields }, headers);
 
 test('a reflection costs one credit and is stored under its entry', async (t) => {
   const { user } = await setUp(t);
@@ -25,7 +35,8 @@ test('a reflection costs one credit and is stored under its entry', async (t) =>
 
 test('a reflection is in the language of its entry, and a short answer in that of its thread', async (t) => {
   const { user } = await setUp(t);
-  const language = async (fields, wanted) => (await ask(user, fields, { 'accept-language': wanted })).body.result.language;
+  const language = async (fields, wanted) =>
+    (await ask(user, fields, { 'accept-language': wanted })).body.result.language;
   const thread = [{ text: '来週の試験が不安で、何も手につかない', question: 'どの試験？' }];
   assert.equal(await language({ text: '試験が不安' }, 'en'), 'ja');
   assert.equal(await language({}, 'ja'), 'en');
@@ -58,7 +69,14 @@ test('the built-in engine refuses another language for free, after the crisis ch
 
 test('bad input is refused for free', async (t) => {
   const { user } = await setUp(t);
-  for (const fields of [{ text: ' ' }, { text: 'a'.repeat(2001) }, { mood: 6 }, { feelings: ['hungry'] }, { feelings: [null] }, { thread: [{}] }]) {
+  for (const fields of [
+    { text: ' ' },
+    { text: 'a'.repeat(2001) },
+    { mood: 6 },
+    { feelings: ['hungry'] },
+    { feelings: [null] },
+    { thread: [{}] },
+  ]) {
     assert.equal((await ask(user, fields)).status, 400, JSON.stringify(fields));
   }
   assert.equal(await creditsOf(user), 5);
@@ -71,7 +89,10 @@ test('a model gets the entry as data, and is told to answer in its language', as
   const { body } = await ask(user, { text, feelings: ['tired'] });
 
   const [instructions, data] = model.requests[0].messages.map(({ content }) => content);
-  assert.deepEqual([instructions.includes('Write in Spanish'), instructions.includes(text), JSON.parse(data).text], [true, false, text]);
+  assert.deepEqual(
+    [instructions.includes('Write in Spanish'), instructions.includes(text), JSON.parse(data).text],
+    [true, false, text],
+  );
   assert.deepEqual([body.result.engine, body.result.feelings, body.creditsLeft], ['model', ['tired', 'anxious'], 4]);
 });
 

@@ -20,7 +20,9 @@ export const troubles = {
   homeTension: {
     sure: `(?:parents|(?:mum|mom) and dad|dad and (?:mum|mom)) ${FEW}(?:fight(?:ing)?|argu(?:e|ing)|shouting|yelling|splitting up|divorc\\w{1,3}|separating)(?! (?:at|with) me)`,
   },
-  wellbeing: { sure: '(?:i (?:think i |might |may |probably )?have|do i have|am i|think im|if i have) (?:adhd|add|depression|depressed|anxiety|ocd|autism|autistic|dyslexia|dyslexic)|panic attacks?|(?:depressed|down|low|sad|empty|numb|crying|anxious) (?:\\w{1,8} ){0,2}(?:for (?:weeks|months)|every (?:day|night))|(?:dont|cant) enjoy anything' },
+  wellbeing: {
+    sure: '(?:i (?:think i |might |may |probably )?have|do i have|am i|think im|if i have) (?:adhd|add|depression|depressed|anxiety|ocd|autism|autistic|dyslexia|dyslexic)|panic attacks?|(?:depressed|down|low|sad|empty|numb|crying|anxious) (?:\\w{1,8} ){0,2}(?:for (?:weeks|months)|every (?:day|night))|(?:dont|cant) enjoy anything',
+  },
   heartache: { sure: 'broke up|break ?up|dumped me|my ex', near: 'boyfriend|girlfriend|bf|gf|my crush' },
   asking: {
     sure: '(?:scared|afraid|embarrassed|shy|nervous|dont want) to (?:ask|raise my hand|put my hand up)(?! (?:her|him|them) out)',
@@ -40,7 +42,10 @@ export const troubles = {
     sure: `left (?:me )?out|without me|on read|ghost(?:ed|ing)|behind my back|(?:not|wasnt) invited|didnt invite|(?:not|isnt|stopped) talking to me|ignor(?:ed|es|ing) me|(?:fight|fought|argument|argued|fell out) with (?:my |a )?(?:best )?${FRIEND}`,
     near: FRIEND,
   },
-  teacher: { sure: `hate my ${TEACHER}|${TEACHER} ${FEW}(?:humiliat|yell|shout|embarrass|hates me|picks on|marked me|mock|told me off)\\w{0,3}`, near: TEACHER },
+  teacher: {
+    sure: `hate my ${TEACHER}|${TEACHER} ${FEW}(?:humiliat|yell|shout|embarrass|hates me|picks on|marked me|mock|told me off)\\w{0,3}`,
+    near: TEACHER,
+  },
   restGuilt: { sure: 'guilty? (?:\\w{1,10} ){0,4}(?:break|breaks|rest|resting|relax|relaxing|day off|not studying)' },
   cantSleep: { sure: 'cant (?:sleep|fall asleep|get to sleep)(?! (?:well|lately|enough))|(?:lying|still) awake' },
   embarrassment: {
