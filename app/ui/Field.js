@@ -1,5 +1,5 @@
 import { textLength } from '#domain/text.js';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from './Button';
 import { useInsetColor } from './Card';
@@ -32,6 +32,16 @@ export function Labelled({ label, hint, error, counter, style, children }) {
 }
 
 /**
+ * In a Sheet on a phone, `value` comes back one render after the key. The input would be set to the old text in
+ * between, which ends an IME's composition, so what was typed stands in for that one render.
+ */
+function useEcho(value, onChange) {
+  const [typed, setTyped] = useState(null);
+  useLayoutEffect(() => setTyped(null), [typed]);
+  return { value: typed ?? value, onChangeText: (text) => (setTyped(text), onChange(text)) };
+}
+
+/**
  * A text input. `limit` counts code points and shows a counter near the limit, and an error past it; text is never
  * cut. `lines` makes it multi-line. `onSubmit` is not called for the Enter that confirms an IME's composition.
  * Other props, and `ref`, go to the TextInput.
@@ -43,6 +53,7 @@ export function Field({ label, hideLabel, value = '', onChange, onSubmit, error,
   const ground = useInsetColor();
   const fontSize = TYPE.body.size * useTextScale();
   const [focused, setFocused] = useState(false);
+  const echo = useEcho(value, onChange);
   const length = limit ? textLength(value) : 0;
   const problem = length > limit ? t('errors.tooLong', { max: limit }) : error;
   const counter = length >= limit * 0.8 && (
@@ -59,8 +70,7 @@ export function Field({ label, hideLabel, value = '', onChange, onSubmit, error,
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(problem)}
-          value={value}
-          onChangeText={onChange}
+          {...echo}
           onSubmitEditing={onSubmit && (() => onSubmit())}
           multiline={Boolean(lines)}
           placeholderTextColor={colors.secondary}

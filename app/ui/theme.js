@@ -74,7 +74,6 @@ export function paperTheme(colors) {
       onSurfaceVariant: colors.secondary,
       outline: colors.border,
       error: colors.error,
-      backdrop: colors.scrim,
       inverseSurface: PALETTES.dark.raised,
       inverseOnSurface: PALETTES.dark.text,
       inversePrimary: PALETTES.dark.primary,
