@@ -10,6 +10,9 @@ export async function shareFile({ name, mimeType, text }) {
   setTimeout(() => URL.revokeObjectURL(href), LINK_LIFETIME_MS);
 }
 
+/** A download leaves no copy with the app. */
+export const forgetSharedFiles = () => {};
+
 /** The file that the student picks, as `{name, size, bytes()}`, or null when they cancel. */
 export async function pickFile() {
   const { canceled, assets } = await getDocumentAsync({ base64: false });
