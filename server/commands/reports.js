@@ -1,6 +1,6 @@
 import orderBy from 'lodash/orderBy.js';
 import { REPORT_REASONS } from '#domain/records/reflection.js';
-import { openDatabase } from '../db/index.js';
+import { openExistingDatabase } from '../db/existing.js';
 
 export const usage = 'reports';
 export const summary = 'List the reflections that students reported: date, reason and engine';
@@ -28,7 +28,7 @@ async function readReports(db) {
 
 export async function run({ args, config }) {
   if (args.length) throw new Error(`Usage: reading-timer ${usage}`);
-  const db = await openDatabase(config);
+  const db = await openExistingDatabase(config);
   const reports = await readReports(db).finally(() => db.destroy());
   for (const { createdAt, reason, engine } of orderBy(reports, 'createdAt', 'desc'))
     console.log(`${createdAt.slice(0, 10)}  ${reason.padEnd(9)}  ${engine}`);

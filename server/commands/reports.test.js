@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { CLI, createTestServer } from '../testing/index.js';
@@ -26,4 +27,9 @@ test('reports lists date, reason and engine, and nothing that a student wrote', 
 
   await student.post('/sync', { changes: [{ ...record, deleted: true }] });
   assert.equal(await list(), '2026-03-03  unknown    unknown\n');
+});
+
+test('a wrong DATA_DIR is named, and does not pass for a server with no reports', async () => {
+  const env = { DATA_DIR: join(import.meta.dirname, randomUUID()) };
+  await assert.rejects(promisify(execFile)(process.execPath, [CLI, 'reports'], { env }), { stderr: /no database at/ });
 });

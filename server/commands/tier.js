@@ -1,5 +1,5 @@
 import { findUserRow } from '../auth/users.js';
-import { openDatabase } from '../db/index.js';
+import { openExistingDatabase } from '../db/existing.js';
 import { setTier, TIERS } from '../quota/tier.js';
 
 export const usage = 'tier EMAIL sub|free';
@@ -8,7 +8,7 @@ export const summary = 'Make an account a subscriber, or a free user';
 export async function run({ args, config }) {
   const [email, tier] = args;
   if (args.length !== 2 || !TIERS.includes(tier)) throw new Error(`Usage: reading-timer ${usage}`);
-  const db = await openDatabase(config);
+  const db = await openExistingDatabase(config);
   try {
     const user = await findUserRow(db, email);
     if (!user) throw new Error(`No account has the email ${email}.`);
