@@ -6,7 +6,7 @@ import { dayOf, toInstant } from './dates.js';
 import { planStatus } from './plans/progress.js';
 import { RECORD_TYPES } from './records/index.js';
 
-export const EXPORT_VERSION = 1;
+const EXPORT_VERSION = 1;
 
 /** One `field: text` line for each text in these fields. */
 const linesOf = (data, fields) =>

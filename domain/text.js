@@ -17,5 +17,11 @@ export const searchKey = (text) =>
 
 export const searchTerms = (query) => searchKey(query).split(/\s+/).filter(Boolean);
 
+/** Gives the `searchKey` of a record's `wordsOf`. A record is never changed in place, so each is folded only once. */
+export function searchKeysBy(wordsOf) {
+  const keys = new WeakMap();
+  return (record) => keys.get(record) ?? keys.set(record, searchKey(wordsOf(record))).get(record);
+}
+
 /** Whether a `searchKey` holds every one of the `searchTerms`. */
 export const holdsTerms = (key, terms) => terms.every((term) => key.includes(term));

@@ -14,7 +14,7 @@ export const taskFields = ({ prompt = '', wordRange }) => ({
   max: String(wordRange?.max ?? ''),
 });
 
-export function wordRangeOf({ min, max }) {
+function wordRangeOf({ min, max }) {
   const bound = (typed) => (typed.trim() ? parseNumber(typed) : null);
   return min.trim() || max.trim() ? { min: bound(min), max: bound(max) } : null;
 }

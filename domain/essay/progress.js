@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniq from 'lodash/uniq.js';
-import { holdsTerms, searchKey, searchTerms } from '../text.js';
+import { holdsTerms, searchKeysBy, searchTerms } from '../text.js';
 import { indexAttempts } from './attempts.js';
 import { correctionsOf, withChoice } from './corrections.js';
 
@@ -37,13 +37,7 @@ export function returningKinds(grades, choicesOf) {
   };
 }
 
-// A record is never changed in place, so its folded text is good for as long as the record lives.
-const searchKeys = new WeakMap();
-
-function keyOf(grade) {
-  if (!searchKeys.has(grade)) searchKeys.set(grade, searchKey(`${grade.data.prompt ?? ''}\n${grade.data.essay}`));
-  return searchKeys.get(grade);
-}
+const keyOf = searchKeysBy(({ data }) => `${data.prompt ?? ''}\n${data.essay}`);
 
 /** The grades whose prompt or essay holds every word of the query, newest first. */
 export function searchGrades(grades, query) {

@@ -1,6 +1,6 @@
 import meanBy from 'lodash/meanBy.js';
 import { clockOf, dayOf, toInstant } from '../dates.js';
-import { holdsTerms, searchKey, searchTerms } from '../text.js';
+import { holdsTerms, searchKeysBy, searchTerms } from '../text.js';
 
 export const MOODS = [1, 2, 3, 4, 5];
 
@@ -52,13 +52,9 @@ export function journalDays(entries) {
     .map((day) => ({ day, entries: byDay.get(day) }));
 }
 
-/**
- * A search over entries. `wordsOf(entry)` is all that an entry can be found by. It is folded once for each version
- * of an entry, so that later keystrokes only compare.
- */
+/** A search over entries. `wordsOf(entry)` is all that an entry can be found by. */
 export function entrySearch(wordsOf) {
-  const keys = new WeakMap();
-  const keyOf = (entry) => keys.get(entry) ?? keys.set(entry, searchKey(wordsOf(entry))).get(entry);
+  const keyOf = searchKeysBy(wordsOf);
   return (entries, query) => {
     const terms = searchTerms(query);
     return terms.length ? entries.filter((entry) => holdsTerms(keyOf(entry), terms)) : entries;

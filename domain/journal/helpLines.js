@@ -18,7 +18,7 @@ export const HELP_LINES = {
 };
 
 export const HELP_DIRECTORY = 'findahelpline.com';
-export const ELSEWHERE = 'elsewhere';
+const ELSEWHERE = 'elsewhere';
 export const HELP_REGIONS = [...Object.keys(HELP_LINES), ELSEWHERE];
 
 const ZONES = {

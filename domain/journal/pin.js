@@ -13,7 +13,7 @@ const LONGEST_WAIT_MS = 3_600_000;
 const ROUNDS = 1000;
 
 /** In plain JavaScript, because a page on plain http has no `crypto.subtle`. */
-export const hashPin = (pin, salt) => bytesToHex(pbkdf2(sha256, pin, salt, { c: ROUNDS, dkLen: 32 }));
+const hashPin = (pin, salt) => bytesToHex(pbkdf2(sha256, pin, salt, { c: ROUNDS, dkLen: 32 }));
 
 /** What a device keeps of a PIN. */
 export const sealPin = (pin, salt) => ({ salt, hash: hashPin(pin, salt), failures: 0, failedAt: 0 });
