@@ -2,7 +2,6 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSession } from './api/auth';
 import { openWorkspace } from './api/workspace';
@@ -56,15 +55,13 @@ const start = () => loadDeviceValues().then(restoreSession);
 
 export function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <FaultBoundary onFault={SplashScreen.hide}>
-          <After load={start}>
-            <CurrentAccount />
-          </After>
-        </FaultBoundary>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar style="auto" />
+      <FaultBoundary onFault={SplashScreen.hide}>
+        <After load={start}>
+          <CurrentAccount />
+        </After>
+      </FaultBoundary>
+    </SafeAreaProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { mentions } from '#domain/sessions/history.js';
 import { searchTerms } from '#domain/text.js';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const SLICE_MS = 12;
 const BATCH = 200;
@@ -14,7 +14,7 @@ export function useSessionSearch(sessions, query) {
   const searching = query.trim() !== '';
 
   useEffect(() => {
-    if (!searching) return setFound(null);
+    if (!searching) return startTransition(() => setFound(null));
     const terms = searchTerms(query);
     const matches = [];
     let index = 0;
@@ -22,10 +22,10 @@ export function useSessionSearch(sessions, query) {
       for (const until = performance.now() + SLICE_MS; index < sessions.length && performance.now() < until;) {
         matches.push(...sessions.slice(index, (index += BATCH)).filter((session) => mentions(session, terms)));
       }
-      timeout = setTimeout(index < sessions.length ? slice : () => setFound(matches));
+      timeout = setTimeout(index < sessions.length ? slice : () => startTransition(() => setFound(matches)));
     });
     return () => clearTimeout(timeout);
   }, [sessions, query, searching]);
 
-  return (searching && found) || sessions;
+  return found ?? sessions;
 }
