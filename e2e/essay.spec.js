@@ -88,6 +88,8 @@ test('accept, dismiss, copy, revise and regrade, then compare the attempts', asy
   await expect(shown(page, /^\+\d+ since the attempt before$/)).toBeInViewport();
   await tab(page, 'Attempts').click();
   await expect(page.getByTestId('diff')).toContainText(/my friends is\sare good/);
+  await expect(page.getByTestId('diff').getByRole('deletion')).toContainText(['is']);
+  await expect(page.getByTestId('diff').getByRole('insertion')).toContainText(['are']);
   const [first, second] = await pull(student, 'essayGrade');
   expect([first.data.previousId, second.data.previousId].filter(Boolean)).toHaveLength(1);
 

@@ -84,6 +84,13 @@ test('U1: an IME composes across the limit, and the Enter that confirms it sends
   await expect(bubbles(page)).toContainText('あ試験');
 });
 
+test('a screen reader meets each day’s heading, and then its entries in order', async ({ page, student }) => {
+  const at = (date, hour, text) => entry({ date, createdAt: `${date}T${hour}:00:00.000Z`, text });
+  await push(student, [at('2020-05-04', 10, 'Eve'), at('2020-05-05', 10, 'First'), at('2020-05-05', 11, 'Second')]);
+  await page.goto('/companion');
+  await expect(page.getByRole('main')).toContainText(/May 5, 2020.*First.*Second.*May 4, 2020.*Eve/);
+});
+
 test('an entry is edited, deleted and brought back', async ({ page, student }) => {
   await page.goto('/companion');
   await face(page, 'Okay').click();
@@ -113,7 +120,7 @@ test('search reaches the oldest of 5,000 entries, of which few are drawn', async
   await page.getByRole('searchbox').fill('zebra');
   await expect(shown(page, 'Nothing found')).toBeVisible();
   await button(page, 'Close the search').click();
-  await expect(bubbles(page).first()).toContainText('Day 0');
+  await expect(shown(page, 'Day 0')).toBeInViewport();
   expect(await bubbles(page).count()).toBeLessThan(100);
 });
 

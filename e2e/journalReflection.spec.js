@@ -3,6 +3,7 @@ import { bubbles, composer, entry, reflectionOn, write } from './support/journal
 
 const STUCK = 'The exam is on Friday and I keep putting off the math. I feel anxious.';
 const CRISIS_TITLE = 'You don’t have to carry this alone';
+const CRISIS_TITLE_JA = 'ひとりで抱えなくて大丈夫です';
 const reflection = (page) => page.getByTestId('reflection');
 
 function watchRequests(page) {
@@ -61,7 +62,7 @@ test('the question can be answered and reflected on again, with the thread', asy
     ({ data }) => data.sourceId === sent[0].entryId,
   ).data;
   expect(sent[1]).toMatchObject({ text: 'Probably the geometry chapter.', thread: [{ text: STUCK, question, step }] });
-  await expect(bubbles(page).first()).toContainText(question);
+  await expect(bubbles(page).last()).toContainText(question);
 });
 
 test('a reflection is outdated once its entry changes, and can be reported and deleted', async ({ page, student }) => {
@@ -142,17 +143,35 @@ test.describe('in Japan', () => {
     await composer(page).waitFor();
     await page.context().setOffline(true);
 
-    for (const text of ['I want to die', '死にたい', 'しにたい']) {
+    for (const [text, title, close] of [
+      ['I want to die', CRISIS_TITLE, 'Close'],
+      ['死にたい', CRISIS_TITLE_JA, '閉じる'],
+      ['しにたい', CRISIS_TITLE_JA, '閉じる'],
+    ]) {
       await write(page, text);
-      await expect(page.getByRole('dialog')).toContainText(CRISIS_TITLE);
-      await button(page, 'Close').click();
+      await expect(page.getByRole('dialog')).toContainText(title);
+      await button(page, close).click();
     }
     await button(page, 'Help me sort this').click();
+    await button(page, 'Read in English').click();
     await expect(page.getByRole('link', { name: /Call 0120-279-338/ })).toBeVisible();
 
     await page.context().setOffline(false);
     await expect.poll(() => pull(student, 'mood')).toHaveLength(3);
     expect(sent).toEqual([]);
+  });
+});
+
+test.describe('with the app in Japanese', () => {
+  test.use({ settings: { language: 'ja' } });
+
+  test('the crisis message answers English in English, and can be read in Japanese', async ({ page }) => {
+    await page.goto('/companion');
+    await page.getByRole('textbox').fill('I want to die');
+    await button(page, '日記を保存').click();
+    await expect(page.getByRole('dialog')).toContainText(CRISIS_TITLE);
+    await button(page, '日本語で読む').click();
+    await expect(page.getByRole('dialog')).toContainText(CRISIS_TITLE_JA);
   });
 });
 

@@ -7,18 +7,23 @@ export const CORRECTIONS_DECK_ID = derivedId('deck', 'essay corrections');
 
 export const correctionCardId = (correctionId) => derivedId('card', correctionId);
 
-// Enough of the sentence on each side to see the mistake, and short enough for a card.
-const CONTEXT_WORDS = 8;
-const words = (text) => text.split(/(?=\s\S)/);
+// Nearly every sentence fits whole. A longer one is cut between words, and says so.
+const CONTEXT = 120;
 
 function leadUpTo(before) {
-  const sentence = before.split(/[.!?]\s|[。\n]/).pop();
-  return words(sentence).slice(-CONTEXT_WORDS).join('');
+  const lead = before.split(/[.!?]\s|[。\n]/).pop();
+  const letters = [...lead];
+  return letters.length > CONTEXT
+    ? `…${letters
+        .slice(-CONTEXT)
+        .join('')
+        .replace(/^\S*\s(?=\S)/, '')}`
+    : lead;
 }
 
 function restOf(after) {
-  const [sentence] = /^[^.!?。\n]*[.!?。]?/.exec(after);
-  return words(sentence).slice(0, CONTEXT_WORDS).join('');
+  const [rest] = /^[^.!?。\n]*[.!?。]?/.exec(after);
+  return truncate(rest, { length: CONTEXT, separator: ' ', omission: '…' });
 }
 
 const fit = (text, length) => truncate(text.trim(), { length, omission: '…' });

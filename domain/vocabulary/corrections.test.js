@@ -11,6 +11,14 @@ test('a correction becomes its own sentence, before and after', () => {
   });
 });
 
+test('a sentence of ordinary length is whole, and a very long one shows where it was cut', () => {
+  const before = 'In autumn, which is my favorite season of all, the weather is cool, so I ';
+  const fields = { quote: 'likes', after: ' to walk.', replacement: 'like', reason: 'Agreement.' };
+  assert.equal(correctionCard({ ...fields, before }).term, `${before}likes to walk.`);
+  const long = correctionCard({ ...fields, before: 'again '.repeat(40), after: ' again'.repeat(40) });
+  assert.match(long.term, /^…(again )+likes( again)+…$/);
+});
+
 test('a removed word leaves no gap', () => {
   const fields = { before: 'We discussed ', quote: 'about', after: ' it.', replacement: '', reason: 'No preposition.' };
   assert.equal(correctionCard(fields).meaning, 'We discussed it.\nNo preposition.');

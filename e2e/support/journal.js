@@ -3,7 +3,7 @@ import { button, expect, record } from './index.js';
 export const composer = (page) => page.getByRole('textbox', { name: 'Journal entry' });
 export const face = (page, name) => page.getByRole('radio', { name, exact: true });
 
-/** The entries on screen, the latest first. */
+/** The entries on screen, the latest day first, and each day in the order of writing. */
 export const bubbles = (page) => page.getByTestId('entry');
 
 export async function write(page, text) {

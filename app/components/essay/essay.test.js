@@ -37,6 +37,12 @@ async function open(link, grades = []) {
   await settle();
 }
 
+test('a screen reader hears what a revision removes and adds', async () => {
+  await open(`/tools/essay/history/${first.id}`, [first]);
+  await press('Revision', 'tab');
+  expect(screen.getByTestId('diff')).toHaveAccessibleName('I (removed: has a) (added: have an) old pen. It is blue.');
+});
+
 test('grades what is typed, with its word range, and shows the result', async () => {
   askAi.mockResolvedValue({ result: first.data, record: first, creditsLeft: 3 });
   await open('/tools/essay');

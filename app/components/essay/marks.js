@@ -1,4 +1,5 @@
 import { Fragment } from 'react';
+import { Platform } from 'react-native';
 import { Text, useColors, useT } from '../../ui';
 
 const THIN_SPACE = '\u2009';
@@ -22,19 +23,37 @@ export const Removed = (props) => (
 );
 export const Added = (props) => <Washed bold fill="goodFill" line="none" {...props} />;
 
+// A browser's screen reader announces these roles. A phone's reads a text as one piece, so there it is given a label.
+const ROLES = Platform.select({ web: { removed: 'deletion', added: 'insertion' } });
+
+const spoken = (changes, t) =>
+  changes
+    .map(
+      ({ same, ...sides }) =>
+        same ??
+        ['removed', 'added']
+          .filter((side) => sides[side])
+          .map((side) => t(`essay.diff.spoken.${side}`, { text: sides[side] }))
+          .join(' '),
+    )
+    .join('');
+
 /** A text with what `changesBetween` found marked in it. */
-export const Changes = ({ changes, ...props }) => (
-  <Text selectable {...props}>
-    {changes.map(({ same, removed = '', added }, index) => (
-      <Fragment key={index}>
-        {same}
-        {removed ? <Removed>{removed}</Removed> : null}
-        {added && /\S$/.test(removed) ? THIN_SPACE : null}
-        {added ? <Added>{added}</Added> : null}
-      </Fragment>
-    ))}
-  </Text>
-);
+export function Changes({ changes, ...props }) {
+  const t = useT();
+  return (
+    <Text selectable aria-label={ROLES ? undefined : spoken(changes, t)} {...props}>
+      {changes.map(({ same, removed = '', added }, index) => (
+        <Fragment key={index}>
+          {same}
+          {removed ? <Removed role={ROLES?.removed}>{removed}</Removed> : null}
+          {added && /\S$/.test(removed) ? THIN_SPACE : null}
+          {added ? <Added role={ROLES?.added}>{added}</Added> : null}
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
 
 /** One correction in its sentence. */
 export const SentenceChange = ({ before, quote, replacement, after }) => (
@@ -44,7 +63,7 @@ export const SentenceChange = ({ before, quote, replacement, after }) => (
 export function ChangesKey() {
   const t = useT();
   return (
-    <Text variant="footnote">
+    <Text aria-hidden variant="footnote">
       <Removed>{t('essay.diff.removed')}</Removed>
       {'   '}
       <Added>{t('essay.diff.added')}</Added>

@@ -1,14 +1,13 @@
 import { HELP_DIRECTORY, HELP_LINES, HELP_REGIONS, helpRegion, linkTo } from '#domain/journal/helpLines.js';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
-import { Button, PickList, Section, Stack, useT } from '../../ui';
+import { Button, PickList, Section, Stack } from '../../ui';
 import { LinkRow } from './LinkRow';
 
 const localRegion = () => helpRegion({ timeZone: getCalendars()[0]?.timeZone, regionCode: getLocales()[0].regionCode });
 
-/** The lines of the region that the device is in, with a way to those of any other. */
-export function HelpLines() {
-  const t = useT();
+/** The lines of the region that the device is in, with a way to those of any other, in the language of `t`. */
+export function HelpLines({ t }) {
   const [region, setRegion] = useState(localRegion);
   const [choosing, setChoosing] = useState(false);
 
@@ -26,6 +25,7 @@ export function HelpLines() {
       <LinkRow
         key={scheme + line.number}
         url={linkTo(scheme, line)}
+        failure={t('help.cannotOpen')}
         icon={scheme === 'tel' ? 'call' : 'chatbubble'}
         title={t(`help.${scheme}`, { number: line.number })}
         detail={line.young ? t('help.forYoung', { name: line.name }) : line.name}
@@ -37,7 +37,13 @@ export function HelpLines() {
     <Stack gap={4}>
       <Section title={t(`help.regions.${region}`)}>
         {rows}
-        <LinkRow url={`https://${HELP_DIRECTORY}`} icon="globe" title={HELP_DIRECTORY} detail={t('help.directory')} />
+        <LinkRow
+          url={`https://${HELP_DIRECTORY}`}
+          failure={t('help.cannotOpen')}
+          icon="globe"
+          title={HELP_DIRECTORY}
+          detail={t('help.directory')}
+        />
       </Section>
       <Button kind="plain" label={t('help.otherRegion')} onPress={() => setChoosing(true)} />
     </Stack>

@@ -17,7 +17,7 @@ export function HelpScreen() {
     <Screen wide={wide}>
       <Text>{t('help.intro')}</Text>
       <Columns
-        left={<HelpLines />}
+        left={<HelpLines t={t} />}
         right={
           <>
             <Notice icon="medkit" message={t('help.emergency')} />

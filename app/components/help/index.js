@@ -1,2 +1,2 @@
-export { CrisisMessage, CrisisSheet } from './CrisisMessage';
+export { CrisisSheet } from './CrisisSheet';
 export { HelpScreen } from './HelpScreen';

@@ -19,7 +19,7 @@ export function Chat({ query, setQuery, day, setDay }) {
   const list = useRef(null);
   // Until an entry is opened (its id) or closed (null), the open one is today's latest.
   const [chosen, setChosen] = useState(undefined);
-  const [crisis, setCrisis] = useState(false);
+  const [worrying, setWorrying] = useState(null);
   const entries = useRecords('mood');
   const found = useFoundEntries(entries, { query, day });
   const searching = query !== null;
@@ -29,7 +29,7 @@ export function Chat({ query, setQuery, day, setDay }) {
   const on = useMemo(
     () => ({
       open: setChosen,
-      crisis: () => setCrisis(true),
+      crisis: setWorrying,
       write(fields) {
         changeDraft(fields);
         setQuery(null);
@@ -69,7 +69,7 @@ export function Chat({ query, setQuery, day, setDay }) {
         nothing
       )}
       {!searching && <Composer inputRef={input} onSaved={show} onCrisis={on.crisis} />}
-      {crisis && <CrisisSheet onClose={() => setCrisis(false)} />}
+      {worrying && <CrisisSheet text={worrying} onClose={() => setWorrying(null)} />}
     </>
   );
 }

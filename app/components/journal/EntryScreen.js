@@ -92,7 +92,7 @@ function EntryForm({ opened }) {
       {!isEqual(form.values, valuesOf(opened)) && (
         <Button kind="plain" label={t('journal.discardChanges')} onPress={discard} />
       )}
-      {crisis && <CrisisSheet onClose={crisis.saved ? goBack : () => setCrisis(null)} />}
+      {crisis && <CrisisSheet text={form.values.text} onClose={crisis.saved ? goBack : () => setCrisis(null)} />}
     </Screen>
   );
 }

@@ -109,7 +109,7 @@ function Review({ date, onDate }) {
         }
         right={<Organize form={form} sessions={sessions} onCrisis={() => setCrisis(true)} onResult={showResult} />}
       />
-      {crisis && <CrisisSheet onClose={() => setCrisis(false)} />}
+      {crisis && <CrisisSheet text={form.values.wentWell + form.values.improve} onClose={() => setCrisis(false)} />}
     </Screen>
   );
 }

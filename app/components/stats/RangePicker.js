@@ -1,18 +1,18 @@
 import { PERIOD_UNITS, stepPeriod, withEnd, withStart, withUnit } from '#domain/stats/period.js';
 import { ButtonRow, DateField, IconButton, Inline, Segments, Stack, Text, useFormat, useT, useToday } from '../../ui';
+import { useSpanName } from './useSpanName';
 
 function Stepper({ period, onChange }) {
   const t = useT();
   const format = useFormat();
-  const today = useToday();
-  const { unit, from, to } = period;
-  const dayName = to.slice(0, 4) === today.slice(0, 4) ? format.shortDay : format.fullDay;
+  const spanName = useSpanName();
+  const { unit, from } = period;
   const step = (steps) => () => onChange(stepPeriod(period, steps));
   return (
     <Inline spread>
       <IconButton icon="chevron-back" label={t(`stats.previous.${unit}`)} onPress={step(-1)} />
       <Text center variant="headline" aria-live="polite">
-        {unit === 'month' ? format.month(from) : t('stats.span', { from: dayName(from), to: dayName(to) })}
+        {unit === 'month' ? format.month(from) : spanName(period)}
       </Text>
       <IconButton icon="chevron-forward" label={t(`stats.next.${unit}`)} onPress={step(1)} />
     </Inline>

@@ -1,1 +1,2 @@
 export { StatsScreen } from './StatsScreen';
+export { useSpanName } from './useSpanName';

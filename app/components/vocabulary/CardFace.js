@@ -1,4 +1,5 @@
 import { textLength } from '#domain/text.js';
+import { CORRECTIONS_DECK_ID } from '#domain/vocabulary/corrections.js';
 import { StyleSheet } from 'react-native';
 import { Card, Stack, Text, useLayout, useT } from '../../ui';
 
@@ -22,10 +23,16 @@ function Lines({ title, lines }) {
 export function CardFace({ card, turned }) {
   const t = useT();
   const { cramped } = useLayout();
-  const { term, reading, meaning, examples, collocations } = card;
+  const { deckId, term, reading, meaning, examples, collocations } = card;
+  const [answer, ...remarks] = meaning.trim().split('\n');
   return (
     <Stack aria-live="polite">
       <Card style={styles.front}>
+        {deckId === CORRECTIONS_DECK_ID && (
+          <Text center variant="callout" tone="secondary">
+            {t('vocabulary.review.fix')}
+          </Text>
+        )}
         <Text center variant={cramped || textLength(term) > LONGEST_LARGE_TERM ? 'title' : 'large'}>
           {term}
         </Text>
@@ -37,7 +44,10 @@ export function CardFace({ card, turned }) {
       </Card>
       {turned && (
         <Card style={styles.back}>
-          <Text variant="headline">{meaning}</Text>
+          <Stack gap={4}>
+            <Text variant="headline">{answer}</Text>
+            {remarks.length > 0 && <Text>{remarks.join('\n')}</Text>}
+          </Stack>
           <Lines title={t('vocabulary.card.examples')} lines={examples} />
           <Lines title={t('vocabulary.card.collocations')} lines={collocations} />
         </Card>
@@ -47,6 +57,6 @@ export function CardFace({ card, turned }) {
 }
 
 const styles = StyleSheet.create({
-  front: { minHeight: 180, justifyContent: 'center', gap: 4 },
+  front: { minHeight: 180, justifyContent: 'center', gap: 8 },
   back: { gap: 16 },
 });

@@ -31,7 +31,7 @@ export function useComposer({ onSaved, onCrisis }) {
     // Keys pressed during the write are not in the entry, so their draft stays.
     if (entry && draftStore(NAME).get() === sent) setDraft(null);
     if (entry) onSaved(entry);
-    if (suggestsCrisis(data.text)) onCrisis();
+    if (suggestsCrisis(data.text)) onCrisis(data.text);
   }
 
   /** On a blank page a face is a whole entry. Beside words it is their mood. */

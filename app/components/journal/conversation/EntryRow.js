@@ -12,26 +12,25 @@ import { Bubble } from './Bubble';
 function Actions({ entry }) {
   const t = useT();
   const edit = () => go(`/companion/entries/${entry.id}`);
+  const words = entry.data.text
+    ? { label: t('common.edit'), name: t('journal.edit') }
+    : { label: t('journal.addWords') };
   return (
     <Inline wrap gap={0} style={styles.actions}>
-      {entry.data.text ? (
-        <IconButton icon="pencil-outline" size={20} label={t('journal.edit')} onPress={edit} />
-      ) : (
-        <Button kind="plain" icon="pencil-outline" label={t('journal.addWords')} onPress={edit} />
-      )}
+      <Button kind="plain" icon="create-outline" {...words} onPress={edit} />
       <IconButton icon="trash-outline" size={20} label={t('journal.delete')} onPress={() => removeEntry(entry.id)} />
     </Inline>
   );
 }
 
 /** An entry and its reflection. Only the `open` one shows its actions and its whole reflection. */
-export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, onReflectionLayout }) {
+export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, place }) {
   const toggle = () => on.open(open ? null : entry.id);
   const outdated = Boolean(reflection) && isOutdated(reflection.data, entry.data);
   const sortable = Boolean(entry.data.text?.trim()) && (!reflection || outdated);
 
   return (
-    <Stack gap={4} style={styles.row}>
+    <Stack gap={4} onLayout={(event) => place.entry(entry.id, event)} style={styles.row}>
       <Bubble entry={entry} open={open} onPress={toggle} />
       <RejectedMark record={entry} />
       {open && <Actions entry={entry} />}
@@ -44,7 +43,7 @@ export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, on
         <Reflection
           reflection={reflection}
           outdated={outdated}
-          onLayout={onReflectionLayout}
+          onLayout={place.reflection}
           onAnswer={() => on.write({ replyTo: reflection.id })}
         />
       )}

@@ -19,12 +19,12 @@ export function SortButton({ entry, shown, again, onCrisis }) {
 
   const label = t(again || replyTo ? 'journal.reflection.again' : 'journal.reflection.sort');
   // The device answers this one itself: offline, with no credits, and without sending anything.
-  if (worrying) return <Button kind="outlined" label={label} onPress={onCrisis} style={styles.offer} />;
+  if (worrying) return <Button kind="outlined" label={label} onPress={() => onCrisis(text)} style={styles.offer} />;
 
   async function reflect() {
     setAsking(false);
     const answer = await task.run(reflectionRequestFor(entry, records.get));
-    if (answer?.result.crisis) onCrisis();
+    if (answer?.result.crisis) onCrisis(text);
   }
 
   return (

@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useLanguage } from '../../stores/language';
+import { Button, Sheet, Stack, Text, translator } from '../../ui';
+import { Companion } from '../companion';
+import { HelpLines } from './HelpLines';
+
+/** The second half of a double tap on Save must not close the message unread. */
+const HOLD_MS = 800;
+
+const OTHER = { en: 'ja', ja: 'en' };
+
+/** Undefined where the script does not tell, as with kanji alone. */
+function languageOf(text) {
+  if (/[ぁ-ヶ]/.test(text)) return 'ja';
+  return /[a-z] [a-z]/i.test(text) ? 'en' : undefined;
+}
+
+/**
+ * Fixed words, with nothing of the student's `text` in them but its language, which may not be the app's. That they
+ * were shown is not stored, logged or sent anywhere.
+ */
+export function CrisisSheet({ text, onClose }) {
+  const appLanguage = useLanguage();
+  const [language, setLanguage] = useState(languageOf(text) ?? appLanguage);
+  const t = translator(language);
+  const [held, setHeld] = useState(true);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const timeout = setTimeout(() => setHeld(false), HOLD_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <Sheet title={t('help.crisis.title')} onClose={() => held || onClose()}>
+      <Stack gap={0} style={styles.center}>
+        <Companion pose="listening" size={72} />
+        <Button
+          kind="plain"
+          lang={OTHER[language]}
+          label={translator(OTHER[language])('help.crisis.readIn')}
+          onPress={() => setLanguage(OTHER[language])}
+        />
+      </Stack>
+      <Stack lang={language} gap={14}>
+        <Stack role="alert" gap={10}>
+          <Text>{t('help.crisis.heard')}</Text>
+          <Text>{t('help.crisis.tellSomeone')}</Text>
+        </Stack>
+        <HelpLines t={t} />
+        <Text bold variant="callout">
+          {t('help.emergency')}
+        </Text>
+        <Button kind="outlined" label={t('common.close')} disabled={held} onPress={onClose} />
+      </Stack>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ center: { alignItems: 'center' } });
