@@ -26,8 +26,8 @@ const pathsIn = (file) =>
 export const SIGNED_OUT_LINKS = pathsIn('account.js');
 
 /** What `npm run demo` serves, with its account's `student`. */
-export async function spawnDemo() {
-  const server = await spawnServer({ TZ: 'UTC' }, [process.execPath, join(ROOT, 'scripts/demo.js')]);
+export async function spawnDemo(timeZone = 'UTC') {
+  const server = await spawnServer({ TZ: timeZone }, [process.execPath, join(ROOT, 'scripts/demo.js')]);
   const { body } = await server.post('/auth/signin', { email: 'demo@example.com', password: 'reading-timer' });
   return { ...server, student: { ...server.as(body.token), ...body } };
 }
