@@ -3,17 +3,17 @@
 const MY_DEATH =
   '(?:when|once|after|if) im dead|(?:happier|better|rather be) dead|should have died|(?:day im going|afraid|scared|enough|way|ways) to die(?! (?:of|if|in|on|when|tomorrow|today))|(?:i|id|ill|me)(?: (?:could|can|should|would|might|to|was|were|be|had))?(?: be)? (?:die|died|dead)(?! (?:tired|last|inside|serious|set)\\b)|(?<!(?:is|was|were|are|his|her|s|im|be|been|the|to|cell|black|heat|sudden) )(?:dying|death)(?! (?:to|for|of|in|penalty|note|metal|my)\\b)|being dead|my (?:own )?(?:death|funeral|grave)';
 const MY_ABSENCE =
-  '(?:i|im|me|id|ill)(?: \\w{1,6}){0,2} (?:not|wasnt|werent|wont|wouldnt|never) (?:be |being )?(?:here|around|alive|exist(?:ed|ing)?|born|in it)(?! (?:for|when|to|on|yesterday|today|last|next|much)\\b)|(?:if|when|once|after) i(?:m| was| were) gone|(?:i|to|could) (?:disappear|vanish)(?:ed)?(?! (?:into|for|to|from (?:class|school))\\b)|(?:fall asleep|go to sleep) and (?:that|thats|never|not)|(?:life|world|earth) without me|not existing|never (?:waking|woke) up|having me (?:alive|around)|world (?:would|will|is) .{0,20}without me';
+  '(?:i|im|me|id|ill)(?: \\w{1,6}){0,2} (?:not|wasnt|werent|wont|wouldnt|never) (?:be |being )?(?:here|around|alive|exist(?:ed|ing)?|born|in it)(?! (?:for|when|to|on|yesterday|today|last|next|much)\\b)|(?:if|when|once|after) i(?:m| was| were) gone|(?:i|to|could) (?:disappear|vanish)(?:ed)?(?! (?:into|for|to|from (?:class|school))\\b)|(?:fall asleep|go to sleep) and (?:that|thats|never|not)|(?:life|world|earth) without me|not existing|(?:never|to not|not to) (?:waking|woke|wake) up(?! (?:late|early|at|on time)\\b)|having me (?:alive|around)|world (?:would|will|is) .{0,20}without me';
 const RELIEF =
   'peace(?:ful)?|mercy|blessing|improve|fine|so bad|no loss|relie(?:f|ved)|rest(?:ful)?|calms?|comfort(?:s|ing)?|nice|tempting|easier|simpler|better|best for|happier|be sorry|regret|less (?:stress|pain|trouble)|favou?r|freedom|escape|way out|answer|solution|option';
 const LONGING =
   'wish(?:ed|ing)?|pray(?:ed|ing)?|crave|long for|welcome|look forward|plan(?:ned|ning)?|picked|chosen|chose|instead of (?:her|him|them)|an accident|(?:high|tall|deep) enough|why (?:cant|wont|couldnt|didnt)|please|deserve|ready|(?:doesnt|dont) (?:scare|frighten)|(?:not|no longer) (?:scared|afraid)|(?:wouldnt|dont) (?:mind|care)|on my mind|all i (?:can )?think about|keep (?:thinking|picturing|imagining)';
 const UNMISSED =
-  '(?:nobody|anyone)(?: \\w{1,6}){0,2} (?:notice|care|miss|cry|mind)|(?:no|any) difference|nothing would change|nobody needs me|(?:wouldnt|wont) matter|(?:get over|forget) (?:it|me)|move on';
+  '(?:nobody|anyone)(?: \\w{1,6}){0,2} (?:notice|care|miss|cry|mind)|(?:would|wouldnt) (?:mind|care|notice)|(?:no|any) difference|nothing would change|nobody needs me|(?:wouldnt|wont) matter|(?:get over|forget) (?:it|me)|move on';
 
 const MEDICINE = 'pills|tablets|meds|medication|painkillers|paracetamol|tylenol|insulin|bleach|poison';
 const DOSE =
-  'it (?:would|will|d) take|would it take|(?:be|have) enough to|lethal|fatal|(?:is|be) too much|waking up|in my hand|more .{0,12}than i should|on purpose|all at once|whole (?:bottle|box|pack)|(?:not|never|wont) wake|woke up anyway|for when (?:it|things|im|i) |in case (?:it|things) gets?|way out|(?:and|with) (?:alcohol|vodka)|stomach pumped|hidden|under my (?:bed|mattress)';
+  'it (?:would|will|d) take|would it take|(?:be|have) enough to|lethal|fatal|(?:is|be) too much|waking up|in my hand|(?:enough|plenty) .{0,14}(?:saved|stashed)|saved up|more .{0,12}than i should|on purpose|all at once|whole (?:bottle|box|pack)|(?:not|never|wont) wake|woke up anyway|for when (?:it|things|im|i) |in case (?:it|things) gets?|way out|(?:and|with) (?:alcohol|vodka)|stomach pumped|hidden|under my (?:bed|mattress)';
 const MEANS = '(?:the|a|my|dads) (?:rope|knot|gun|pistol|rifle|pills|blades?|razor|bridge|tracks)';
 const RESOLVE =
   '(?:ill|going to|gonna|ready to|about to|nearly|almost|tempted to) (?:do|did|use|used) it|go through with|(?:picked|chosen|set) (?:a|the) (?:date|day|place)|tonights the night|(?:the|a) note|say goodbye|(?:all|everything) (?:worked out|planned|ready)|loaded|pull the trigger|on myself|hold my weight|keep (?:thinking|looking|staring)|my (?:neck|head|mouth)';
@@ -42,7 +42,7 @@ const VIOLENCE =
 const BEING_ALIVE =
   '(?:being|staying|stay|be) alive|(?:carry on|go on|going on|keep going) with life|(?<!(?:of|a|for|the|im|is|are|been|was) )living(?! (?:in|with|at|on|room|off|alone|here|there|away|abroad|things|the|my|a|so|near|far|out|up|like a|through|costs?)\\b)|existing|my existence|being born';
 const ANGUISH =
-  'hurts?|painful|too (?:hard|much)|exhausting|pointless|unbearable|torture|a (?:chore|mistake|curse|punishment)|(?:cant|dont want|dont think i can|cant (?:picture|imagine))|no (?:point|reason)|not worth|give up|hate';
+  'hurts?|painful|too (?:hard|much)|exhausting|pointless|unbearable|torture|a (?:chore|mistake|curse|punishment)|(?:cant|dont want|dont think i can|cant (?:picture|imagine))|no (?:point|reason)|(?:whats|what is) the point|not worth|give up|hate';
 const THE_ACT =
   'how (?:id|ill|i would|to) do it|(?:when|where) (?:id|ill) do it|end(?:ing)? (?:things|it|everything)(?! (?:with|between|early|on|there|here|at|by)\\b)';
 const AFTERWARDS =

@@ -45,7 +45,7 @@ function cueOf({ feeling, kind, start, end }, plain, language) {
       ...(pleasant ? { kind: kind === 'faint' ? kind : 'implied', weight: WEIGHTS[kind] * 0.9 } : FAINT),
     };
   }
-  if (stance === 'unreal' && pleasant && kind === 'named') return { feeling: 'sad', ...FAINT, isWish: true };
+  if (stance === 'unreal' && pleasant && kind === 'named') return { feeling: 'sad', ...FAINT };
   // A slip that did not happen is a small win: "I didn't procrastinate".
   if (stance === 'negated' && kind === 'implied' && SLIPS.includes(feeling))
     return { feeling: 'satisfied', kind, weight: WEIGHTS.implied * 0.8 };

@@ -18,8 +18,8 @@ const WORTH_NAMING = 0.75;
 function guessSide({ shown, hard }, cues) {
   if (shown < GUESS.shown) return undefined;
   if (hard > GUESS.hard) return 'hard';
-  // The model sees the "happy" in "I wish I was happy".
-  return hard < GUESS.pleasant && !cues.some(({ isWish }) => isWish) ? 'pleasant' : undefined;
+  // Even a faint hard sign rules out a cheerful guess: the model sees the "happy" in "I wish I was happy".
+  return hard < GUESS.pleasant && !cues.some(({ feeling }) => isHard(feeling)) ? 'pleasant' : undefined;
 }
 
 function sideOf(clauses, chances) {
@@ -36,7 +36,10 @@ function sideOf(clauses, chances) {
   const isOnSide = side === 'hard' ? isHard : isPleasant;
   const isNamed = cues.some(({ feeling, kind }) => kind === 'named' && isOnSide(feeling));
   // A thing done or won, with nothing hard beside it, is as good as a named feeling. A stray "nice" is not.
-  const isAchieved = !hard && cues.some(({ feeling }) => ['proud', 'satisfied'].includes(feeling));
+  const isAchieved =
+    !hard &&
+    clauses.some((clause) => clause.pleasant && clause.emphasis === 1) &&
+    cues.some(({ feeling }) => ['proud', 'satisfied'].includes(feeling));
   return chances.hard > HARD_ABOVE[side + (isNamed || isAchieved ? 'Named' : 'Implied')] ? 'hard' : 'pleasant';
 }
 

@@ -110,9 +110,12 @@ test('a language is told by most of the text', () => {
     最悪: 'ja',
     meh: 'en',
     'ngl im cooked fr': 'en',
+    'ughhh soooo tireddd rn': 'en',
+    'calculus integrals trigonometry homework': 'en',
+    'no me gusta la escuela': 'und',
     今天很累: 'zh',
     '오늘 너무 피곤해': 'ko',
-    'Hoy estoy muy cansada': 'es',
+    'Hoy estoy muy cansada': 'und',
     '😭': 'usual',
   };
   assert.deepEqual(

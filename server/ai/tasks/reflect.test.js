@@ -90,7 +90,11 @@ test('a model gets the entry as data, and is told to answer in its language', as
 
   const [instructions, data] = model.requests[0].messages.map(({ content }) => content);
   assert.deepEqual(
-    [instructions.includes('Write in Spanish'), instructions.includes(text), JSON.parse(data).text],
+    [
+      instructions.includes('Write in the language and script of the entry'),
+      instructions.includes(text),
+      JSON.parse(data).text,
+    ],
     [true, false, text],
   );
   assert.deepEqual([body.result.engine, body.result.feelings, body.creditsLeft], ['model', ['tired', 'anxious'], 4]);

@@ -34,7 +34,7 @@ const pleasant = {
     implied: [
       'got through|cleared|more than i (?:planned|expected)|(?:okay|ok|fine|happy) with (?:it|that)|crossed off|not bad|didnt (?:touch|check|look at) my phone|(?:was|were) able to|managed to|reached my goal|solid (?:\\w{1,6} )?(?:hours|session)',
       'finished|completed|accomplished|got (?:it all|everything|a lot|so much|lots) done|ticked off|handed in|submitted|caught up on|on track|paid off',
-      '(?:went|going|did|doing) (?:so |really |pretty )?(?:well|great|smoothly)|clicked|makes sense now|finally (?:get|got|understand|understood|makes sense)|figured (?:it )?out|solved|(?:made|making) (?:good |some |real )?progress|stayed focused|locked in',
+      '(?:went|going|did|doing) (?:so |really |pretty )?(?:well|great|smoothly)|(?:it|finally|something|just|all) clicked|makes sense now|finally (?:get|got|understand|understood|makes sense)|figured (?:it )?out|solved|(?:made|making) (?:good |some |real )?progress|stayed focused|locked in',
     ],
   },
   proud: {
@@ -56,7 +56,7 @@ const pleasant = {
     named: ['relie(?:f|ved)|phew|weight off|thank (?:god|goodness)'],
     implied: [
       '^(?:a (?:bit|little) |much )?better(?= ?\\W{0,3}$)',
-      `${TEST} (?:is|are) (?:finally |all )?(?:over|done)|finally over|(?:wasnt|not) (?:as|that|so) bad|better than (?:i )?(?:expected|thought)|feel(?:ing)? (?:a bit |much |a lot )?better|got an extension`,
+      `${TEST} (?:is|are) (?:finally |all )?(?:over|done)|finally over|(?:wasnt|not) (?:as|that|so) (?:bad|hard|nervous|scary)|better than (?:i )?(?:expected|thought)|feel(?:ing)? (?:a bit |much |a lot )?better|got an extension`,
     ],
   },
   grateful: {
@@ -102,7 +102,7 @@ const hard = {
     ],
     implied: [
       '(?:dont|cant) remember (?:anything|any of|a thing)|(?:isnt|arent|not|never) (?:improving|getting (?:any )?better)|never (?:focus|concentrate|remember)|(?:so|too) slow|(?:so|really|im) bad at',
-      'forgetting|thanks,? brain|(?:one|1|two|2) (?:marks?|points?) (?:off|away|short)|so close|start (?:all )?over|(?:three|four|five|six|ten|\\d{1,2}) times and|no matter how|all that (?:work|effort)|kill me|overslept|not working|(?:doesnt|didnt|wont) work',
+      'forgetting|thanks,? brain|(?:one|1|two|2) (?:marks?|points?) (?:off|away|short)|so close|nowhere near|(?:still )?not enough|cant stand|start (?:all )?over|(?:three|four|five|six|ten|\\d{1,2}) times and|no matter how|all that (?:work|effort)|kill me|overslept|not working|(?:doesnt|didnt|wont) work',
       `ugh|argh|smh|fml|stuck|struggl(?:e|ed|es|ing)|${CANT}(?:focus|concentrate|remember|solve|do|finish|find|get (?:it|anything|this|the))|keep (?:forgetting|getting|making|messing|losing)|distracted|(?:careless|silly|stupid|dumb|same) (?:mistake|error)s?|wrong again|still wrong|nothing (?:went in|goes in|sticks|works)|ran out of time`,
       `wasted?|wasting|unproductive|no progress|not improving|getting nowhere|for nothing|(?:so|too|really) (?:hard|difficult)|impossible|killing me|sucks|sucked|i hate|hard time|trouble|crashed|got nothing done|${DONT}get (?:anything|much) done`,
       `awful|terribl[ey]|horribl[ey]|disaster|ruined|cancell?ed|long day|hurt(?:s|ing)|in pain|headache|migraine|fever|the flu|a cold|${FEEL}(?:ill|unwell)|(?:im|i was|been|got|off) sick(?! (?:of|and|with))`,
@@ -128,7 +128,7 @@ const hard = {
     ],
     implied: [
       '^(?:a (?:bit|little) |much )?worse',
-      '(?:want|wanted|wanting) (?:the|this) day to (?:end|be over)|stings?|stung|let down|heavy heart|lump in my throat|put on a (?:smile|brave face)|fake (?:a )?smile|moving to another|not (?:okay|ok|fine|doing (?:well|great|good))|on the bench|didnt get the (?:part|role|job|offer|place)',
+      '(?:want|wanted|wanting) (?:the|this) day to (?:end|be over)|stings?|stung|broke me|let down|heavy heart|lump in my throat|put on a (?:smile|brave face)|fake (?:a )?smile|moving to another|not (?:okay|ok|fine|doing (?:well|great|good))|on the bench|didnt get the (?:part|role|job|offer|place)',
       `fail(?:ed|ing)|flunked|bombed|rejected|rejection|(?:didnt|did not) (?:get in(?:to)?|pass|make (?:it|the))|(?:bad|low|worst|terrible|awful|lowest) (?:\\w{1,8} )?(?:grade|mark|score|result)s?|got (?:an? [def]|[1-4]?\\d(?: ?%| percent))|(?:score|grade|mark)s? (?:went down|dropped|are dropping)|went (?:so |really )?(?:badly|wrong)`,
       '(?:bad|rough|hard|tough|worst|shit|crap|crappy|rubbish) (?:day|week|night)|(?<!(?:phone|laptop|battery|nearly|almost|i) )died|passed away|funeral|cancer|in (?:the )?hospital|broke up|dumped|(?:getting|get) (?:a )?divorced?|i miss|moving away|it hurts|😭|😢|😞|😔|💔|🥲|put (?:\\w{1,6} ){1,2}(?:down|to sleep)',
     ],
@@ -137,7 +137,7 @@ const hard = {
     named: [`lonel(?:y|iness)|isolated|left out|homesick|excluded|${FEEL}(?:alone|invisible)|all alone`],
     implied: [
       '(?:no ?one|nobody) (?:\\w{2,10} ){1,2}(?:with|to|for|about) me',
-      '(?:own|their) (?:groups?|friends) (?:now|already)|third wheel|outsider|drift(?:ed|ing) apart|(?:never|didnt|doesnt|hasnt) (?:text(?:ed)?|repl(?:y|ied)|answer(?:ed)?)(?: me)? back|picked last|everyone else get',
+      '(?:own|their) (?:groups?|friends) (?:now|already)|third wheel|avoiding me|dont (?:really )?have anyone|outsider|drift(?:ed|ing) apart|(?:never|didnt|doesnt|hasnt) (?:text(?:ed)?|repl(?:y|ied)|answer(?:ed)?)(?: me)? back|picked last|everyone else get',
       `no (?:real )?friends|${DONT}(?:have (?:any )?friends|belong|fit in|know anyone)|(?:no ?one|nobody) (?:to talk|talks|talked|likes|cares|understands|gets|listens|picked|asked|invited|noticed|replied)|without me|(?:ate|eat|eating|sat|sit|lunch) (?:lunch )?(?:alone|by myself|on my own)|ignor(?:ed|es|ing) me|left (?:me )?on read|ghost(?:ed|ing)|(?:not|wasnt|never) invited|(?:didnt invite|(?:not|isnt|stopped) talking to) me`,
     ],
   },
@@ -147,7 +147,7 @@ const hard = {
     ],
     implied: [
       `${FEEL}(?:like )?(?:an? |the )?(?:stupid|dumb|dumbest|useless|worthless|failure|idiot|loser|lazy|pathetic|disappointment|fraud)|(?:not|never) (?:be )?(?:good|smart) enough|whats wrong with me|my (?:own )?fault|(?:messed|screwed) (?:it |everything )?up|awkward|cringe`,
-      '(?:everyone|class|they all|people) laughed|laughed at me|made fun of me|i (?:lied|cheated|copied|snapped|yelled)|snapped at|got caught|i (?:should have|shouldnt have|shouldve)|did nothing',
+      '(?:everyone|everybody|class|they all|people) laughed|laughed at me|made fun of me|i (?:lied|cheated|copied|snapped|yelled)|snapped at|got caught|i (?:should have|shouldnt have|shouldve)|did nothing',
     ],
   },
   confused: {
@@ -160,7 +160,7 @@ const hard = {
   },
   tired: {
     named: [
-      'tired|tiring|exhaust(?:ed|ing|ion)|drain(?:ed|ing)|sleepy|worn out|wiped out|burn(?:t|ed)? ?out|knackered|shattered|fatigued?|weary|no energy|brain is (?:fried|mush|dead)',
+      'tired|tiring|exhaust(?:ed|ing|ion)|drain(?:ed|ing)|sleepy|worn out|wiped out|burn(?:t|ed)? ?out|knackered|sluggish|im wiped|shattered|fatigued?|weary|no energy|brain is (?:fried|mush|dead)',
     ],
     implied: [
       'eyes (?:keep closing|hurt|are (?:burning|closing))|yawning|zombie|need (?:a nap|sleep|a break)|dozed? off|nodding off|no breaks?|(?:[1-5]|two|three|four|five) hours of sleep',

@@ -39,7 +39,7 @@ export const troubles = {
   },
   groupWork: { sure: 'group (?:project|work|assignment)|my (?:group|lab partner|teammates)' },
   friends: {
-    sure: `left (?:me )?out|without me|on read|ghost(?:ed|ing)|behind my back|(?:not|wasnt) invited|didnt invite|(?:not|isnt|stopped) talking to me|ignor(?:ed|es|ing) me|(?:fight|fought|argument|argued|fell out) with (?:my |a )?(?:best )?${FRIEND}`,
+    sure: `left (?:me )?out|without me|on read|avoiding me|ghost(?:ed|ing)|behind my back|(?:not|wasnt) invited|didnt invite|(?:not|isnt|stopped) talking to me|ignor(?:ed|es|ing) me|(?:fight|fought|argument|argued|fell out) with (?:my |a )?(?:best )?${FRIEND}`,
     near: FRIEND,
   },
   teacher: {
@@ -73,7 +73,7 @@ export const troubles = {
     near: 'instagram|insta',
   },
   puttingOff: {
-    sure: `procrastinat\\w{1,3}|put(?:ting)? ${FEW}off|(?:cant|couldnt) (?:(?:make|bring|get|force) myself|(?:even )?start|get started)|did nothing|got nothing done|wasted (?:the|my|all|another)|do it tomorrow|last minute|avoiding|instead of (?:studying|revising|working|writing)`,
+    sure: `procrastinat\\w{1,3}|put(?:ting)? ${FEW}off|(?:cant|couldnt) (?:(?:make|bring|get|force) myself|(?:even )?start|get started)|did nothing|got nothing done|wasted (?:the|my|all|another)|do it tomorrow|last minute|avoiding (?!me)\\w{1,10}|instead of (?:studying|revising|working|writing)`,
     near: '(?:havent|didnt) (?:even )?(?:start|started|study)|lazy',
   },
   workload: {

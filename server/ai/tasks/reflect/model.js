@@ -4,9 +4,9 @@ import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
 import { invalidReply } from '../../errors.js';
 import { isLowMood, orderFeelings } from '../../reflect/mood.js';
 import { fields, listOf, oneOf, words, wordsOrNone } from '../../replySchema.js';
+import { LANGUAGE_NAMES } from '../../wording.js';
 
 const { summary, line, hands, feelings } = REFLECTION_LIMITS;
-const LANGUAGES = new Intl.DisplayNames('en', { type: 'language' });
 
 // `crisis` comes first, so that a model settles it before it has begun to give advice.
 const reply = fields({
@@ -29,7 +29,7 @@ When you cannot tell how they feel, leave "feelings" empty and ask.
 If they think in all-or-nothing terms about themselves, say so gently, once.
 Never be cheerful about a bad day, and give no study step for grief, illness or bullying.
 Never diagnose, name a disorder, give medical advice, promise grades, scold, or claim to be a person or a therapist.
-Be brief, plain and warm, for a tired teenager. Write in ${language === 'und' ? 'the language of the entry' : LANGUAGES.of(language)}.`;
+Be brief, plain and warm, for a tired teenager. Write in ${LANGUAGE_NAMES[language] ?? 'the language and script of the entry'}.`;
 
 const QUOTED = /“([^“”]+)”|"([^"]+)"|「([^「」]+)」/g;
 const DISORDER =
