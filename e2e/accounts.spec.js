@@ -43,6 +43,15 @@ test('a student signs up, saves the recovery codes, and later gets back in with 
   await expect(shown(page, /^\w{4}(-\w{4}){3}$/)).toHaveCount(8);
 });
 
+test('a device whose time zone the server does not know can still sign up', async ({ page }) => {
+  await button(page, 'Create an account').click();
+  await input(page, 'Email').fill(`${crypto.randomUUID()}@example.com`);
+  await input(page, 'Password').fill(NEW_PASSWORD);
+  await page.evaluate(() => void (Intl.DateTimeFormat.prototype.resolvedOptions = () => ({ timeZone: 'Etc/Unknown' })));
+  await button(page, 'Create account').click();
+  await expect(heading(page, 'Recovery codes')).toBeVisible();
+});
+
 test('a refused or unreachable sign-in says why, and keeps what was typed', async ({ page, context, student }) => {
   await input(page, 'Email').fill(student.email);
   await input(page, 'Password').fill('not the password');

@@ -30,7 +30,12 @@ export const recover = async (fields) => beginSession((await http.post('/auth/re
 /** Gives `{token, user, recoveryCodes}`. Show the codes, then pass it to `beginSession`. */
 export async function signUp(fields) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return (await http.post('/auth/signup', { ...fields, timeZone })).data;
+  const reply = await http.post('/auth/signup', { ...fields, timeZone }).catch((error) => {
+    // A device can name a zone that the server does not know, such as "GMT+09:00", and the form cannot mend that.
+    if (error.response?.data?.error?.field !== 'timeZone') throw error;
+    return http.post('/auth/signup', fields);
+  });
+  return reply.data;
 }
 
 /** Works offline too: the device forgets its token whether or not the server hears of it. */
