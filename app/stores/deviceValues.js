@@ -1,3 +1,4 @@
+import { createListeners } from '#domain/listeners.js';
 import attempt from 'lodash/attempt.js';
 import isError from 'lodash/isError.js';
 import { useSyncExternalStore } from 'react';
@@ -5,18 +6,13 @@ import { readValues, writeValue } from '../device/keyValue';
 import { openTabChannel } from '../device/otherTabs';
 
 const values = new Map();
-const listeners = new Set();
+const listeners = createListeners();
 let otherTabs;
 
 function remember(key, value) {
   if (value == null) values.delete(key);
   else values.set(key, value);
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  listeners.tell();
 }
 
 /** Memory changes first, so that a full disk rejects the promise and leaves the value on screen. */
@@ -44,7 +40,7 @@ export function deviceValue(keyOf, initial) {
   const get = () => values.get(keyOf()) ?? initial;
   return {
     get,
-    subscribe,
+    subscribe: listeners.subscribe,
     /** Null goes back to the initial value. */
     set: (value) => write(keyOf(), value),
     merge: (fields) => write(keyOf(), { ...get(), ...fields }),

@@ -1,3 +1,4 @@
+import { createListeners, subscribeToAll } from '#domain/listeners.js';
 import { sealPin, tryPin } from '#domain/journal/pin.js';
 import noop from 'lodash/noop.js';
 import once from 'lodash/once.js';
@@ -8,14 +9,14 @@ import { accountValue } from './account';
 import { useDeviceValue } from './deviceValues';
 
 const sealed = accountValue('pin', null);
-const listeners = new Set();
+const listeners = createListeners();
 
 // The hash of the PIN that was entered. It is only in memory, so a start is locked, and so is another account.
 let openHash = null;
 
 function openFor(hash) {
   openHash = hash;
-  listeners.forEach((listener) => listener());
+  listeners.tell();
 }
 
 export const lockJournal = () => openFor(null);
@@ -49,14 +50,7 @@ export async function setPin(pin) {
   return true;
 }
 
-function subscribe(listener) {
-  const stop = sealed.subscribe(listener);
-  listeners.add(listener);
-  return () => {
-    stop();
-    listeners.delete(listener);
-  };
-}
+const subscribe = subscribeToAll(listeners, sealed);
 
 export const useJournalLocked = () => useSyncExternalStore(subscribe, isJournalLocked);
 

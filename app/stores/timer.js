@@ -1,3 +1,4 @@
+import { createListeners, subscribeToAll } from '#domain/listeners.js';
 import { catchUp, IDLE, isTicking, isUnderWay, POMODORO } from '#domain/timer/timer.js';
 import noop from 'lodash/noop.js';
 import { useSyncExternalStore } from 'react';
@@ -23,7 +24,7 @@ export const timerNow = () => catchUp(storedTimer.get(), Date.now(), seenAt(stor
 /** Applies an action of `domain/timer` to the timer as it stands now. */
 export const changeTimer = (action) => storedTimer.set(action(timerNow(), Date.now()));
 
-const listeners = new Set();
+const listeners = createListeners();
 let snapshot = {};
 
 function read() {
@@ -31,14 +32,7 @@ function read() {
   return snapshot.timer;
 }
 
-function subscribe(listener) {
-  listeners.add(listener);
-  const unsubscribe = storedTimer.subscribe(listener);
-  return () => {
-    listeners.delete(listener);
-    unsubscribe();
-  };
-}
+const subscribe = subscribeToAll(listeners, storedTimer);
 
 /** One plain value of the ticking timer. Only a component that picks the seconds is drawn every second. */
 export const useTimer = (select) => useSyncExternalStore(subscribe, () => select(read()));
@@ -53,7 +47,7 @@ function look({ leaving }) {
   const kept = checkpoint.get();
   if (leaving || kept.of !== seen.of || now - kept.at >= CHECKPOINT_MS) checkpoint.set(seen).catch(noop);
   snapshot = {};
-  listeners.forEach((listener) => listener());
+  listeners.tell();
 }
 
 /** Keeps `useTimer` current until the function that it returns is called. Run it again after each action. */
