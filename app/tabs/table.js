@@ -6,7 +6,6 @@ import focusLock from './routes/focusLock';
 import help from './routes/help';
 import home from './routes/home';
 import journal from './routes/journal';
-import mood from './routes/mood';
 import plans from './routes/plans';
 import privacy from './routes/privacy';
 import questions from './routes/questions';
@@ -28,7 +27,7 @@ const tab = (name, icon, ...routes) => ({ name, icon, routes: routes.flat() });
 export const SIGNED_IN = [
   tab('home', 'home', home, timer, sessions, search, plans, vocabulary, review),
   tab('stats', 'stats-chart', stats),
-  tab('companion', 'chatbubble-ellipses', journal, companion, mood, help),
+  tab('companion', 'chatbubble-ellipses', journal, companion, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),
   tab('settings', 'settings', settings, subjects, transfer, subscription, privacy, focusLock),
 ];
