@@ -9,10 +9,11 @@ import { GUTTER, TOUCH, useColors } from './theme';
 
 /**
  * A row of a Section. `to` opens a link and adds the chevron. `left` and `right` are drawn inside the row; `aside`
- * is a control of its own beside it. `lines` cuts the detail short, for a row that opens the whole of it.
+ * is a control of its own beside it. `lines` cuts the detail short and `titleLines` the title, for a row that opens the
+ * whole of them.
  */
 export function Row({ title, detail, value, icon, left, right, aside, to, onPress, chevron = Boolean(to), ...rest }) {
-  const { tone, lines, active, children, ...props } = rest;
+  const { tone, lines, titleLines, active, children, ...props } = rest;
   const { cramped } = useLayout();
   const colors = useColors();
   const press = to ? () => go(to) : onPress;
@@ -31,7 +32,9 @@ export function Row({ title, detail, value, icon, left, right, aside, to, onPres
     >
       {icon ? !cramped && <Icon name={icon} tone={tone} /> : left}
       <View style={styles.words}>
-        <Text tone={tone}>{title}</Text>
+        <Text tone={tone} numberOfLines={titleLines}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="callout" tone="secondary" numberOfLines={lines}>
             {detail}

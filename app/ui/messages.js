@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
@@ -41,6 +41,8 @@ export function MessageHost() {
   const [question, setQuestion] = useState(null);
   const [note, setNote] = useState(null);
   const { top } = useSafeAreaInsets();
+  // Not a `maxWidth`, which Paper gives to an inner view on iOS.
+  const width = Math.min(useWindowDimensions().width * 0.92, 480);
   useEffect(() => void Object.assign(host, { setQuestion, setNote }), []);
 
   const answer = (value) => {
@@ -61,7 +63,7 @@ export function MessageHost() {
           duration={note.undo ? 10000 : 4000}
           onDismiss={() => setNote(null)}
           wrapperStyle={[styles.toastArea, { top: top + HEADER_HEIGHT }]}
-          style={styles.toast}
+          style={[styles.toast, { width }]}
         >
           <Palette value={PALETTES.dark}>
             <Inline gap={0} style={styles.toastLine}>
@@ -101,7 +103,7 @@ export function MessageHost() {
 const styles = StyleSheet.create({
   // At the foot of the screen it would cover the main button, or be covered by the keyboard.
   toastArea: { bottom: 'auto', alignItems: 'center' },
-  toast: { width: '92%', maxWidth: 480, borderRadius: 12 },
+  toast: { borderRadius: 12 },
   toastLine: { marginVertical: -10, marginRight: -12 },
   toastWords: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, so from the package's root they would bring every control with them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 // Text colours keep the iOS hue, with the lightness shifted to a contrast of 4.5 on `background`, `card` and `tint`.
 // The `…Fill` colours are the unshifted ones, for bars, dots and other marks.
