@@ -6,7 +6,7 @@ jest.mock('react-native/Libraries/Utilities/Platform', () => {
   return { __esModule: true, default: Object.defineProperty(platform, 'Version', { value: 34 }) };
 });
 
-const tap = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const tap = (role, name) => act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 
 test('S4: where exact alarms need their own switch, the first Pomodoro says that alerts may be late', async () => {
   jest.useFakeTimers();
