@@ -22,7 +22,8 @@ export function crisisCheck({ tidy, wrap = (pattern) => pattern, ...lists }) {
   const compile = once(() => ({
     harmless: anyOf(lists.harmless, 'g'),
     denials: anyOf(lists.denials, 'g'),
-    signs: anyOf(lists.signs),
+    // One expression of all the signs takes several times as long to compile.
+    signs: lists.signs.map((sign) => anyOf([sign])),
     pairs: lists.pairs.map((ideas) => ideas.map((idea) => anyOf([idea]))),
     topics: anyOf(lists.topics),
     coursework: anyOf(lists.coursework),
@@ -44,7 +45,7 @@ export function crisisCheck({ tidy, wrap = (pattern) => pattern, ...lists }) {
       );
     };
     return {
-      certain: signs.test(meant) || meant.split('\n').some(isWorrying),
+      certain: signs.some((sign) => sign.test(meant)) || meant.split('\n').some(isWorrying),
       hints: hints.filter((hint) => hint.test(meant)).length + (meant === literal ? 0 : 1),
     };
   };

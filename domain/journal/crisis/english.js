@@ -87,6 +87,7 @@ const burdens = [
 ];
 
 const plans = [
+  `want (?:it all|everything) to end${ENDS}|cut again(?: today| tonight| last night)?${ENDS}(?<!(?:got|was|hair) cut again)|(?:myself|me) (?:falling|jumping) (?:from|off) (?:a|the) (?:\\w{1,10} )?${HEIGHT}|(?:come|came|get|got) (?:so |very )?close to (?:doing it${ENDS}|jumping(?: today)?${ENDS})`,
   `(?:take|took|swallow(?:ed)?) (?:them all|all of them)(?= (?:tonight|at once))|(?:take|took|swallow(?:ed)?) the whole (?:pack|bottle|box)|bought a rope|find my body|bleed out|want to bleed|said my goodbyes|(?:wrote|written|these are) my last words|how high .{0,30}jump from|way to end a life`,
   '(?:wont|never) (?:hear from|see) me again|(?:nobody will|wont) have to (?:put up|deal) with me|i wont be (?:anyones|your|a) (?:problem|burden)(?: for anyone)?(?= ?(?:$|\\n)| (?:after|soon|anymore|much))',
   `(?:drank|drink|drinking|swallowed) bleach|not safe (?:with|from|by) myself|hope i dont make it (?:to morning|through the night)|nothing (?:is )?keeping me (?:alive|here${ENDS})|dont want to see another (?:day|year|birthday)|want to see my (?:bones|ribs)|pick(?:ing)? (?:at )?my wounds`,
