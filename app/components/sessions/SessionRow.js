@@ -1,5 +1,5 @@
 import { dayOf } from '#domain/dates.js';
-import { Row, Text, useFormat, useT } from '../../ui';
+import { Row, useFormat, useT } from '../../ui';
 import { SubjectDot, useSubjectName, useSubjects } from '../subjects';
 import { RejectedMark } from '../sync';
 
@@ -20,7 +20,8 @@ export function SessionRow({ session, dated, onPress, active }) {
 
   return (
     <Row
-      title={<Text numberOfLines={2}>{content || nameOf(subject)}</Text>}
+      title={content || nameOf(subject)}
+      titleLines={2}
       detail={facts.filter(Boolean).join(' · ')}
       value={format.duration(durationSec)}
       left={<SubjectDot subject={subject} />}

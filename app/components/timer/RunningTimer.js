@@ -82,7 +82,8 @@ export function RunningTimer({ timer: { mode, subjectId, sessionStart, alertNoti
           }
         />
       </Screen>
-      {justStarted && <View style={StyleSheet.absoluteFill} />}
+      {/* A phone drops a view that draws nothing, unless told not to. */}
+      {justStarted && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </>
   );
 }

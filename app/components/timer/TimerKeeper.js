@@ -5,6 +5,7 @@ import { prepareAlerts, setAlert } from '../../device/alerts';
 import { keepAwake } from '../../device/awake';
 import { haptics } from '../../device/haptics';
 import { showInTitle } from '../../device/page';
+import { currentAccountKey } from '../../stores/account';
 import { useDeviceValue } from '../../stores/deviceValues';
 import { useSetting } from '../../stores/settings';
 import { runClock, storedTimer, useTimer } from '../../stores/timer';
@@ -20,8 +21,13 @@ function useAlert(id, { at, daily }) {
     const words = { title: t(`timer.alerts.${id}.title`), body: t(`timer.alerts.${id}.body`) };
     // An alert that the system refuses changes nothing about the timer, and the student has been told.
     setAlert(id, wanted ? { ...words, at, daily } : null).catch(noop);
-    return () => void setAlert(id, null).catch(noop);
   }, [id, at, daily, t]);
+
+  // Android also unmounts the app when it is swiped away, and then the alert must stand.
+  useEffect(() => {
+    const owner = currentAccountKey();
+    return () => void (currentAccountKey() === owner || setAlert(id, null).catch(noop));
+  }, [id]);
 }
 
 function useAlerts(timer) {

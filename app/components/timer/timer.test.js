@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
+import { account } from '../../stores/account';
 import { loadDeviceValues } from '../../stores/deviceValues';
 import { records } from '../../stores/records';
 import { settings } from '../../stores/settings';
@@ -96,6 +97,19 @@ test('the reminders are scheduled only once they are turned on', async () => {
     hour: 19,
     minute: 30,
   });
+});
+
+test('alerts stand when the app is closed, and go when the student signs out', async () => {
+  await act(() => settings.merge({ dailyReminder: '19:30' }));
+  jest.clearAllMocks();
+  await act(async () => screen.unmount());
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+
+  await renderApp();
+  jest.clearAllMocks();
+  await act(() => account.merge({ user: null }));
+  await act(async () => screen.unmount());
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('daily');
 });
 
 test('S4: with notifications denied the student is told once, and the duration is right', async () => {
