@@ -20,7 +20,7 @@ async function rewrite(page, from, to) {
   await shown(page, new RegExp(from)).first().click();
   await field(page, 'Content').fill(to);
   await button(page, 'Save').click();
-  await expect(field(page, 'Content')).toBeHidden();
+  await expect(page).toHaveURL(({ pathname }) => pathname === '/');
 }
 
 /** Reads the account's IndexedDB texts, after putting `texts` there. No app is running on the page that it uses. */
