@@ -45,7 +45,8 @@ const stemOf = (word, suffix, wordClass) =>
 
 function verbForms(word) {
   const stems = word === 'has' ? ['have'] : stemsOf(word, 's').filter((stem) => conjugate(stem, 'third') === word);
-  const regular = stemOf(word, 'ed', 'verb');
+  // "Bed" and "seed" are not past forms of "be" and "see".
+  const regular = [stemOf(word, 'ed', 'verb')].find((stem) => stem !== 'be' && !IRREGULAR_VERBS.has(stem));
   return [
     { lemma: word, form: 'base' },
     { lemma: likeliest(stems, 'verb'), form: 'third' },

@@ -39,11 +39,20 @@ function inContext(essay, { start, end, replacement }) {
   return { lead, tail, from: essay.slice(start, end), to: replacement };
 }
 
+/** "many → a lot of" makes sense only beside "informations → information". */
+function withNextChange(fault, changes) {
+  const next = changes.find(({ start }) => start === fault.end + 1);
+  return next ? { ...fault, end: next.end, replacement: `${fault.replacement} ${next.replacement}` } : fault;
+}
+
 function faultGroups({ essay, faults, changes }) {
   const touched = (from, to) => changes.some(({ start, end }) => start < to && from < end);
   return Object.entries(groupBy(faults, kindOf))
     .map(([kind, all]) => {
-      const first = maxBy(all, (fault) => weightOf(fault) + Number(fault.alone));
+      const first = withNextChange(
+        maxBy(all, (fault) => weightOf(fault) + Number(fault.alone)),
+        changes,
+      );
       const { lead, tail, from, to } = inContext(essay, first);
       const alone = kind === 'spelling' && first.why !== 'spelling.confused';
       const left = alone || touched(first.start - lead.length, first.start) ? '' : lead;

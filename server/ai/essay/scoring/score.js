@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
+import mean from 'lodash/mean.js';
 import sum from 'lodash/sum.js';
 import { TRAITS } from '#domain/essay/grading.js';
 
@@ -8,12 +9,15 @@ export const MODEL_FILE = new URL('scorer.json', import.meta.url);
 
 const SOFT_CEILING = 85;
 
+/** Past this many in a hundred words, each further error costs less, so that a beginner's work still earns something. */
+const MANY_ERRORS = 8;
+
 /** What the scorer weighs. More of each is better, so with no weight below zero an error can only lower a score. */
 export function featuresOf({ faults, ...qualities }) {
   return {
     ...qualities,
     accuracy: -Math.sqrt(sum(Object.values(faults))),
-    grammar: -(faults.grammar + faults.vocabulary),
+    grammar: -MANY_ERRORS * Math.log1p((faults.grammar + faults.vocabulary) / MANY_ERRORS),
   };
 }
 
@@ -32,10 +36,7 @@ const NO_FAULTS = { grammar: 0, vocabulary: 0, mechanics: 0 };
 
 const spoiltBy = (rate) => Math.exp(-0.16 * Math.sqrt(rate) - 0.04 * rate);
 
-/**
- * Each trait from 0 to 1. All start from what the essay would score with no faults, which keeps them near the score,
- * and means that mending the grammar moves the grammar trait alone.
- */
+/** Each trait from 0 to 1. All start from what the essay would score with no faults. */
 function traitShares(measures) {
   const { development, richness, variety, linking, complexity, shape, faults } = measures;
   const level = qualityOf({ ...measures, faults: NO_FAULTS }) / 100;
@@ -47,6 +48,16 @@ function traitShares(measures) {
     grammar: upTo(0.8 * level + 0.12 * complexity + 0.16) * spoiltBy(faults.grammar),
     mechanics: upTo(0.7 * level + 0.4) * spoiltBy(faults.mechanics),
   };
+}
+
+const PULL = 0.75;
+
+/** Errors weigh on the score more than on any one trait, so the traits are drawn to it, but for those with no fault to show. */
+function aroundTheScore(measures) {
+  const shares = traitShares(measures);
+  const pull = Math.min(1, qualityOf(measures) / 100 / mean(Object.values(shares))) ** PULL;
+  const faultless = (trait) => trait !== 'vocabulary' && measures.faults[trait] === 0;
+  return mapValues(shares, (share, trait) => (faultless(trait) ? share : share * pull));
 }
 
 /** How much of the score, and of each trait, is left after a notice. `share` is how much of the essay it is about. */
@@ -65,6 +76,6 @@ export function scoreOf(measures, notices) {
   const left = (name) => notices.reduce((all, { kind, share }) => all * (LEFT_AFTER[kind]?.(share)[name] ?? 1), 1);
   return {
     score: Math.round(qualityOf(measures) * left('score')),
-    traits: mapValues(traitShares(measures), (share, trait) => Math.round(100 * share * left(trait))),
+    traits: mapValues(aroundTheScore(measures), (share, trait) => Math.round(100 * share * left(trait))),
   };
 }

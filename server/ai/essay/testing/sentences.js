@@ -85,6 +85,7 @@ export const FAULTY_SENTENCES = Object.entries({
     I [studyed>studied] hard and [recieved>received] a good grade [becuase>because] I was [realy>really] [intrested>interested].
     The [goverment>government] [shoud>should] [definately>definitely] protect the [enviroment>environment].
     I [dont>don't] have [alot>a lot] of time.
+    I look at my phone and [loose>lose] my concentration.
     Thank you for [you>your] help.
     He runs very [fastly>fast].`,
   capitalisation: `
@@ -161,6 +162,7 @@ export const CORRECT_SENTENCES = lines(`
   I scored 800 on the TOEIC test and passed Eiken Grade 2.
   I like being alone, and I love rock music.
   They founded the club in 1990 and plan to found another.
+  The time for bed was nine, and the seed was planted.
   In 2050 we will live on Mars.
   We need help with the cooking, and I need advice.
 `);

@@ -4,7 +4,7 @@ import { wording } from '../../wording.js';
 const QUOTED_WORDS = 18;
 const QUOTED_CHARACTERS = 140;
 
-const IN_ENGLISH = new Intl.ListFormat('en-GB');
+const IN_ENGLISH = new Intl.ListFormat('en-US');
 
 const books = (name) =>
   Object.fromEntries(

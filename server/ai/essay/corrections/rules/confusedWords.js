@@ -26,6 +26,7 @@ export const confusedWords = patternRule({
     ~be|@ADV [to] expensive|difficult|late|busy|young|big|small|hard|tired|old|easy $end|to|for|@CONJ > too
     ~be|~have|~spend|~eat|~take [to] much|many > too
     @MODAL|@SUBJ|to not? [loose] !$end > lose
+    and|or|@N [loose] $owner > lose
     [loosing] > losing
     @MODAL|@SUBJ|not [effect] @OBJ|$owner|the|people > affect
     a|an|the|no|positive|negative|bad|good|big|side [affect] > effect

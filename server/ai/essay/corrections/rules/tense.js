@@ -42,7 +42,7 @@ function pastTimeAt(token) {
   if (next.tag === 'POS') return undefined;
   if (word === 'yesterday') return [token, token];
   if (
-    /^(19\d\d|20[01]\d|202[0-5])$/.test(word) &&
+    /^(19\d\d|20[01]\d|202[0-4])$/.test(word) &&
     prev.word === 'in' &&
     (next.tag === 'SUBJ' || next.next.tag === 'SUBJ')
   )

@@ -70,7 +70,12 @@ function afterVerb(verb) {
     prev.prev.tag === 'SUBJ' && oftenIs(verb.word, 'INF') && ['N', 'NAME', 'DET', 'OBJ'].includes(verb.next.tag);
   if (!(isBase(verb) || (hasObject && readingAs(verb.word, 'INF').form === 'base')) || oftenIs(verb.word, 'ADJ'))
     return undefined;
-  if (prev.word === 'to' && TAKES_ING.has(prev.prev.lemma) && ['V', 'INF'].includes(prev.prev.tag)) {
+  if (
+    prev.word === 'to' &&
+    verb.word !== 'be' &&
+    TAKES_ING.has(prev.prev.lemma) &&
+    ['V', 'INF'].includes(prev.prev.tag)
+  ) {
     return rewrite(prev, verb, conjugate(verb.lemma, 'ing'), 'verbForm.takesIng', { verb: prev.prev.lemma });
   }
   if (
