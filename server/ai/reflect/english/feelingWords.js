@@ -118,7 +118,7 @@ const hard = {
     ],
     implied: [
       'what a joke|the nerve|(?:didnt|never) (?:even )?(?:say sorry|apologi[sz]e)|lied to me|stole|treats? me like|talk(?:s|ed) down|wont leave me alone|on my (?:back|case)',
-      'unfair|not fair|how dare|rude|yelled at me|shouted at me|screamed at me|nag(?:s|ging|ged)|blam(?:ed|es) me|took (?:the )?credit|behind my back|went through my|(?:a|big|huge) (?:fight|argument|row)|argued|accused me|😡|😠|🤬',
+      'unfair|not fair|how dare|rude|yelled at me|shouted at me|screamed at me|nag(?:s|ging|ged)|(?:something to|still|always|kept) (?:complain|critici[sz])\\w{0,3}|blam(?:ed|es) me|took (?:the )?credit|behind my back|went through my|(?:a|big|huge) (?:fight|argument|row)|argued|accused me|😡|😠|🤬',
     ],
   },
   sad: {

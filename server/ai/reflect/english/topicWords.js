@@ -31,7 +31,7 @@ export const troubles = {
     sure: `compar(?:e|ed|ing) myself|except (?:for )?me|(?:smarter|better|faster|higher|further|cleverer) than me|ahead of me|(?:everyone|everybody) (?:else|around me)|behind (?:everyone|the others)|jealous|envy|envious|without (?:even )?(?:trying|studying)|only one who (?:doesnt|didnt|cant|failed)|(?:all my friends|my (?:cousin|(?:best )?friend)) ${FEW}got (?:in|into|offers|accepted)`,
   },
   family: {
-    sure: `${FAMILY} ${FEW}(?:compar|yell|shout|scream|nag|expect|pressur|push|disappoint|angry|mad|furious|kill me|lectur|criticis|criticiz|wants? me to|wont let|took my|went through|(?:dont|doesnt) (?:understand|get|listen|care))\\w{0,4}|(?:fight|fought|argument|argued|row) with my ${FAMILY}|(?:tell|told|disappoint\\w{0,3}|let(?:ting)?|snapped at|lied to) (?:my )?${FAMILY}`,
+    sure: `${FAMILY} ${FEW}(?:compar|complain|yell|shout|scream|nag|expect|pressur|push|disappoint|angry|mad|furious|kill me|lectur|criticis|criticiz|wants? me to|wont let|took my|went through|(?:dont|doesnt) (?:understand|get|listen|care))\\w{0,4}|(?:fight|fought|argument|argued|row) with my ${FAMILY}|(?:tell|told|disappoint\\w{0,3}|let(?:ting)?|snapped at|lied to) (?:my )?${FAMILY}`,
     near: FAMILY,
   },
   alone: {
