@@ -123,6 +123,22 @@ test('a double tap on Save does not close the crisis message', async ({ page }) 
   }
 });
 
+test('at 0 credits the journal offers an ad only once a reflection is asked for', async ({ page, student }) => {
+  for (let left = 5; left > 0; left--)
+    await student.post('/ai/reflect', { requestId: crypto.randomUUID(), text: `${STUCK} ${left}` });
+  await page.goto('/companion');
+  await write(page, STUCK);
+  await expect(shown(page, '0 credits left')).toBeVisible();
+  await expect(button(page, 'Watch an ad for +1')).toBeHidden();
+
+  await button(page, /^Help me sort this/).click();
+  await button(page, 'Send and reflect').click();
+  await button(page, 'Watch an ad for +1').click();
+  await expect(shown(page, '1 credit left')).toBeVisible();
+  await button(page, /^Help me sort this/).click();
+  await expect(reflection(page)).toBeVisible();
+});
+
 test('J6: exam hyperbole brings no crisis message', async ({ page }) => {
   await page.goto('/companion');
   for (const text of ['I am not skilled at this', 'this homework is killing me', '必死に勉強した']) {

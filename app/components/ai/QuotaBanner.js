@@ -28,12 +28,16 @@ function Offers({ quota, cost }) {
   );
 }
 
-/** The balance, as one quiet line. Below `cost` it adds the offers: ads, with how many it would take, and a subscription. */
-export function QuotaBanner({ cost = 1 }) {
+/**
+ * The balance, as one quiet line. Below `cost` it adds the offers: ads, with how many it would take, and a subscription.
+ * Given a task as `afterRefusalOf`, it holds them back until that is refused, so that no one is sold to as they write.
+ */
+export function QuotaBanner({ cost = 1, afterRefusalOf: task }) {
   const t = useT();
   const online = useOnline();
   const { quota, failed } = useQuota();
-  if (quota && quota.creditsLeft < cost) return <Offers quota={quota} cost={cost} />;
+  const asked = !task || task.problem?.code === 'quota_exhausted';
+  if (asked && quota && quota.creditsLeft < cost) return <Offers quota={quota} cost={cost} />;
 
   const unknown = t(failed || !online ? 'ai.leftUnknown' : 'ai.leftLoading');
   return (

@@ -3,9 +3,9 @@ import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import {
   Button,
-  Divider,
   Empty,
   goBack,
+  Grouped,
   List,
   Loading,
   Screen,
@@ -23,9 +23,10 @@ export function BlockedAppsScreen() {
   const { data: apps = [], isPending, isError, refetch } = useLaunchableApps();
   const [query, setQuery] = useState('');
   const terms = searchTerms(query);
+  const found = blockedPackages ? apps.filter(({ label }) => holdsTerms(searchKey(label), terms)) : [];
 
   const header = (
-    <Stack style={{ marginBottom: 8 }}>
+    <Stack style={{ marginBottom: 12 }}>
       <SearchField label={t('focusLock.searchApps')} value={query} onChange={setQuery} />
       <Text variant="footnote" tone="secondary">
         {t('focusLock.neverBlocked')}
@@ -45,17 +46,18 @@ export function BlockedAppsScreen() {
   return (
     <Screen scroll={false} footer={<Button label={t('common.done')} onPress={goBack} />}>
       <List
-        data={blockedPackages ? apps.filter(({ label }) => holdsTerms(searchKey(label), terms)) : []}
+        data={found}
         keyExtractor={({ packageName }) => packageName}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item: { packageName, label } }) => (
-          <SwitchRow
-            title={label}
-            value={blockedPackages.includes(packageName)}
-            onChange={() => change({ blockedPackages: xor(blockedPackages, [packageName]) })}
-          />
+        renderItem={({ item: { packageName, label }, index }) => (
+          <Grouped first={index === 0} last={index === found.length - 1}>
+            <SwitchRow
+              title={label}
+              value={blockedPackages.includes(packageName)}
+              onChange={() => change({ blockedPackages: xor(blockedPackages, [packageName]) })}
+            />
+          </Grouped>
         )}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { askForAlerts } from '../../device/alerts';
 import { mayBeRestricted, openAccessibilitySettings, openAppInfo } from '../../device/focusLock';
-import { Button, Card, Empty, go, Loading, Notice, Row, Screen, Section, Text, useT } from '../../ui';
+import { Button, Card, Empty, go, Inline, Loading, Notice, Row, Screen, Section, Text, useT } from '../../ui';
 import { Disclosure } from './Disclosure';
 import { useFocusLock } from './useFocusLock';
 
@@ -19,7 +19,15 @@ function PermissionSteps() {
           <Text heading variant="headline">
             {t('focusLock.restricted.title')}
           </Text>
-          <Text variant="callout">{t('focusLock.restricted.steps')}</Text>
+          <Text variant="callout">{t('focusLock.restricted.why')}</Text>
+          {Object.entries(t('focusLock.restricted.steps')).map(([number, step]) => (
+            <Inline key={number} style={{ alignItems: 'flex-start' }}>
+              <Text tabular bold variant="callout" tone="primary" style={{ flexShrink: 0 }}>
+                {number}
+              </Text>
+              <Text variant="callout">{step}</Text>
+            </Inline>
+          ))}
           <Button kind="outlined" label={t('focusLock.openAppInfo')} onPress={openAppInfo} />
         </Card>
       )}

@@ -34,7 +34,7 @@ export function CrisisSheet({ text, onClose }) {
   return (
     <Sheet title={t('help.crisis.title')} onClose={() => held || onClose()}>
       <Stack gap={0} style={styles.center}>
-        <Companion pose="listening" size={72} />
+        <Companion pose="listening" size={56} />
         <Button
           kind="plain"
           lang={OTHER[language]}

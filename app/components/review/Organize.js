@@ -34,10 +34,10 @@ export function Organize({ form, sessions, onCrisis, onResult }) {
           disabled={!canOrganize(day)}
           onPress={organize}
         />
+        <QuotaBanner afterRefusalOf={task} />
         <Text variant="footnote" tone="secondary">
           {t('review.organizeDetail')}
         </Text>
-        <QuotaBanner />
       </Stack>
       {summary && <Summary summary={summary} />}
     </>

@@ -14,15 +14,14 @@ export function ReportsScreen() {
   const stored = useRecords('weeklyReport');
   const reports = useMemo(() => orderBy(stored, ['data.weekStart', 'data.createdAt'], ['desc', 'desc']), [stored]);
 
+  const made = (at) => t('weeklyReport.made', { day: format.shortDay(dayOf(at)), time: format.time(at) });
   const row = ({ item: { id, data } }) => (
     <Section>
       <Row
         title={weekName(data.weekStart)}
-        detail={t('weeklyReport.made', {
-          day: format.shortDay(dayOf(data.createdAt)),
-          time: format.time(data.createdAt),
-        })}
-        value={data.totalMin && format.duration(data.totalMin * 60)}
+        detail={[data.totalMin && format.duration(data.totalMin * 60), made(data.createdAt)]
+          .filter(Boolean)
+          .join(' · ')}
         to={`/tools/weekly-report/${id}`}
       />
     </Section>

@@ -17,7 +17,7 @@ test('a report gives time against last week and the plans, two subjects and one 
     plans: 'TOEIC listening: 1 h 15 min of 2 h.',
     strongest: 'Math went deepest: an average depth of 4.3 out of 5, over 3 h.',
     improve: 'English has the most room to grow: an average depth of 2.0, over 1 h 15 min.',
-    mood: 'Your mood averaged 3.7 out of 5, from 3 notes. Something in this week suited you.',
+    mood: 'Your mood averaged 3.7 out of 5, from 3 entries. Something in this week suited you.',
     next: 'Give your next 25 min to “TOEIC listening”. If its target feels too big, it is fine to lower it.',
   });
   assert.equal(report({}, 'ja').time, '4日間で7回、合計4時間15分学習しました。前の週より45分増えました。');

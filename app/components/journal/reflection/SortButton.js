@@ -36,7 +36,7 @@ export function SortButton({ entry, shown, again, onCrisis }) {
         busyLabel={t('journal.reflection.reading')}
         onPress={() => (consent.get() ? reflect() : setAsking(true))}
       />
-      <QuotaBanner />
+      <QuotaBanner afterRefusalOf={task} />
       {asking && <ConsentSheet onAgree={reflect} onClose={() => setAsking(false)} />}
     </Stack>
   );
