@@ -44,7 +44,7 @@ function PlanForm({ plan }) {
     // A finished plan can still be renamed, so only a newly chosen date has to lie ahead.
     validate: ({ endDate }) => endDate < today && endDate !== saved.endDate && { endDate: t('plans.form.pastDate') },
     async onSubmit(data) {
-      await records.save({ type: 'plan', id: plan?.id, data });
+      await records.save({ type: 'plan', id: plan?.id, data: plan ? data : { ...data, startDate: today } });
       showPlans();
     },
   });

@@ -1,3 +1,4 @@
+import { dayOf } from '#domain/dates.js';
 import { derivedId } from '#domain/ids.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { records } from '../../stores/records';
@@ -18,7 +19,9 @@ test('a plan needs a title and a subject, and a double tap on Save makes one pla
   save();
   save();
   await screen.findByText('0 of 90 min');
-  expect(records.list('plan')).toMatchObject([{ data: { title: 'Algebra', subjectId: math.id, status: 'active' } }]);
+  expect(records.list('plan')).toMatchObject([
+    { data: { title: 'Algebra', subjectId: math.id, status: 'active', startDate: dayOf(Date.now()) } },
+  ]);
 });
 
 test('a link to a plan that does not exist says so', async () => {

@@ -13,7 +13,7 @@ export function Organize({ form, sessions, onCrisis, onResult }) {
   const subjects = useSubjects();
   const summary = useRecords('reviewSummary').findLast(({ data }) => data.sourceId === form.id);
   const { wentWell, improve } = form.values;
-  const day = { wentWell, improve, sessions: sessionNotes(sessions, subjects) };
+  const day = { wentWell, improve, sessions: sessionNotes(sessions, subjects, useRecords('followUp')) };
 
   async function organize() {
     const saved = await form.save();

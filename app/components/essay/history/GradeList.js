@@ -1,14 +1,13 @@
 import { searchGrades } from '#domain/essay/progress.js';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Divider, Empty, go, List, RADIUS, SearchField, useColors, useT } from '../../../ui';
+import { StyleSheet } from 'react-native';
+import { Button, Empty, go, Grouped, List, SearchField, useT } from '../../../ui';
 import { EDITOR } from '../links';
 import { useAttempts } from '../useAttempts';
 import { GradeRow } from './GradeRow';
 
 export function GradeList({ activeId, onOpen }) {
   const t = useT();
-  const { card } = useColors();
   const { grades, attemptsAt } = useAttempts();
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query);
@@ -33,25 +32,12 @@ export function GradeList({ activeId, onOpen }) {
       }
       ListEmptyComponent={empty}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.cell,
-            { backgroundColor: card },
-            index === 0 && styles.first,
-            index === found.length - 1 && styles.last,
-          ]}
-        >
-          {index > 0 && <Divider />}
+        <Grouped first={index === 0} last={index === found.length - 1}>
           <GradeRow grade={item} attempts={attemptsAt(item.id)} active={item.id === activeId} onOpen={onOpen} />
-        </View>
+        </Grouped>
       )}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  search: { marginBottom: 12 },
-  cell: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
-  last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
-});
+const styles = StyleSheet.create({ search: { marginBottom: 12 } });

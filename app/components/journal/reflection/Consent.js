@@ -1,6 +1,6 @@
 import noop from 'lodash/noop.js';
-import { defaultServerUrl } from '../../../device/server';
-import { account, accountValue } from '../../../stores/account';
+import { serverUrl } from '../../../api/http';
+import { accountValue } from '../../../stores/account';
 import { Button, Labelled, Sheet, Stack, Text, useT } from '../../../ui';
 import { useQuota } from '../../ai';
 
@@ -10,7 +10,7 @@ export const consent = accountValue('reflection-consent', false);
 export function ConsentSheet({ onAgree, onClose }) {
   const t = useT();
   const engine = useQuota().quota?.engine;
-  const server = account.get().serverUrl ?? defaultServerUrl;
+  const server = serverUrl();
   const reader = t(`journal.consent.readers.${engine}`, { defaultValue: t('journal.consent.readers.unknown') });
 
   function agree() {

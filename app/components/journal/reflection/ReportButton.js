@@ -1,9 +1,8 @@
 import { toInstant } from '#domain/dates.js';
 import { derivedId } from '#domain/ids.js';
+import { REPORT_REASONS } from '#domain/records/reflection.js';
 import { records, useRecord } from '../../../stores/records';
 import { ask, IconButton, toast, trySaving, useT } from '../../../ui';
-
-const REASONS = ['wrong', 'hurtful', 'unsafe', 'unhelpful'];
 
 export function ReportButton({ reflection }) {
   const t = useT();
@@ -15,7 +14,7 @@ export function ReportButton({ reflection }) {
       title: t('journal.report.title'),
       message: t('journal.report.message'),
       choices: [
-        ...REASONS.map((value) => ({ value, label: t(`journal.report.reasons.${value}`), kind: 'outlined' })),
+        ...REPORT_REASONS.map((value) => ({ value, label: t(`journal.report.reasons.${value}`), kind: 'outlined' })),
         { value: null, label: t('common.cancel'), kind: 'plain' },
       ],
     });
