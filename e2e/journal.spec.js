@@ -91,6 +91,15 @@ test('a screen reader meets each day’s heading, and then its entries in order'
   await expect(page.getByRole('main')).toContainText(/May 5, 2020.*First.*Second.*May 4, 2020.*Eve/);
 });
 
+test('the Tab key reaches the composer before any entry', async ({ page, student }) => {
+  await push(student, [entry({ text: 'Earlier' }, 1)]);
+  await page.goto('/companion');
+  await expect(bubbles(page)).toHaveCount(1);
+  await button(page, 'Get help').focus();
+  await page.keyboard.press('Tab');
+  await expect(face(page, 'Awful')).toBeFocused();
+});
+
 test('an entry is edited, deleted and brought back', async ({ page, student }) => {
   await page.goto('/companion');
   await face(page, 'Okay').click();

@@ -1,5 +1,6 @@
 import { entryDay } from '#domain/journal/entries.js';
 import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../stores/records';
 import { toast, useFormat, useT, useToday } from '../../ui';
 import { CrisisSheet } from '../help';
@@ -54,22 +55,32 @@ export function Chat({ query, setQuery, day, setDay }) {
       ) : (
         day && <DayBar day={day} onClear={() => setDay(undefined)} />
       )}
-      {found.length || blankPage ? (
-        <Conversation
-          // Other entries are another list, which starts from its latest.
-          key={searching ? 'search' : day}
-          entries={found}
-          partial={searching}
-          openId={chosen === undefined && !searching ? todays?.id : chosen}
-          on={on}
-          listRef={list}
-          footer={blankPage ? <Prompt key={todays?.id} first={!entries.length} mood={todays?.data.mood} /> : null}
-        />
-      ) : (
-        nothing
-      )}
-      {!searching && <Composer inputRef={input} onSaved={show} onCrisis={on.crisis} />}
+      {/* The composer comes first, or the Tab key would pass through every entry to reach it. */}
+      <View style={styles.upwards}>
+        {!searching && <Composer inputRef={input} onSaved={show} onCrisis={on.crisis} />}
+        <View style={styles.entries}>
+          {found.length || blankPage ? (
+            <Conversation
+              // Other entries are another list, which starts from its latest.
+              key={searching ? 'search' : day}
+              entries={found}
+              partial={searching}
+              openId={chosen === undefined && !searching ? todays?.id : chosen}
+              on={on}
+              listRef={list}
+              footer={blankPage ? <Prompt key={todays?.id} first={!entries.length} mood={todays?.data.mood} /> : null}
+            />
+          ) : (
+            nothing
+          )}
+        </View>
+      </View>
       {worrying && <CrisisSheet text={worrying} onClose={() => setWorrying(null)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  upwards: { flex: 1, flexDirection: 'column-reverse' },
+  entries: { flex: 1 },
+});

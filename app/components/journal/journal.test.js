@@ -55,6 +55,7 @@ test('J7: a help line dials, and a device that cannot call says so', async () =>
   await renderApp('/companion');
   await type('死にたい');
   await press('Save entry');
+  await press('Read in English');
   await press(/Call 988/, 'link');
   expect(open).toHaveBeenCalledWith('tel:988');
   expect(screen.getByText(/can’t open that/)).toBeTruthy();
