@@ -35,7 +35,7 @@ function toApiError(error, request) {
 }
 
 /** Messages can quote what a user wrote, so a log gets only the kind of error and where it was thrown. */
-export const loggable = (error) => ({
+const loggable = (error) => ({
   name: error.name,
   code: error.code,
   at: error.stack?.slice(String(error).length).match(/(?<=^ +at ).+/gm),

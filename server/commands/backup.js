@@ -3,15 +3,13 @@ import { existsSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
-import { sqliteFile } from '../db/sqlite.js';
+import { existingSqliteFile } from '../db/existing.js';
 
 export const usage = 'backup FILE';
 export const summary = 'Copy the database to a new file, even while the server runs';
 
 function copySqlite({ dataDir }, file) {
-  const source = sqliteFile(dataDir);
-  if (!existsSync(source)) throw new Error(`There is no database at ${source}. Set DATA_DIR as the server has it.`);
-  const database = new Database(source, { readonly: true });
+  const database = new Database(existingSqliteFile(dataDir), { readonly: true });
   try {
     // One snapshot. SQLite's page-by-page backup starts again at each write, and may never end on a busy server.
     database.prepare('vacuum into ?').run(file);
