@@ -1,4 +1,5 @@
 import { takeTurns } from '#domain/turns.js';
+import { forgetSharedFiles } from '../device/files';
 import { eraseRecordStorage, openRecordStorage } from '../device/recordStorage';
 import { currentAccountKey } from '../stores/account';
 import { eraseDeviceValues } from '../stores/deviceValues';
@@ -11,6 +12,7 @@ let open = null;
 const inTurn = takeTurns();
 
 async function close() {
+  forgetSharedFiles();
   open?.sync.stop();
   open = null;
   await closeRecords();
