@@ -10,9 +10,12 @@ function textVersion(record) {
   return fields && derivedId(...fields.map((field) => record.data[field] ?? ''));
 }
 
-/** The version of the text that an edit started from: the one `opened`, if the edit replaces text that came since. */
+/**
+ * The version of the text that an edit started from: the one `opened`, if the edit replaces text that came since.
+ * `opened` is null for a form that was opened before the record existed, as a day's review can be.
+ */
 export function baseOf(edit, stored, opened = stored) {
-  const replacesUnseen = (name) => ![opened.data[name], edit.data[name]].includes(stored.data[name]);
+  const replacesUnseen = (name) => ![opened?.data[name], edit.data[name]].includes(stored.data[name]);
   return textVersion(keptFieldsOf(stored)?.some(replacesUnseen) ? opened : stored);
 }
 

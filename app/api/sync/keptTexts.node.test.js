@@ -104,3 +104,14 @@ test('a kept text is offered once however often its change is sent, and goes wit
   await syncInTurn(two, one);
   assert.deepEqual(one.store.all(), []);
 });
+
+test('a form that was opened before its record existed saves, and the text that came first is kept', async () => {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  const theirs = await two.store.save(entry());
+  await syncInTurn(two, one);
+  account.wait(1);
+  await one.store.save({ ...theirs, data: { text: 'From the form' }, opened: null });
+  await syncInTurn(one);
+  assert.deepEqual([one.store.get(theirs.id).data.text, keptOn(one)], ['From the form', [{ text: theirs.data.text }]]);
+});
