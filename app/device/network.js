@@ -1,15 +1,16 @@
+import { createListeners } from '#domain/listeners.js';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import once from 'lodash/once.js';
 import { useSyncExternalStore } from 'react';
 
-const listeners = new Set();
+const listeners = createListeners();
 let online = true;
 
 function update(state) {
   const connected = state?.isConnected !== false;
   if (connected === online) return;
   online = connected;
-  listeners.forEach((listener) => listener());
+  listeners.tell();
 }
 
 const watch = once(async () => {
@@ -19,8 +20,7 @@ const watch = once(async () => {
 
 function subscribe(listener) {
   watch();
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  return listeners.subscribe(listener);
 }
 
 /** Whether the device has a network at all. The server may be on a local one, so the internet is not asked for. */

@@ -1,20 +1,16 @@
+import { createListeners } from '#domain/listeners.js';
 import isEqual from 'lodash/isEqual.js';
 import { useSyncExternalStore } from 'react';
 
 const CLOSED = { running: false, failure: null, waiting: 0, rejected: 0, hasPulled: false };
-const listeners = new Set();
+const listeners = createListeners();
 let status = CLOSED;
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 export function updateSyncStatus(fields = CLOSED) {
   const next = { ...status, ...fields };
   if (isEqual(next, status)) return;
   status = next;
-  listeners.forEach((listener) => listener());
+  listeners.tell();
 }
 
 /**
@@ -24,4 +20,4 @@ export function updateSyncStatus(fields = CLOSED) {
 export const syncStatus = () => status;
 
 /** Redraws only when what `select` picks has changed. */
-export const useSyncStatus = (select = (all) => all) => useSyncExternalStore(subscribe, () => select(status));
+export const useSyncStatus = (select = (all) => all) => useSyncExternalStore(listeners.subscribe, () => select(status));

@@ -1,3 +1,4 @@
+import { createListeners } from '#domain/listeners.js';
 import { useSyncExternalStore } from 'react';
 import { newId } from '../../device/newId';
 import { openRecordStore } from './store';
@@ -14,14 +15,8 @@ const CLOSED = {
   receive: refuse,
 };
 
-const listeners = new Set();
-const tell = () => listeners.forEach((listener) => listener());
+const listeners = createListeners();
 let store = CLOSED;
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 /** The open account's records: `{type, id, updatedAt, data}`, with `rejected` (why) if the server refused one. */
 export const records = {
@@ -41,18 +36,18 @@ export const records = {
   remove: (ids) => store.remove(ids),
   /** Takes records that the server wrote. */
   receive: (written) => store.receive(written),
-  subscribe,
+  subscribe: listeners.subscribe,
 };
 
-export const useRecords = (type) => useSyncExternalStore(subscribe, () => store.list(type));
-export const useRecord = (id) => useSyncExternalStore(subscribe, () => store.get(id));
+export const useRecords = (type) => useSyncExternalStore(listeners.subscribe, () => store.list(type));
+export const useRecord = (id) => useSyncExternalStore(listeners.subscribe, () => store.get(id));
 
 /** Makes `records` read and write this storage. Resolves to its table, which is what sync works on. */
 export async function openRecords(storage) {
   await closeRecords();
   store = await openRecordStore({ storage, now: () => Date.now(), newId });
-  store.table.subscribe(tell);
-  tell();
+  store.table.subscribe(listeners.tell);
+  listeners.tell();
   return store.table;
 }
 
@@ -60,6 +55,6 @@ export async function closeRecords() {
   const { table } = store;
   store = CLOSED;
   if (!table) return;
-  tell();
+  listeners.tell();
   await table.close();
 }

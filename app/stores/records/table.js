@@ -1,3 +1,4 @@
+import { createListeners } from '#domain/listeners.js';
 import { isWaiting } from '#domain/sync/rows.js';
 import { takeTurns } from '#domain/turns.js';
 import isEqual from 'lodash/isEqual.js';
@@ -12,7 +13,7 @@ export async function openTable(storage) {
   const rows = new Map();
   const waiting = new Set();
   const rejected = new Set();
-  const listeners = new Set();
+  const listeners = createListeners();
   const inTurn = takeTurns();
   let closed = false;
 
@@ -29,7 +30,7 @@ export async function openTable(storage) {
       if (row.record.rejected) rejected.add(id);
       else if (before) rejected.delete(id);
     }
-    if (changed.length) listeners.forEach((listener) => listener());
+    if (changed.length) listeners.tell();
   }
 
   /**
@@ -68,10 +69,7 @@ export async function openTable(storage) {
     list: lists.of,
     state: buckets.state,
     commit,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     close: () =>
       inTurn(() => {
         closed = true;
