@@ -10,7 +10,7 @@ export const SectionTitle = ({ children, style }) => (
   </Text>
 );
 
-export function Divider() {
+function Divider() {
   const { border } = useColors();
   return <View style={[styles.divider, { backgroundColor: border }]} />;
 }
