@@ -1,9 +1,9 @@
 import { dayOf } from '../dates.js';
-import { holdsTerms, searchKey } from '../text.js';
+import { holdsTerms, searchKeysBy } from '../text.js';
 import { sessionsInRange, totalSeconds } from './range.js';
 import { isIn } from './recent.js';
 
-const searchKeys = new WeakMap();
+const keyOf = searchKeysBy(({ data }) => `${data.content ?? ''}\n${data.notes ?? ''}`);
 
 /** The sessions that pass `{subject, mode, from, to}`, each of which may be left out, the newest first. */
 export function filterSessions(sorted, { subject, mode, from, to }) {
@@ -13,12 +13,8 @@ export function filterSessions(sorted, { subject, mode, from, to }) {
   return found.reverse();
 }
 
-/** Whether a session's content or notes hold all of the `searchTerms`. A record never changes, so its key is kept. */
-export function mentions(session, terms) {
-  const { content, notes } = session.data;
-  if (!searchKeys.has(session)) searchKeys.set(session, searchKey(`${content ?? ''}\n${notes ?? ''}`));
-  return holdsTerms(searchKeys.get(session), terms);
-}
+/** Whether a session's content or notes hold all of the `searchTerms`. */
+export const mentions = (session, terms) => holdsTerms(keyOf(session), terms);
 
 /**
  * How the session at `index` stands among its day's in a list: whether it is the `last`, and, if it is the first,

@@ -39,16 +39,14 @@ const awkward = fc.constantFrom(
 const anything = fc.oneof(fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }), awkward, someId);
 const someOf = (keys, maxKeys) => fc.dictionary(fc.constantFrom(...keys), anything, { maxKeys });
 
-const ofAnyType = fc
-  .constantFrom(...Object.keys(RECORD_TYPES))
-  .chain((type) =>
-    fc.record({
-      type: fc.constant(type),
-      id: fc.uuid(),
-      updatedAt: fc.constant(at(0)),
-      data: someOf(Object.keys(RECORD_TYPES[type].schema.fields), 30),
-    }),
-  );
+const ofAnyType = fc.constantFrom(...Object.keys(RECORD_TYPES)).chain((type) =>
+  fc.record({
+    type: fc.constant(type),
+    id: fc.uuid(),
+    updatedAt: fc.constant(at(0)),
+    data: someOf(Object.keys(RECORD_TYPES[type].schema.fields), 30),
+  }),
+);
 const nearlyValid = fc
   .tuple(
     fc.constantFrom(session, entry, step),
