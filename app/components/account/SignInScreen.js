@@ -53,8 +53,8 @@ export function SignInScreen() {
             />
           )}
           <Inline wrap style={styles.links}>
-            <Button kind="plain" label={t('account.signUp.link')} onPress={() => go('/sign-up')} />
-            <Button kind="plain" label={t('account.recover.link')} onPress={() => go('/recover')} />
+            <Button kind="plain" label={t('account.signUp.link')} onPress={() => go('/sign-up')} style={styles.link} />
+            <Button kind="plain" label={t('account.recover.link')} onPress={() => go('/recover')} style={styles.link} />
           </Inline>
         </Stack>
         {canChooseServer && <ServerSection />}
@@ -67,5 +67,6 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   welcome: { alignItems: 'center' },
+  link: { maxWidth: '100%' },
   links: { justifyContent: 'space-evenly' },
 });
