@@ -57,6 +57,7 @@ export function ButtonRow({ inline, children }) {
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
