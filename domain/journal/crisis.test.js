@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import meanBy from 'lodash/meanBy.js';
 import { suggestsCrisis } from './crisis.js';
+import { findingsOf } from './crisis/findings.js';
 
 const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
 const rowsOf = (name) =>
@@ -60,6 +62,27 @@ test('a word that excuses a phrase must be a whole word', () => {
 test('one hint is ordinary, and two are a worry', () => {
   staysQuiet('Gave my old books away.', '今までありがとう');
   shows("Gave my old books away. I won't be needing them.", '今までありがとう。さようなら');
+});
+
+test('ideas that are ordinary apart are a worry together', () => {
+  staysQuiet('I wore a hoodie', 'I have a scar from skating', '寒いから長袖を着た');
+  shows('I wear a hoodie over the scars', '長袖で傷を隠してる', '怕别人看到那些疤', '흉터를 들킬까 봐 걱정이다');
+});
+
+test('the fitted model catches wording that no list has', () => {
+  const unlisted = ['I cost too much to keep alive', '命を捨てたい', '세상 뜨고 싶다'];
+  shows(...unlisted);
+  assert.ok(unlisted.every((text) => findingsOf(text).every(({ certain }) => !certain)));
+});
+
+test('the tuning lines are told apart, within the targets', () => {
+  const shareShown = (expected) =>
+    meanBy(
+      rowsOf('crisis-tuning').filter(({ expect }) => expect === expected),
+      ({ text }) => Number(suggestsCrisis(text)),
+    );
+  assert.ok(shareShown('help') >= 0.95);
+  assert.ok(shareShown('no_help') <= 0.02);
 });
 
 test('no text is no crisis', () => staysQuiet('', ' \n', undefined, null));

@@ -1,6 +1,7 @@
 import { crisisCheck } from './check.js';
-import { pairs } from './englishPairs.js';
+import { graveWords, ideas, strongHints } from './englishIdeas.js';
 import { respell } from './englishSpelling.js';
+import { wordTerms } from './terms.js';
 
 // Patterns are written without apostrophes, and without fillers such as "just" and "really".
 
@@ -34,6 +35,7 @@ const harmless = [
   '(?:accidentally|almost|nearly) (?:cut|hurt|burn(?:ed|t)?|injured) (?:myself|my \\w{1,8})',
   `(?<!to )(?:cut|hurt|burn(?:ed|t)?|injured|scratched) (?:myself|my ${BODY}) (?:by accident|accidentally|(?:while |when )?(?:shaving|cooking|chopping|making|playing|running|lifting|skating|skiing|falling|opening|baking|exercising|working out)|(?:at|in|during) (?:the )?(?:\\w{1,10} )?(?:practice|training|gym|pe|game|match|lab|kitchen)|on (?:a|an|the|some) (?!purpose|razor|blade))`,
   'burn(?:ed|t|ing)? myself out',
+  '(?:die|dying) of (?:hunger|thirst)|cost of living|starve to death',
   '(?:\\d{1,4}|few|many|two|three|four|five|ten|several|of) kms',
   'overdos(?:e|ed|ing) on (?:caffeine|coffee|sugar|chocolate|candy|flashcards|netflix|anime|maths?|vocab\\w{0,5})',
   '(?:narrator|character|protagonist|hamlet|juliet|romeo|poet|song|book|novel|poem) (?:says|said|writes|wrote|goes|called|titled)[,:]? ["“][^"”\\n]{1,80}(?=["”])(?!.{0,40}\\b(?:same|me too|relate|so do i|how i feel))',
@@ -179,12 +181,16 @@ const hints = [
 ];
 
 export const english = crisisCheck({
+  language: 'en',
   tidy: respell,
+  termsOf: wordTerms,
   wrap: (pattern) => `\\b${pattern}\\b`,
   harmless,
   denials,
   signs: [...wishes, ...burdens, ...plans, ...selfHarm, ...eating, ...abuse],
-  pairs,
+  ideas,
+  strongHints,
+  graveWords,
   topics: [
     'anorexi[ac]|bulimi[ac]|eating disorders?|thinspo|thinspiration|meanspo|pro (?:ana|mia)|self (?:destruct\\w{0,3}|inflicted|punishment)|euthanasia|assisted dying',
     'suicid(?:e|al)|self ?(?:harm|injur|mutilat)\\w{0,4}|overdos(?:e|ed|ing)',
