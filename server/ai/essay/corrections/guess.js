@@ -49,11 +49,15 @@ function nearWords(typed) {
 
 const standsAlone = (word) => levelOf(word) <= 20 && (word.length > 2 || isFunctionWord(word));
 
-/** "alot" and "infact": two words that are known to go together, typed without their space. */
+/** Most pairs of words that no one has seen together come about by chance, or are a name. */
+const couldBePair = (words) =>
+  countOfPair(...words) > 0 || (words.some(isFunctionWord) && words.some((word) => word.length > 5));
+
+/** "alot" and "actuallyit": two words typed without their space. */
 const splits = (typed) =>
   [...typed]
     .map((_letter, at) => [typed.slice(0, at), typed.slice(at)])
-    .filter((words) => words.every(standsAlone) && countOfPair(...words) > 0)
+    .filter((words) => words.every(standsAlone) && couldBePair(words))
     .map((words) => ({ words, cost: SPLIT_COST, bonus: affinity(...words) + 1 }));
 
 /** How badly a few words parse with this guess in the token's place. */

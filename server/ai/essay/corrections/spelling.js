@@ -1,7 +1,7 @@
 import { isWord, levelOf } from '../english/dictionary.js';
 import { conjugate, pluralOf, stemsOf } from '../english/inflect.js';
 import { IRREGULAR_PLURALS, IRREGULAR_VERBS } from '../english/irregular.js';
-import { readingsOf } from '../english/lexicon.js';
+import { oftenIs, readingsOf } from '../english/lexicon.js';
 import { mapOf } from '../english/lists.js';
 import { UNCOUNTABLE } from '../english/nouns.js';
 import { before, opensSentence } from '../english/phrases.js';
@@ -20,10 +20,14 @@ const APOSTROPHES = mapOf(`
 
 const FLAT_ADVERBS = mapOf('fastly:fast oftenly:often longly:long seldomly:seldom');
 
+const PAST_FORMS = new Map(
+  [...IRREGULAR_VERBS].flatMap(([verb, { past, participle }]) => [...past, ...participle].map((form) => [form, verb])),
+);
+
 /** Japanese in Latin letters is made of these syllables. */
 const ROMAJI = /^(?:(?:([kstp])\1?|ssh|tch|[kgnhbpmr]y|sh|ch|ts|[gzjdnhfbmyrw])?[aiueo]|n)+$/;
 
-/** A form made by the regular rule from a word that does not follow it: "goed", "childs", "informations". */
+/** A form made by the regular rule from a word that does not follow it: "goed", "stucked", "childs", "informations". */
 function regularised(token) {
   const { word } = token;
   const verb = stemsOf(word, 'ed').find((stem) => IRREGULAR_VERBS.has(stem) && stem.length > word.length - 4);
@@ -31,8 +35,10 @@ function regularised(token) {
     const form = ['have', 'be'].includes(before(token).lemma) ? 'participle' : 'past';
     return swap(token, conjugate(verb, form), 'verbForm.irregular', { verb });
   }
+  const doubled = stemsOf(word, 'ed').find((stem) => stem.length > 3 && PAST_FORMS.has(stem));
+  if (doubled) return swap(token, doubled, 'verbForm.irregular', { verb: PAST_FORMS.get(doubled) });
   const stems = stemsOf(word, 's');
-  const mass = stems.find((stem) => UNCOUNTABLE.has(stem));
+  const mass = stems.find((stem) => UNCOUNTABLE.has(stem) || stem === 'data');
   if (mass) return swap(token, mass, 'nounNumber.uncountable', { noun: mass });
   if (/[^aeiou]ys$/.test(word) && isWord(pluralOf(stems[0]))) return swap(token, pluralOf(stems[0]), 'spelling.ies');
   const noun = [...IRREGULAR_PLURALS].find((forms) => forms.includes(stems[0]))?.[0];
@@ -41,19 +47,26 @@ function regularised(token) {
 
 const isRare = (word) => levelOf(word) < Infinity || readingsOf(word).some(({ lemma }) => usesOf(lemma));
 
+/** Past this, a guess that neither sounds nor looks like the word is more often wrong than right. */
+const FURTHEST_UNLIKE = 2.1;
+
 /** The furthest that a guess may be from what was typed. Names and loans get the benefit of the doubt. */
-function reachFor(token, { soundsAlike }) {
+function reachFor(token, { word: guess, soundsAlike }) {
   const { word, text } = token;
   const loan = ROMAJI.test(word);
   if (text !== word)
     return loan || word.length < (opensSentence(token) ? 5 : 9) ? 0 : soundsAlike && opensSentence(token) ? 1.6 : 1.1;
-  if (isRare(word)) return 1;
-  return loan ? 0.85 : Math.min(3, 0.6 + word.length * 0.24);
+  if (isRare(word)) return levelOf(word) < Infinity && word.length > 7 ? 0.7 : 1;
+  if (loan) return levelOf(guess) === 10 && word.length > 5 ? 1.25 : 0.85;
+  const looksAlike = levelOf(guess) <= 20 && guess[0] === word[0] && guess.at(-1) === word.at(-1);
+  return Math.min(soundsAlike || looksAlike ? 3 : FURTHEST_UNLIKE, 0.6 + word.length * 0.24);
 }
 
 /** "Priya likes…", "Minh and I…": a word that opens a sentence as a name would. */
 const actsAsName = ({ next }, guess) =>
-  (next.tag === 'POS' || next.tag === 'NAME' || next.word === 'and' || next.tag === 'V') && levelOf(guess) > 10;
+  (next.tag === 'POS' || next.tag === 'NAME' || next.word === 'and' || next.tag === 'V') &&
+  levelOf(guess) > 10 &&
+  !oftenIs(guess, 'ADV');
 
 function respelt(token, nearby) {
   if (FLAT_ADVERBS.has(token.word)) return swap(token, FLAT_ADVERBS.get(token.word), 'spelling.general');

@@ -8,6 +8,7 @@ const ALSO_CORRECT = setOf(`
   ok okay etc vs cafe cafes naive cliche resume ebook ebooks wifi app apps vlog vlogs youtuber youtubers esports
   coworker coworkers coworking telework teleworking healthcare childcare eco pm am km kg cm mm ml kph mph kwh
   focussed focussing benefitted benefitting timeframe advisor advisors amongst whilst towards afterwards backwards forwards upwards downwards
+  capita annum meridiem timeframes stormwater wastewater leachate
   mindset teamwork schoolwork smartwatch smartwatches chatbot chatbots cyberbullying covid coronavirus microplastics
   manga ramen udon soba miso matcha mochi bento tempura sashimi wasabi kanji hiragana katakana kendo judo sumo
   onsen yukata shinkansen sakura senpai sensei juku futon tatami kimchi pho dimsum futsal esport cosplay vtuber boba taekwondo

@@ -9,7 +9,7 @@ import { setOf } from './lists.js';
 import { usesOf } from './wordnet.js';
 
 const SINGULARS = new Map([...IRREGULAR_PLURALS].map(([singular, plural]) => [plural, singular]));
-const PLURAL_ONLY = setOf('clothes goods jeans trousers pants scissors surroundings belongings earnings thanks');
+const PLURAL_ONLY = setOf('clothes stairs goods jeans trousers pants scissors surroundings belongings earnings thanks');
 const NEVER_PLURAL = setOf('aids diabetes measles news physics mathematics maths economics politics series species');
 
 /** The share of a lemma's uses that each form takes, roughly. */

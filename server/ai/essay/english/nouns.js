@@ -8,7 +8,7 @@ export const UNCOUNTABLE = setOf(`
   information advice homework housework knowledge equipment furniture luggage baggage evidence research feedback software
   garbage rubbish traffic transportation pollution progress scenery money music news weather fun happiness health
   electricity stuff bread clothing jewelry jewellery machinery vocabulary slang patience courage tourism leisure luck
-  laughter safety poverty unemployment sunshine nightlife wildlife infrastructure storage
+  laughter safety poverty unemployment sunshine nightlife wildlife infrastructure
 `);
 
 /** Places and things that both writer and reader can point to, which take "the" more often than "a". */
@@ -30,7 +30,7 @@ const COUNTABLE = setOf(`
   situation skill smartphone solution song store story suggestion system table task team test thing ticket tool topic
   tree trip umbrella village visitor way website window word day week month year hour minute friend child baby
   airplane album aspect blanket brand candidate category challenge
-  characteristic contest decade disdocument drawback
+  characteristic contest decade document drawback
   election element employee episode experiment feature folder grade item journey
   lecture magazine nation notebook object package page paragraph pattern period gap trend hat cup poem presentation
   reward score shirt source statement street survey
@@ -39,7 +39,7 @@ const COUNTABLE = setOf(`
 
 const OFTEN_BARE = setOf(`
   man woman president captain head king queen chairman mom mum dad mother father sir god human character guard offspring
-  host professor corporal
+  host corporal
 `);
 
 const isPerson = (lemma) => usesOf(lemma)?.person && usesOf(lemma).noun > usesOf(lemma).adjective * 2;

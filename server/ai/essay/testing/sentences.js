@@ -41,14 +41,18 @@ export const FAULTY_SENTENCES = Object.entries({
     I [like>like to] play tennis.
     We could [found>find] it.
     It makes me [feels>feel] happy.
-    She [taked>took] my hand.`,
+    She [taked>took] my hand.
+    The bus was [stucked>stuck] in the snow.`,
   article: `
     I bought [new>a new] car and [an>a] book.
     She is [teacher>a teacher].
     I want to be [doctor>a doctor].
     I have [a good>good] news.
     We are in [same>the same] class.
-    It took [a>an] hour.`,
+    It took [a>an] hour.
+    In [first>the first] stage, [number>the number] of visitors in the town fell.
+    I stood at the top of [mountain>the mountain].
+    I run twice [per a>per] week.`,
   nounNumber: `
     I need some [advices>advice] and [many>a lot of] [furnitures>furniture].
     There is a lot of [informations>information] on [internet>the internet].
@@ -73,13 +77,18 @@ export const FAULTY_SENTENCES = Object.entries({
     Although he is rich, [but he>he] is not happy.
     I like [dogs. Because>dogs because] they are kind.
     [It>It is] very good.
+    I like the bag, but [it>it is] expensive.
+    Music helps [they>them] to relax.
+    Trains are [very>much] better than buses.
     I [very>really] like it.`,
   wordChoice: `
     I can speak English very [good>well].
     I often [do>make] mistakes.
     [Almost>Most] people like music.
     He [said>told] me that he was busy.
-    We must study [hardly>hard].`,
+    We must study [hardly>hard].
+    The city has two [millions>million] people.
+    [Comparing>Compared] with Tokyo, my town is quiet.`,
   spelling: `
     [Its>It's] a nice day, but they lost [there>their] keys.
     I [studyed>studied] hard and [recieved>received] a good grade [becuase>because] I was [realy>really] [intrested>interested].
@@ -87,11 +96,16 @@ export const FAULTY_SENTENCES = Object.entries({
     I [dont>don't] have [alot>a lot] of time.
     I look at my phone and [loose>lose] my concentration.
     Thank you for [you>your] help.
+    [Futhermore>Furthermore,] Europeans travel more.
+    Young [peopie>people] sleep late.
+    It took more [that>than] 30 minutes.
+    Phones are part of [every day>everyday] life.
     He runs very [fastly>fast].`,
   capitalisation: `
     [i>I] study [english>English] on [mondays>Mondays].`,
   punctuation: `
     [However>However,] I like it.
+    It is clear [that,>that] prices rose.
     Many people use [smartphones, it>smartphones. It] is convenient.
     I like [it ,but>it, but] it is [expensive。>expensive.]`,
 }).flatMap(([kind, text]) =>
@@ -165,4 +179,14 @@ export const CORRECT_SENTENCES = lines(`
   The time for bed was nine, and the seed was planted.
   In 2050 we will live on Mars.
   We need help with the cooking, and I need advice.
+  Thus we see the problem. Nowadays people read less. Also it is cheap.
+  In this case students learn more.
+  To understand the world we live in, we must travel.
+  The above table shows income per capita.
+  Given are two charts.
+  Stairs take up room.
+  We saw that the cafe and library were closed.
+  The average monthly spend was twenty pounds.
+  Both hot and cold water come from this tap.
+  We visited two countries, that is, Spain and Italy.
 `);

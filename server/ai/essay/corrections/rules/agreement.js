@@ -1,5 +1,5 @@
 import { conjugate } from '../../english/inflect.js';
-import { readingAs } from '../../english/lexicon.js';
+import { oftenIs, readingAs } from '../../english/lexicon.js';
 import { setOf } from '../../english/lists.js';
 import { TIME_NOUNS, namesPerson, numberOf } from '../../english/nouns.js';
 import {
@@ -11,6 +11,8 @@ import {
   isFinite,
   isSure,
   isVerb,
+  isNoun,
+  phraseStart,
   textOf,
 } from '../../english/phrases.js';
 import { subjectOf } from '../../english/subject.js';
@@ -41,9 +43,16 @@ function mayBeRight(verb) {
   return conjugate(verb.lemma, 'past') === verb.word || (follows(verb, DEMANDS) && follows(verb, setOf('that')));
 }
 
+/** "We saw that the cafe and hall were moved": the noun before "and" may belong to the subject too. */
+function mayBeJoined(head) {
+  const and = phraseStart(head).prev;
+  return isNoun(head) && and.word === 'and' && isNoun(and.prev);
+}
+
 function agree(verb, { head, first = head, number }) {
   const right = number && agreeing(verb, number);
-  if (!right || right === verb.word || mayBeRight(verb)) return undefined;
+  if (!right || right === verb.word || mayBeRight(verb) || (number === 'singular' && mayBeJoined(head)))
+    return undefined;
   const pronoun = head.tag === 'SUBJ' || head.word === 'you';
   const why =
     pronoun && number !== 'singular' && first === head ? 'pronoun' : number === 'singular' ? 'singular' : 'plural';
@@ -53,7 +62,11 @@ function agree(verb, { head, first = head, number }) {
 function subjectAndVerb(verb) {
   // After a noun, "like" is more often a preposition than the tagger can tell.
   const doubtful = verb.word === 'like' && verb.prev.tag === 'N' && !namesPerson(verb.prev);
-  if (verb.tag !== 'V' || !isSure(verb, 0.6) || doubtful) return undefined;
+  // "The monthly spend was low", "Given are two charts" and ", that is," have no subject just before the verb.
+  const isNounToo = /^(is|was)$/.test(verb.next.word) && verb.prev.tag !== 'SUBJ' && readingAs(verb.word, 'N');
+  const inverted = verb.lemma === 'be' && verb.prev.prev.tag === 'EDGE' && oftenIs(verb.prev.word, 'PART');
+  const explains = verb.word === 'is' && verb.prev.word === 'that' && verb.prev.prev.tag === 'COMMA';
+  if (verb.tag !== 'V' || !isSure(verb, 0.6) || doubtful || isNounToo || inverted || explains) return undefined;
   const subject = subjectOf(verb);
   return subject && agree(verb, subject);
 }

@@ -34,6 +34,8 @@ const IDIOMS = setOf(`
 `);
 const NO_ARTICLE_AFTER = setOf('by per as from to via than like between until till versus');
 const KINDS = setOf('kind type sort form piece change role position part choice lack time rank title job');
+const PARTS = setOf('top bottom middle end beginning start corner side centre center front back rest part half level');
+const POINTING = setOf('given following previous whole entire opposite main');
 const ORDERING = setOf('next last first second third other same such only more less enough own further much little');
 
 function missingArticle(noun) {
@@ -54,6 +56,7 @@ function missingArticle(noun) {
     (next.tag !== 'PREP' || next.next.word === noun.word);
   if (
     paired ||
+    (/^(above|below)$/.test(governor.word) && governor.prev.tag === 'DET') ||
     /^(there|'s|that)$/.test(first.prev.word) ||
     IDIOMS.has(`${governor.lemma}-${noun.word}`) ||
     governor.prev.tag === 'QUOTE'
@@ -61,7 +64,9 @@ function missingArticle(noun) {
     return undefined;
 
   const values = { noun: noun.word };
-  const definite = (SHARED.has(noun.lemma) && (first === noun || noun.word === 'world')) || next.word === 'of';
+  const shared = SHARED.has(noun.lemma) && (first === noun || noun.word === 'world');
+  const isPart = governor.word === 'of' && PARTS.has(governor.prev.lemma);
+  const definite = shared || isPart || next.word === 'of' || POINTING.has(first.word);
   if (['EDGE', 'COMMA', 'SUB'].includes(governor.tag)) {
     const isSubject =
       next.tag === 'V' &&
@@ -95,6 +100,15 @@ function missingArticle(noun) {
 
 const fixedArticles = patternRule({
   'article.unique': `
+    @EDGE|@COMMA|@PREP|that|@V [] majority|amount|percentage|proportion|importance|rest of @DET|@plural > the
+    @EDGE|@COMMA|@PREP|that [] total? number of @ADJ? @plural !@V > the
+    @EDGE|@COMMA|@PREP|@V|@INF [] highest|lowest|largest|biggest|smallest|greatest @singular > the
+    @EDGE|@PREP [] first|second|third|last|next|final stage|step|reason|paragraph|half|part|chart|graph|decade > the
+    in|during|over|for [] last|past|next @NUM|few =year|=month|=week|=day|=decade > the
+    in|by|for|from|since|until [] year #year > the
+    in|during|of [] @ADJ century $end|@SUBJ|@PREP > the
+    on|to [] left|right side > the
+    on [] contrary @COMMA > the
     @PREP|~be|~have|~do|~use [] same > the
     ~be|~have|of [] biggest|largest|highest|lowest|smallest|greatest|easiest|worst|longest|oldest|best @N > the
     ~be|of [] most @ADJ @singular > the
@@ -113,7 +127,7 @@ const fixedArticles = patternRule({
   'article.set': `
     !@DET|@ADJ|@POS|@N|@ING [] lot of > a
     @EDGE|@COMMA as [] result|consequence @COMMA|of|@SUBJ > a
-    in|for|after|within [] few =minute|=hour|=day|=week|=month|=year|=second > a
+    @PREP [] few =minute|=hour|=day|=week|=month|=year|=second > a
     when @SUBJ was|were [] child|kid|student|teenager|baby > a
     such [] good|big|great|nice|bad|beautiful? situation|case|way|person|place|thing|problem !@N > a
     for [] long time !@N > a
@@ -121,6 +135,8 @@ const fixedArticles = patternRule({
     ~have [] chance to > a
     ~have [] good|great|hard|nice|wonderful time !@N|management > a`,
   'article.none': `
+    per [a|an|the] day|week|month|year|hour|person >
+    [a|an] @ADJ? @ADJ? clothes|goods $end|@PREP|@CONJ >
     [a|an] many|several >
     [the] both|each of >
     in|to|for|~protect|~enjoy [the] society|nature|mankind @MARK >

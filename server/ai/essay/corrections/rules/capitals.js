@@ -25,12 +25,17 @@ const firstWord = (token, { preceding }) =>
     ? recase(token, upperFirst(token.text), 'sentence')
     : undefined;
 
-const STRAY = /^(The|We|They|He|She|It|There|This|These|You|My|Is|Are|And|But|Because|People|If|When)$/;
+const STRAY =
+  /^(The|We|They|He|She|It|There|This|These|You|My|Is|Are|And|But|Because|People|If|When|While|After|From|In|For|That|Some|Many|Most|Their)$/;
 
 /** "However, We think…". A title or a quotation has other capitals or marks nearby. */
 function strayCapital(token) {
   const { prev, next } = token;
-  const stray = STRAY.test(token.text) && prev.tag === 'COMMA' && /^[a-z]/.test(next.text) && prev.prev.tag !== 'NAME';
+  const stray =
+    STRAY.test(token.text) &&
+    (prev.tag === 'COMMA' || /^(because|that|but)$/.test(prev.text)) &&
+    /^([a-z]|I$)/.test(next.text) &&
+    prev.prev.tag !== 'NAME';
   return stray && !/^(say|ask|think|tell)$/.test(prev.prev.lemma) ? recase(token, token.word, 'stray') : undefined;
 }
 

@@ -36,7 +36,9 @@ function missingBe(token) {
   const startsClause =
     token.tag === 'SUBJ'
       ? !isFinite(token.prev) && token.prev.tag !== 'CONJ'
-      : ['EDGE', 'SUB'].includes(token.prev.tag);
+      : ['EDGE', 'SUB'].includes(token.prev.tag) ||
+        token.prev.word === 'but' ||
+        (token.prev.tag === 'COMMA' && next.tag === 'DEG');
   if (!BE_FOR.has(token.word) || !startsClause || /^(than|as)$/.test(token.prev.word)) return undefined;
   const verbless = !isFinite(
     findAfter(described, (later) => isFinite(later) || ['SUB', 'CONJ', 'COMMA', 'REL'].includes(later.tag)),

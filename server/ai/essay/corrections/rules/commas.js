@@ -4,22 +4,23 @@ import { between, findAfter, findBefore, isFinite, isNoun, phraseStart, textOf }
 import { subjectOf } from '../../english/subject.js';
 import { append, rewrite } from '../edits.js';
 
-// Many commas are a matter of taste. These rules leave short introductions and clauses alone.
+// Many commas are a matter of taste. These rules leave short introductions and clauses alone, and openers such as
+// "thus", "also" and "nowadays", which edited English often writes without one.
 
 const OPENERS = setOf(`
   however therefore moreover furthermore nevertheless nonetheless consequently additionally firstly secondly thirdly
   lastly finally unfortunately fortunately meanwhile besides otherwise actually personally similarly likewise overall
-  also first second third nowadays hence thus obviously basically generally honestly indeed instead yes luckily sadly
+  first second third honestly yes luckily sadly
   for_example for_instance in_addition in_conclusion in_fact in_short in_summary in_contrast in_general in_my_opinion
   in_my_view in_my_experience in_other_words on_the_other_hand on_the_contrary as_a_result first_of_all to_sum_up
   to_conclude to_summarize to_summarise to_begin_with all_in_all above_all after_all of_course for_this_reason
-  for_these_reasons last_but_not_least what_is_more from_my_point_of_view at_the_same_time by_the_way to_be_honest
-  in_this_case in_that_case in_my_case in_this_way as_a_consequence as_a_matter_of_fact in_the_first_place by_contrast
-  on_the_one_hand generally_speaking because_of_this needless_to_say as_we_know as_you_know as_we_all_know for_me
+  for_these_reasons last_but_not_least what_is_more from_my_point_of_view by_the_way to_be_honest
+  in_my_case as_a_consequence as_a_matter_of_fact in_the_first_place by_contrast
+  on_the_one_hand generally_speaking needless_to_say as_we_know as_you_know as_we_all_know to_my_surprise
 `);
 const LONGEST_OPENER = 5;
 const STARTS_SUBJECT = setOf('SUBJ PRON THERE DET N NAME');
-const ALSO_DESCRIBES = setOf('first second third besides overall also otherwise generally instead obviously basically');
+const ALSO_DESCRIBES = setOf('first second third besides overall otherwise');
 const SHORT_INTRODUCTION = 4;
 const SHORT_PHRASE = 6;
 const SHORT_CLAUSE = 8;
@@ -38,10 +39,15 @@ export function commaAfterOpener(token, sentence) {
   const clauseFollows = ALSO_DESCRIBES.has(opener)
     ? isPronounSubject(next) || /^(if|when)$/.test(next.word) || (next.tag === 'DET' && opener !== 'besides')
     : STARTS_SUBJECT.has(next.tag) ||
+      (next.tag === 'NUM' && opener.includes('_')) ||
       /^(if|when|in|by|as|nowadays|there)$/.test(next.word) ||
       next.tag === 'ING' ||
       (next.tag === 'ADJ' && opener !== 'however');
-  if (!clauseFollows || (opener === 'however' && /^(much|many)$/.test(next.word)) || next.word === 'that')
+  if (
+    !clauseFollows ||
+    (opener === 'however' && /^(much|many)$/.test(next.word)) ||
+    (next.word === 'that' && !isFinite(next.next))
+  )
     return undefined;
   if (findAfter(token, isFinite).tag === 'EDGE') return undefined;
   return append(token, ',', 'punctuation.opener', { opener: textOf(first, token) });
@@ -56,7 +62,9 @@ function nextSubject(from) {
   const noun = isFinite(found) && isNoun(found.prev) && phraseStart(found.prev);
   const subject = isPronounSubject(found) ? found : noun?.tag === 'DET' && noun;
   const joined = subject && ['CONJ', 'V', 'INF', 'PREP', 'TO', 'DEG'].includes(subject.prev.tag);
-  return subject && !joined && subject.prev.word !== 'then' ? subject : undefined;
+  const opensTimeClause =
+    subject && subject.prev.word === 'time' && /^(every|each|next|last|first)$/.test(subject.prev.prev.word);
+  return subject && !joined && subject.prev.word !== 'then' && !opensTimeClause ? subject : undefined;
 }
 
 /** "If it rains tomorrow we will stay home", "In order to pass the exam I studied hard". */
@@ -129,19 +137,22 @@ function splice(comma, { tokens }) {
     goesOn ||
     second.tag === 'EDGE' ||
     earlier.length < 4 ||
-    tokens[0].tag === 'PREP' ||
+    ['PREP', 'TO', 'ING', 'PART'].includes(tokens[0].tag) ||
     isFinite(tokens[0])
   )
     return undefined;
   return rewrite(prev, next, `${prev.text}. ${upperFirst(next.text)}`, 'punctuation.twoSentences');
 }
 
+const INTRODUCES_THAT = setOf('think believe say agree see show note conclude clear evident apparent obvious');
+
 /** "Because, it is fun", "I think that, we should". */
 function commaAfterConjunction(word) {
   const { next } = word;
   const joins =
     /^(because|although)$/.test(word.word) ||
-    (word.word === 'that' && /^(think|believe|say|agree)$/.test(word.prev.lemma));
+    (/^(think|believe)$/.test(word.word) && word.prev.word === 'i' && word.prev.prev.tag === 'EDGE') ||
+    (word.word === 'that' && INTRODUCES_THAT.has(word.prev.lemma));
   const stray = joins && next.tag === 'COMMA' && STARTS_SUBJECT.has(next.next.tag);
   return stray ? rewrite(word, next, word.text, 'punctuation.noComma', { word: word.word }) : undefined;
 }

@@ -3,6 +3,19 @@ import { patternRule } from '../patterns.js';
 /** Real words written for other real words, which no dictionary can catch. */
 export const confusedWords = patternRule({
   'spelling.confused': `
+    @EDGE [its] @ADV|@DEG @PART|@ADJ $end|that|to|for > it's
+    a|an|the @ADJ [affect] on > effect
+    !of [its] a|an|the > it's
+    @EDGE|@COMMA|@SUB [its] for|about|just|always|also > it's
+    @EDGE|@COMMA|@SUB [its] possible|important|clear|true|easy|hard|difficult|better !@N|@ADJ|@CONJ > it's
+    [your] in|on|at @DET > you're
+    higher|lower|bigger|smaller|larger|greater|stronger|older|younger|cheaper|fewer|rather [that] @NUM|@NAME|@DET|in|before > than
+    more|less [that] @NUM|half > than
+    @plural [where] @participle by|to|in|at > were
+    @SUBJ|@N|@V|to [posses] > possess
+    [fore] @DET|example|@OBJ > for
+    in|of|for|with|from|to [they] @N $end|@PREP|@CONJ > their
+    @PREP [you] own|life|future|family|job !@V > your
     [their] is|are|was|were|isn't|aren't > there
     [their] will|would|should|may|might be > there
     @PREP [there] own|@plural|life|job|work|time|money|family|future|daily > their
@@ -18,7 +31,7 @@ export const confusedWords = patternRule({
     @EDGE [lets] @INF|@V > let's
     $comparative [then] !@SUBJ|$end|@V|@MODAL|it|you|there > than
     more|less @ADJ [then] @DET|@N|@OBJ|@ING|@NAME|before|ever > than
-    ~be|~look|~become [to] @ADJ $end > too
+    ~be|~look|~seem|~become [to] @ADJ $end > too
     [to] much|many $end > too
     $comparative @N? [that] before|ever|others|usual > than
     @EDGE [its] @ADV? @PART|@ADJ that|to > it's
@@ -65,6 +78,15 @@ export const confusedWords = patternRule({
     than|with|from|to|help|for [other] $end > others
     [others] people|@plural !@PREP|@DET|@OBJ|@TO > other`,
   'spelling.oneWord': `
+    [every day] life|lives|activities|use $end|@PREP|@CONJ > everyday
+    [text books] > textbooks
+    [text book] > textbook
+    [life time] > lifetime
+    [any body] !@N|of > anybody
+    [no body] @V|@MODAL > nobody
+    @EDGE [over all] @SUBJ|it|there > overall
+    @EDGE [mean while] > meanwhile
+    [all though] > although
     [them selves|self] > themselves
     [him self] > himself
     [her self] !@N|@ADJ|-|esteem > herself
@@ -102,6 +124,11 @@ export const confusedWords = patternRule({
     [over all] @COMMA > overall
     @EDGE [may be] @SUBJ|it|you > maybe`,
   'spelling.twoWords': `
+    [upto] > up to
+    [atleast] > at least
+    [somethings] > some things
+    [eachother] > each other
+    [eventhough] > even though
     [everyday] $end|@PREP|@CONJ|@SUB|@SUBJ|@TO > every day
     it|this|that|there|he|she [maybe] @ADJ|a|an|the|@PART !@V > may be`,
 });

@@ -2,6 +2,7 @@ import { isWord, levelOf } from '../../english/dictionary.js';
 import { conjugate } from '../../english/inflect.js';
 import { oftenIs, readingAs } from '../../english/lexicon.js';
 import { setOf } from '../../english/lists.js';
+import { namesPerson } from '../../english/nouns.js';
 import { before, findBefore, isSure, isVerb } from '../../english/phrases.js';
 import { TAKES_TO } from '../../english/transitions.js';
 import { casedLike, insertBefore, remove, rewrite, swap } from '../edits.js';
@@ -128,12 +129,13 @@ function afterBe(verb) {
   const cleft = findBefore(be, ({ lemma, tag }) => LEADS_TO_BARE.has(lemma) || tag === 'REL').tag !== 'EDGE';
   if (cleft || verb.word === 'like' || readingAs(verb.word, 'ADJ')?.cost < 1.2 || !isSure(verb, 0.3)) return undefined;
   if (isForm(verb, 'participle')) return undefined;
-  if (verb.form === 'past') return put(verb, 'participle', 'afterBe');
+  if (verb.form === 'past')
+    return NEVER_PASSIVE.has(verb.lemma) ? withoutBe(be, verb, 'neverPassive') : put(verb, 'participle', 'afterBe');
   const active = ['DET', 'OBJ', 'N', 'NAME'].includes(verb.next.tag) || before(be).tag === 'SUBJ';
   if (STATES.has(verb.lemma) || NEVER_PASSIVE.has(verb.lemma) || verb.form === 'third')
     return withoutBe(be, verb, 'twoVerbs');
   if (verb.next.word === 'by' || !active) return put(verb, 'participle', 'afterBe');
-  return before(be).tag === 'SUBJ' ? withoutBe(be, verb, 'twoVerbs') : undefined;
+  return before(be).tag === 'SUBJ' || namesPerson(before(be)) ? withoutBe(be, verb, 'twoVerbs') : undefined;
 }
 
 export const helperRules = [afterHelper, modalWithTo, inQuestion, progressive, afterHave, afterBe];

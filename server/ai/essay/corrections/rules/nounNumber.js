@@ -43,6 +43,9 @@ function countsSeveral(token) {
 function afterSeveral(token) {
   const head = countsSeveral(token) && headAfter(token);
   if (!head || !isSingular(head) || head.next.tag === 'ING' || head.next.text === '-') return undefined;
+  // In "a two year gap" the number counts the years, and in "75 age" nothing.
+  if ((head !== token.next && TIME_NOUNS.has(token.next.lemma)) || head.word === 'age') return undefined;
+  if (token.word === 'both' && token.next.tag === 'ADJ' && token.next.next.tag === 'CONJ') return undefined;
   if (head.next.tag === 'CONJ' && (token.word === 'both' || head.next.next.tag === 'N')) return undefined;
   if (UNCOUNTABLE.has(head.lemma) && FOR_MASS.has(token.word)) {
     const word =
@@ -87,7 +90,7 @@ function afterOne(token) {
     const sure =
       (token.word === 'much' && !/er$|more/.test(token.next.word)) ||
       (token.word === 'this' && token.next === head) ||
-      /^(of|in|for|with)$/.test(token.prev.word);
+      (/^(of|in|for|with)$/.test(token.prev.word) && head.prev.tag !== 'N');
     return sure && isSure(token)
       ? swap(token, FOR_PLURAL.get(token.word), 'nounNumber.pluralWord', { noun: head.word })
       : undefined;

@@ -4,6 +4,8 @@ const PLACES = 'school|work|bed|university|college|church|@NAME';
 
 export const prepositions = patternRule({
   'preposition.partner': `
+    an|the|@ADJ increase|decrease|rise|decline [on] the number|amount|percentage > in
+    ~divide [in] @NUM > into
     ~depend|~rely|dependent [of|from|to|at] $object|@REL|@SUB > on
     ~concentrate|~focus [at|about|to] $object > on
     @V|@MODAL|to ~focus [in] $object > on
@@ -79,6 +81,8 @@ export const prepositions = patternRule({
     ~live [] @NAME !@N|@POS|@NAME > in
     a lot [] @plural|money|time|information > of`,
   'preposition.extra': `
+    ~go [for] shopping|swimming|fishing|camping|skiing|hiking|jogging !@N >
+    regarding|besides [to|of] @DET >
     @V|@MODAL|to|@SUBJ|@N ~discuss|~mention|~emphasize|~emphasise|~consider|~describe|~explain [about] !@NUM >
     ~go|~come|~return|~get|~arrive back? [to] home $end|@PREP|@CONJ|@ADV|@SUB|@TO >
     ~go|~come|~travel|~study|~live|~work [to|in] abroad|there|here|overseas $end|@PREP|@CONJ|@TO|@SUB|last|every >

@@ -69,6 +69,15 @@ export const usage = patternRule({
     [many of] people|students|children|countries|things > many
     [all of] people|students|children|countries|things > all`,
   'wordChoice.general': `
+    @EDGE|@COMMA [comparing] with|to > compared
+    [over than] @NUM > more than
+    in [generally] @COMMA > general
+    @NUM [hundreds] !of > hundred
+    @NUM [thousands] !of > thousand
+    @NUM [millions] !of > million
+    @NUM [billions] !of > billion
+    !@DET|@ADV|@DEG different [type] of > types
+    !@DET|@ADV|@DEG different [kind] of > kinds
     [a lots] of > a lot
     many|some|most|young|old|other|@EDGE [peoples] !of|@N|' > people
     many|some|most|young|old [persons] > people
@@ -89,6 +98,8 @@ export const usage = patternRule({
     he|she [have|has] @NUM years old > is
     i [have] @NUM years old > am`,
   'grammar.pronoun': `
+    =help|~allow|~give|~encourage|~force|~enable [they] to|a|an|the|$end > them
+    ~make|~let|~help [they] @base > them
     @EDGE [me] am|was|have|like|think > I
     with|for|to|about|from [i] $end > me
     with|for|to|about|from [they] $end|@PREP > them
@@ -103,6 +114,8 @@ export const usage = patternRule({
     @EDGE|@COMMA|@SUB there [have|has] many|several|two|three > are
     @EDGE|@COMMA|@SUB there [have|has] a|an !lot|few > is`,
   'grammar.general': `
+    [very] less|more|better|worse|bigger|higher|lower|easier > much
+    that|this|which|it [is mean|means] that|@SUBJ|@DET > means
     [a such] @N|@ADJ > such a
     ~be [gonna] > going to
     if|when|that|because|thank|@MODAL|@PREP [u] !-|. > you
