@@ -5,6 +5,7 @@ import { TRAITS, applyCorrections, countWords } from '#domain/essay/grading.js';
 import { essayGrade } from '#domain/records/essayGrade.js';
 import { isEnglish } from './english/isEnglish.js';
 import { gradeEssay } from './grade.js';
+import { readEssay } from './read.js';
 import { CLEAN, FAULTY } from './testing/essays.js';
 
 const ALL = Object.values({ ...CLEAN, ...FAULTY });
@@ -152,6 +153,16 @@ test('adding errors never raises a score', async () => {
     assert.ok((await scoreOf({ ...request, essay })) <= score, essay);
   });
   await fc.assert(property, { seed: 4, numRuns: Number(process.env.RUNS ?? 120) });
+});
+
+test('leaving the articles out of an overlong sentence does not improve its shape', async () => {
+  const essay = `The boy left the house, crossed the bridge, passed the bakery, greeted the owner, bought the bread, missed the bus,
+    climbed the hill, found the gate, opened the door, dropped the bag, took the seat and started the test.`;
+  const [whole, bare] = await Promise.all(
+    [essay, essay.replace(/(?<=ed) the /g, ' ')].map((text) => readEssay({ essay: text })),
+  );
+  assert.ok(whole.measures.shape < 1);
+  assert.equal(bare.measures.shape, whole.measures.shape);
 });
 
 test('whatever the text, each correction quotes it, none overlap, and the revision is their result', async () => {

@@ -4,8 +4,8 @@ import mean from 'lodash/mean.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { TRAIT_OF_KIND } from '#domain/essay/grading.js';
+import { contentWords } from '../english/contentWords.js';
 import { levelOf } from '../english/dictionary.js';
-import { wordsIn } from './padding.js';
 import { CLAUSE_OPENERS, LINKS, found } from './signposts.js';
 
 /*
@@ -52,11 +52,8 @@ export const richnessOf = ({ root }) =>
     ? 0.2
     : 0.7 * between(3, 10, root.length) + (levelOf(root) > 10 && root.length > 5 ? 0.3 : 0);
 
-function richness({ content, keywords }) {
-  const given = new Set(keywords.map(({ root }) => root));
-  const own = content.filter(({ root }) => !given.has(root));
-  return own.length ? between(0.15, 0.55, mean(own.map(richnessOf))) : 0;
-}
+/** The prompt's own words count too, or an essay could earn more under a prompt that it does not answer. */
+const richness = ({ content }) => (content.length ? between(0.15, 0.55, mean(content.map(richnessOf))) : 0);
 
 /** The share of different words in each stretch of the essay, which unlike the share in the whole does not fall with length. */
 function variety({ content }) {
@@ -74,8 +71,11 @@ function rateOf(pattern, { text, size }) {
   );
 }
 
+/** Counted from content words, so that leaving out an article cannot make a sentence less overlong. */
+const lengthOf = ({ tokens }) => contentWords(tokens).length * WORDS_PER_CONTENT_WORD;
+
 function shape({ sentences, paragraphs, wordRange, size }) {
-  const overrun = sumBy(sentences, (sentence) => Math.max(0, wordsIn([sentence]) - LONG_SENTENCE)) / size;
+  const overrun = sumBy(sentences, (sentence) => Math.max(0, lengthOf(sentence) - LONG_SENTENCE)) / size;
   // A range that allows a short answer must not mark down a longer one for being a single paragraph too.
   const expectsParagraphs = !wordRange || wordRange.min >= LONG_PARAGRAPH;
   const wall = expectsParagraphs && paragraphs === 1 ? between(LONG_PARAGRAPH, 2 * LONG_PARAGRAPH, size) : 0;
