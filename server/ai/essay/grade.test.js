@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import meanBy from 'lodash/meanBy.js';
+import { SAMPLE } from '#domain/essay/sample.js';
 import { TRAITS, applyCorrections, countWords } from '#domain/essay/grading.js';
 import { essayGrade } from '#domain/records/essayGrade.js';
 import { isEnglish } from './english/isEnglish.js';
@@ -153,6 +155,14 @@ test('adding errors never raises a score', async () => {
     assert.ok((await scoreOf({ ...request, essay })) <= score, essay);
   });
   await fc.assert(property, { seed: 4, numRuns: Number(process.env.RUNS ?? 120) });
+});
+
+test('the score is near the mean of the traits', async () => {
+  for (const request of [SAMPLE, ...Object.values({ ...CLEAN, ...FAULTY })]) {
+    const { score, traits } = await gradeEssay(request, 'en');
+    const middle = meanBy(Object.values(traits), 'score');
+    assert.ok(Math.abs(middle - score) <= 4, `${score} beside ${middle}: ${request.essay}`);
+  }
 });
 
 test('leaving the articles out of an overlong sentence does not improve its shape', async () => {

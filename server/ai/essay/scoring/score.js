@@ -36,28 +36,29 @@ const NO_FAULTS = { grammar: 0, vocabulary: 0, mechanics: 0 };
 
 const spoiltBy = (rate) => Math.exp(-0.16 * Math.sqrt(rate) - 0.04 * rate);
 
-/** Each trait from 0 to 1. All start from what the essay would score with no faults. */
-function traitShares(measures) {
-  const { development, richness, variety, linking, complexity, shape, faults } = measures;
-  const level = qualityOf({ ...measures, faults: NO_FAULTS }) / 100;
-  const upTo = (share) => clamp(share, 0, 0.98);
-  return {
-    task: upTo(0.5 * level + 0.5 * development + 0.05),
-    organisation: upTo(0.7 * level + 0.2 * linking + 0.25 * shape - 0.15),
-    vocabulary: upTo(0.6 * level + 0.3 * richness + 0.12 * variety + 0.02) * spoiltBy(faults.vocabulary / 2),
-    grammar: upTo(0.8 * level + 0.12 * complexity + 0.16) * spoiltBy(faults.grammar),
-    mechanics: upTo(0.7 * level + 0.4) * spoiltBy(faults.mechanics),
+/** The traits of the essay with its faults mended, from 0 to 1, around the `level` that it would then score. */
+function mendedTraits({ development, richness, variety, linking, complexity, shape }, level) {
+  const shares = {
+    task: 0.5 * level + 0.5 * development + 0.05,
+    organisation: 0.7 * level + 0.2 * linking + 0.25 * shape - 0.15,
+    vocabulary: 0.6 * level + 0.3 * richness + 0.12 * variety + 0.02,
+    grammar: 0.8 * level + 0.12 * complexity + 0.16,
+    mechanics: 0.7 * level + 0.4,
   };
+  const scale = level / mean(Object.values(shares));
+  return mapValues(shares, (share) => clamp(share * scale, 0, 0.98));
 }
 
-const PULL = 0.75;
+/** With this much of the score's loss falling on every trait, and the rest on those at fault, their mean is near the score. */
+const SHARED_LOSS = 0.7;
 
-/** Errors weigh on the score more than on any one trait, so the traits are drawn to it, but for those with no fault to show. */
-function aroundTheScore(measures) {
-  const shares = traitShares(measures);
-  const pull = Math.min(1, qualityOf(measures) / 100 / mean(Object.values(shares))) ** PULL;
-  const faultless = (trait) => trait !== 'vocabulary' && measures.faults[trait] === 0;
-  return mapValues(shares, (share, trait) => (faultless(trait) ? share : share * pull));
+/** Each trait from 0 to 1. Both factors fall with every fault, so no fault can raise a trait. */
+function traitShares(measures) {
+  const { grammar, vocabulary, mechanics } = measures.faults;
+  const ownFaults = { task: 0, organisation: 0, vocabulary: vocabulary / 2, grammar, mechanics };
+  const mended = qualityOf({ ...measures, faults: NO_FAULTS });
+  const kept = (qualityOf(measures) / mended) ** SHARED_LOSS;
+  return mapValues(mendedTraits(measures, mended / 100), (share, trait) => share * kept * spoiltBy(ownFaults[trait]));
 }
 
 /** How much of the score, and of each trait, is left after a notice. `share` is how much of the essay it is about. */
@@ -76,6 +77,6 @@ export function scoreOf(measures, notices) {
   const left = (name) => notices.reduce((all, { kind, share }) => all * (LEFT_AFTER[kind]?.(share)[name] ?? 1), 1);
   return {
     score: Math.round(qualityOf(measures) * left('score')),
-    traits: mapValues(aroundTheScore(measures), (share, trait) => Math.round(100 * share * left(trait))),
+    traits: mapValues(traitShares(measures), (share, trait) => Math.round(100 * share * left(trait))),
   };
 }
