@@ -47,6 +47,15 @@ test.describe('with some history', () => {
     await expect(shown(page, 'This week 2 h 35 min')).toBeVisible();
   });
 
+  test('a Home that was left open turns its days at midnight', async ({ page }) => {
+    await page.clock.install({ time: new Date('2026-03-02T23:58:00Z') });
+    await page.reload();
+    await expect(button(page, /Vectors.*Today/)).toBeVisible();
+    await page.clock.fastForward('05:00');
+    await expect(button(page, /Vectors.*Yesterday/)).toBeVisible();
+    await expect(page.getByTestId('today-total')).toHaveText('0 min');
+  });
+
   test('history is searched and filtered, with totals for each day and for the filter', async ({ page }) => {
     await button(page, 'All sessions').click();
     await expect(shown(page, '3 sessions · 2 h 5 min')).toBeVisible();

@@ -4,6 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import memoize from 'lodash/memoize.js';
 import { useLanguage } from '../stores/language';
 import { translator } from './i18n';
+import { useToday } from './useToday';
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -14,6 +15,8 @@ const STYLES = {
   dayOfOtherYear: { year: 'numeric', month: 'short', day: 'numeric' },
   long: { year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' },
 };
+
+const dayBefore = memoize((day) => addDays(day, -1));
 
 const formats = memoize((language) => {
   const t = translator(language);
@@ -35,7 +38,7 @@ const formats = memoize((language) => {
     day(day) {
       const today = dayOf(Date.now());
       if (day === today) return t('common.today');
-      if (day === addDays(today, -1)) return t('common.yesterday');
+      if (day === dayBefore(today)) return t('common.yesterday');
       return ofDay(day.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayOfOtherYear')(day);
     },
     shortDay: ofDay('short'),
@@ -46,4 +49,8 @@ const formats = memoize((language) => {
   };
 });
 
-export const useFormat = () => formats(useLanguage());
+export function useFormat() {
+  // "Today" turns into "Yesterday" at midnight.
+  useToday();
+  return formats(useLanguage());
+}

@@ -1,12 +1,16 @@
 import { dayOf } from '#domain/dates.js';
 import { tickChange } from '#domain/followUps.js';
+import { memo } from 'react';
 import { haptics } from '../../device/haptics';
 import { records } from '../../stores/records';
 import { Icon, IconButton, Row, toast, trySaving, useFormat, useT } from '../../ui';
 import { useSubjectName, useSubjects } from '../subjects';
 
+// The list is worked out anew at each save, and most of it stays as it was.
+const sameRow = ({ followUp: a }, { followUp: b }) => a.key === b.key && a.session === b.session && a.step === b.step;
+
 /** A tap ticks it off. With `onStart` it also has a button that starts its session's subject and mode. */
-export function FollowUpRow({ followUp, onStart }) {
+export const FollowUpRow = memo(function FollowUpRow({ followUp, onStart }) {
   const t = useT();
   const format = useFormat();
   const subjects = useSubjects();
@@ -42,4 +46,4 @@ export function FollowUpRow({ followUp, onStart }) {
       }
     />
   );
-}
+}, sameRow);

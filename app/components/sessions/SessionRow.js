@@ -1,10 +1,11 @@
 import { dayOf } from '#domain/dates.js';
+import { memo } from 'react';
 import { Row, useFormat, useT } from '../../ui';
 import { SubjectDot, useSubjectName, useSubjects } from '../subjects';
 import { RejectedMark } from '../sync';
 
 /** A session in a list. It opens the session unless it has an `onPress`. `dated` adds the day to its time. */
-export function SessionRow({ session, dated, onPress, active }) {
+export const SessionRow = memo(function SessionRow({ session, dated, onPress, active }) {
   const t = useT();
   const format = useFormat();
   const nameOf = useSubjectName();
@@ -31,4 +32,4 @@ export function SessionRow({ session, dated, onPress, active }) {
       <RejectedMark record={session} />
     </Row>
   );
-}
+});
