@@ -151,9 +151,11 @@ test.describe('with some history', () => {
     await button(page, 'Merge into another subject').click();
     await button(page, 'Reading').click();
     await button(page, 'Merge').click();
+    await button(page, 'Dismiss message').click();
     await expect(button(page, 'Algebra')).toBeHidden();
     await button(page, 'Reading').click();
     await button(page, 'Archive').click();
+    await button(page, 'Dismiss message').click();
     await expect(page.getByRole('heading', { name: 'Archived' })).toBeVisible();
     await button(page, 'Reading').click();
     await button(page, 'Sessions').click();

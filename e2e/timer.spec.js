@@ -81,6 +81,7 @@ test.describe('with a subject', () => {
     await page.getByRole('tab', { name: 'Settings' }).click();
     await wait(22);
     await expect(page).toHaveTitle('40:00 · Settings · Reading Timer');
+    await page.reload();
     await button(page, 'Math · Studying. Open the timer').click();
     await expect(face(page)).toHaveText('40:00');
   });

@@ -16,7 +16,8 @@ export function TimerBar({ upright }) {
   const phase = useTimer(phaseOf);
   const subjectId = useDeviceValue(storedTimer, (timer) => timer.subjectId);
   const { name } = useSubjects().of(subjectId);
-  if (SHOW_IT_THEMSELVES.includes(useCurrentPath()) || phase === 'idle') return null;
+  const path = useCurrentPath();
+  if (!path || SHOW_IT_THEMSELVES.includes(path) || phase === 'idle') return null;
 
   const words = [name, t(`timer.phases.${phase}`)].filter(Boolean).join(' · ');
   const stopped = phase === 'stopped';
