@@ -47,10 +47,13 @@ async function sitByTheFire(page) {
   await press(page, 'Start');
   await press(page, 'I started earlier');
   await press(page, 'Add');
+  await page.getByTestId('campfire').evaluate((fire) => fire.scrollIntoView({ block: 'end' }));
 }
 
 try {
-  const [essay] = await pull(demo.student, 'essayGrade');
+  const [essay] = (await pull(demo.student, 'essayGrade')).sort((a, b) =>
+    b.data.createdAt.localeCompare(a.data.createdAt),
+  );
   await sideBySide('phones.png', 700, [
     await shoot('/'),
     await shoot('/timer', { colorScheme: 'dark', then: sitByTheFire }),
@@ -59,7 +62,10 @@ try {
     await shoot(`/tools/essay/history/${essay.id}`),
   ]);
   await sideBySide('tablets.png', 620, [
-    await shoot('/sessions', { viewport: TABLET, then: (page) => page.getByText('The Secret Garden').first().click() }),
+    await shoot('/sessions', {
+      viewport: TABLET,
+      then: (page) => page.getByRole('button', { name: 'The Secret Garden' }).first().click(),
+    }),
     await shoot('/stats/radar', { viewport: TABLET, colorScheme: 'dark', settings: { language: 'ja' } }),
   ]);
 } finally {
