@@ -44,6 +44,8 @@ const loggable = (error) => ({
 export function sendError(error, request, reply) {
   const { statusCode, code, message, details } = toApiError(error, request);
   if (statusCode >= 500) request.log.error({ route: request.routeOptions.url, fault: loggable(error) }, code);
+  // Fastify would hang up on a client that is still sending, which then never reads why. Node discards the rest.
+  if (statusCode === 413) reply.removeHeader('connection');
   if (details.retryAfter) reply.header('Retry-After', details.retryAfter);
   return reply.code(statusCode).send({ error: { code, message, ...details } });
 }

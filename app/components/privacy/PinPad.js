@@ -1,6 +1,6 @@
 import { PIN_LENGTH } from '#domain/journal/pin.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { onKeyPress } from '../../device/keys';
 import { IconButton, Inline, Stack, Tap, Text, useColors, useInsetColor, useT } from '../../ui';
@@ -26,7 +26,8 @@ export function PinPad({ title, message, problem, disabled, onEnter }) {
   }
 
   const hear = useEffectEvent(press);
-  useEffect(() => (onScreen ? onKeyPress((key) => hear(key)) : undefined), [onScreen]);
+  // Before the pad is drawn, or a quick first digit would be missed.
+  useLayoutEffect(() => (onScreen ? onKeyPress((key) => hear(key)) : undefined), [onScreen]);
 
   function drawKey(key) {
     if (!key) return <View key="gap" style={styles.key} />;
