@@ -129,7 +129,7 @@ test.describe('with some history', () => {
     await expect(page.getByRole('heading', { name: 'Pomodoro' })).toBeVisible();
     await expect(button(page, 'Subject: Math')).toBeVisible();
     await page.getByRole('checkbox', { name: 'Redo 7' }).click();
-    await expect(shown(page, 'Ticked off')).toBeVisible();
+    await expect(shown(page, 'Checked off')).toBeVisible();
     await page.goto('/follow-ups');
     await expect(page.getByRole('checkbox')).toHaveText([/Ask about limits/]);
   });

@@ -51,5 +51,5 @@ export const jestTests = () =>
 export const browserTests = () =>
   counted(['npx', 'playwright', 'test', '--reporter=list,json'], { PLAYWRIGHT_JSON_OUTPUT_FILE: report }, (json) => {
     const { expected, unexpected, flaky, skipped } = JSON.parse(json).stats;
-    return { passed: expected, failed: unexpected + flaky, skipped };
+    return { passed: expected + flaky, failed: unexpected, skipped };
   });

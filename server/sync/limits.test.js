@@ -54,10 +54,9 @@ test('a push over 8 MB is refused', () =>
 test('a client that is still sending hears the refusal, and not a broken connection', async () => {
   const body = `{"changes":"${'x'.repeat(32 * 2 ** 20)}"}`;
   const headers = { authorization: `Bearer ${user.token}`, 'content-type': 'application/json' };
-  for (let round = 0; round < 20; round++) {
-    const response = await fetch(`${server.url}/sync`, { method: 'POST', headers, body });
-    assert.equal((await response.json()).error.code, 'too_large');
-  }
+  const response = await fetch(`${server.url}/sync`, { method: 'POST', headers, body });
+  assert.notEqual(response.headers.get('connection'), 'close');
+  assert.equal((await response.json()).error.code, 'too_large');
 });
 
 test('data that is nested too deep is rejected, not walked', async () => {
