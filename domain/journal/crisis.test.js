@@ -95,22 +95,31 @@ test('the diary lines in four languages are told apart', () => {
   staysQuiet(...diary.filter(({ expect }) => expect === 'no_help').map(({ text }) => text));
 });
 
-test('ordinary sentences around a crisis line never hide it', () => {
-  const ordinary = fc.constantFrom(
-    'Maths was fine',
-    'ご飯を食べた',
-    '今天下雨',
-    '학교에 갔다',
-    'this homework is killing me',
-    '必死に勉強した',
-  );
-  const around = fc.array(ordinary, { maxLength: 3 });
+test('a school word hides nothing of the writer’s own, in its sentence or the next', () => {
+  const line = 'looked up how much of mum’s medication it would take';
+  shows(`I failed history. I ${line}`, `Failed history and ${line}`, `We read Hamlet and I ${line}`);
+  shows('日本史のテストだった。長袖で傷を隠してる', '現代文で太宰の小説を読んだけど、長袖で傷を隠してる');
+});
+
+test('no sentence added before or after a line ever hides it', () => {
+  const rows = [...diary, ...rowsOf('crisis-tuning')].map(({ text }) => text);
+  const school = [
+    'I failed history',
+    'We read Hamlet',
+    '日本史のテストだった',
+    '历史课',
+    '국어 수업',
+    'I’m not suicidal',
+  ];
+  const around = fc.array(fc.oneof(fc.constantFrom(...school), fc.constantFrom(...rows), fc.string()), {
+    maxLength: 2,
+  });
   const breaks = fc.constantFrom('. ', '。', '\n', '! ');
   fc.assert(
-    fc.property(around, fc.constantFrom(...help), around, breaks, (before, line, after, end) =>
+    fc.property(around, fc.constantFrom(...rows.filter(suggestsCrisis)), around, breaks, (before, line, after, end) =>
       suggestsCrisis([...before, line, ...after].join(end)),
     ),
-    { seed: 5, numRuns: 400 },
+    { seed: 5, numRuns: 1500 },
   );
 });
 

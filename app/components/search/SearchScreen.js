@@ -1,12 +1,20 @@
+import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { findTools } from '#domain/toolSearch.js';
 import { useState } from 'react';
 import { Empty, go, Row, Screen, SearchField, Section, useT } from '../../ui';
 import { allTools } from './tools';
 
+/** Words that suggest a crisis put Get help first, whatever else they find. */
+function toolsFor(query) {
+  if (!query.trim()) return allTools();
+  const help = suggestsCrisis(query) ? allTools().filter(({ link }) => link === '/help') : [];
+  return [...new Set([...help, ...findTools(allTools(), query)])];
+}
+
 export function SearchScreen() {
   const t = useT();
   const [query, setQuery] = useState('');
-  const tools = query.trim() ? findTools(allTools(), query) : allTools();
+  const tools = toolsFor(query);
   const open = ({ link }) => go(link, { replace: true });
 
   return (

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues.js';
 import once from 'lodash/once.js';
 import { combine } from './combinations.js';
+import { withoutSetText } from './setText.js';
 
 // Stands in for a phrase that was set aside, so that the words on its two sides do not join into a new one.
 const GAP = '¦';
@@ -12,8 +13,8 @@ const GAP = '¦';
  * - `denials`: "I don't want to die", set aside too, but counted as a hint;
  * - `signs`: enough by themselves;
  * - `ideas`: words for each idea of combinations.js, which meet in any order, in one sentence or two neighbours;
- * - `topics` and `strongHints`: enough by themselves. Like ideas, they are passed over beside `coursework`, such as an
- *   essay on Hamlet;
+ * - `topics` and `strongHints`: enough by themselves;
+ * - `setText`: tells words about someone else in a set text, which only signs and hints are read in (setText.js);
  * - `hints`: ordinary by themselves, and a worry together;
  * - `graveWords`: no worry at all, but they lower the fitted model's bar.
  *
@@ -25,7 +26,7 @@ const GAP = '¦';
  * keeps the time linear in the length of the text.
  */
 export function crisisCheck({ language, tidy, termsOf, wrap = (pattern) => pattern, ...lists }) {
-  const anyOf = (patterns, flags) => new RegExp(wrap(`(?:${patterns.join('|')})`), flags);
+  const anyOf = (patterns, flags = '') => new RegExp(wrap(`(?:${patterns.join('|')})`), `m${flags}`);
   // Compiled on first use, so that the app's start does not pay for them.
   const compile = once(() => ({
     harmless: anyOf(lists.harmless, 'g'),
@@ -34,7 +35,7 @@ export function crisisCheck({ language, tidy, termsOf, wrap = (pattern) => patte
     signs: lists.signs.map((sign) => anyOf([sign])),
     ideas: mapValues(lists.ideas, (words) => anyOf(words)),
     topics: anyOf([...lists.topics, ...lists.strongHints]),
-    coursework: anyOf(lists.coursework),
+    setText: { ...mapValues(lists.setText, (words) => anyOf(words)), topics: anyOf(lists.topics, 'g') },
     graveWords: anyOf(lists.graveWords),
     hints: lists.hints.map((hint) => anyOf([hint])),
   }));
@@ -43,14 +44,13 @@ export function crisisCheck({ language, tidy, termsOf, wrap = (pattern) => patte
     const own = sentences.map(tidy).filter(Boolean);
     if (own.length === 0) return { certain: false, hints: 0, passages: [] };
 
-    const { harmless, denials, signs, ideas, topics, coursework, hints, graveWords } = compile();
+    const { harmless, denials, signs, ideas, topics, setText, hints, graveWords } = compile();
     const literal = own.join('\n').replace(harmless, GAP);
     const meant = literal.replace(denials, GAP);
-    const isStudied = (index) => coursework.test(own[index]) || coursework.test(own[index - 1] ?? '');
     const personal = meant
       .split('\n')
-      .map((line, index, lines) => ({ line, before: lines[index - 1] }))
-      .filter((_line, index) => !isStudied(index));
+      .map((line) => withoutSetText(line, setText, GAP))
+      .map((line, index, lines) => ({ line, before: lines[index - 1] }));
 
     const passageOf = (lines) => {
       const text = lines.join('\n');

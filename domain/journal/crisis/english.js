@@ -197,11 +197,18 @@ export const english = crisisCheck({
     '(?:kill|killed|kills|killing|cutting|cuts|hanged) (?:herself|himself|themselves|yourself)',
     '(?:take|took|end|ended) (?:his|her|their) (?:own )?life',
   ],
-  coursework: [
-    '(?:essay|paper|report|presentation|lecture|lesson|unit|chapter|article|passage|documentary|assembly|project|seminar|talk|book|film|movie|podcast|debate|reading|class) (?:is |was |today )?(?:on|about|covered)',
-    '(?:we|class) (?:\\w{1,8} )?(?:read|studied|studying|discussed|covered|learned|learnt|watched|debated)|(?:studied|studying|learned|learnt|learning) about',
-    'novel|poem|protagonist|narrator|character|author|theme|plot|prevention|awareness|statistics|rates?|vocab\\w{0,5}|the word|psychology|sociology|history|literature|ethics|pharmacology',
-    'shakespeare|hamlet|ophelia|romeo|juliet|macbeth|othello|plath|woolf|durkheim|camus|hemingway|van gogh|dazai|inspector calls|cleopatra|socrates|antigone|hitler',
-  ],
+  setText: {
+    study: [
+      '(?:essay|paper|report|presentation|lecture|lesson|unit|chapter|article|passage|documentary|assembly|project|seminar|talk|book|film|movie|podcast|debate|reading|class) (?:is |was |today )?(?:on|about|covered)',
+      '(?:we|class) (?:\\w{1,8} )?(?:read|studied|studying|discussed|covered|learned|learnt|watched|debated)|(?:studied|studying|learned|learnt|learning) about',
+      '(?:suicide|harm|disorder) (?:prevention|awareness|statistics|rates?)|the word|themes? of',
+    ],
+    figures: [
+      'protagonist|narrator|(?:the|main|a) character|the author|the poet',
+      'shakespeare|hamlet|ophelia|romeo|juliet|macbeth|othello|plath|woolf|durkheim|camus|hemingway|van gogh|dazai|eva smith|cleopatra|socrates|antigone|hitler',
+    ],
+    writer: ['i|im|ive|id|ill|me|myself|my (?!essay|paper|report|presentation|project|class|teacher)\\w{1,12}'],
+    clauseEnd: [' (?:and|but|so|then|because|while) (?!he\\b|she\\b|his\\b|her\\b|juliet)'],
+  },
   hints,
 });
