@@ -11,14 +11,20 @@ const features = existsSync('app/components') ? readdirSync('app/components') : 
 const zones = [
   ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) })),
   ...features.map((name) => ({
-    target: [`./app/components/!(${name})/**`, './app/tabs/**'],
+    target: `./app/components/!(${name})/**`,
     from: `./app/components/${name}`,
     except: ['./index.js'],
     message: 'Use another feature through its index.js.',
   })),
+  ...features.map((name) => ({
+    target: './app/tabs/**',
+    from: `./app/components/${name}`,
+    except: ['./index.js', './screens.js'],
+  })),
   { target: './domain', from: ['./app', './server'] },
   { target: './app', from: './server' },
   { target: './server', from: './app' },
+  { target: './fitting', from: ['./bench', './scripts'] },
 ];
 
 // Node and Chromium have these and Hermes does not, so no test would notice them.
@@ -55,7 +61,7 @@ export default [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-unresolved': ['error', { ignore: ['^[^.#]'] }],
+      'import/no-unresolved': ['error', { commonjs: true, ignore: ['^[^.#]'] }],
     },
   },
   { ignores: ['app/**', 'domain/**'], languageOptions: { globals: globals.node } },
@@ -67,7 +73,7 @@ export default [
     plugins: { react, 'react-hooks': hooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], process: 'readonly', __DEV__: 'readonly' },
+      globals: { ...globals['shared-node-browser'], process: 'readonly', require: 'readonly', __DEV__: 'readonly' },
     },
     rules: {
       'react/jsx-key': 'error',

@@ -10,7 +10,6 @@ import { useAccountKey } from './stores/account';
 import { loadDeviceValues } from './stores/deviceValues';
 import { useLanguage } from './stores/language';
 import { Navigation } from './tabs/Navigation';
-import { SIGNED_IN, SIGNED_OUT } from './tabs/table';
 import { FaultBoundary } from './ui/FaultBoundary';
 import { UiProvider } from './ui/UiProvider';
 
@@ -34,7 +33,7 @@ function Workspace({ signedIn }) {
   return (
     <QueryClientProvider client={queries}>
       <UiProvider>
-        <Navigation tabs={signedIn ? SIGNED_IN : SIGNED_OUT} />
+        <Navigation signedIn={signedIn} />
       </UiProvider>
     </QueryClientProvider>
   );

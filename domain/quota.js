@@ -4,11 +4,19 @@ const QUESTIONS_PER_CREDIT = 5;
 /** What the local `Billing` gives in place of a store's receipt. */
 export const TEST_RECEIPT = 'test-purchase';
 
-/** What a call costs, in credits, by its path under /ai. */
-export function costOf(path, input) {
-  if (path === 'essay') return 2;
-  if (path === 'questions') return input?.count > QUESTIONS_PER_CREDIT ? 2 : 1;
-  return 1;
+// The app shows a price on its button, offline too, and the server charges it.
+const PRICES = {
+  essay: () => 2,
+  organize: () => 1,
+  questions: (input) => (input?.count > QUESTIONS_PER_CREDIT ? 2 : 1),
+  reflect: () => 1,
+  'weekly-report': () => 1,
+};
+
+/** What a call of an AI task costs, in credits. */
+export function costOf(task, input) {
+  if (!Object.hasOwn(PRICES, task)) throw new Error(`The AI task "${task}" has no price.`);
+  return PRICES[task](input);
 }
 
 // A month is `{used, adBonus, adUsed}`. Ad credits are counted apart, since the limit falls below `used` when a

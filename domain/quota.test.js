@@ -27,3 +27,5 @@ test('whatever the tier does, an ad adds exactly 1 and a charge takes exactly it
   };
   fc.assert(fc.property(fc.array(step, { maxLength: 60, size: 'max' }), holds), { seed: 1 });
 });
+
+test('a task with no price is an error, not one credit', () => assert.throws(() => costOf('poem'), /no price/));

@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { button, expect, shown, test } from './support/index.js';
+import { screensOnTheWeb } from './support/screens.js';
 
-const INDEX = JSON.parse(readFileSync('app/components/search/tools.json', 'utf8'));
+const LINKS = screensOnTheWeb(true).flatMap(({ search, path }) => (search ? path : []));
 
-test('acceptance 11: "radar" finds Stats › Radar, which opens the radar tab', async ({ page }) => {
+test('"radar" finds Stats › Radar, which opens the radar tab', async ({ page }) => {
   await page.goto('/');
   await button(page, 'Find a tool').click();
   await page.getByRole('searchbox').fill('xylophone');
@@ -17,12 +17,11 @@ test('acceptance 11: "radar" finds Stats › Radar, which opens the radar tab', 
 
 test('every entry leads to its screen', async ({ page }) => {
   test.slow();
-  const onTheWeb = INDEX.filter(({ id }) => id !== 'focusLock');
   await page.goto('/');
-  for (const [index, { link }] of onTheWeb.entries()) {
+  for (const [index, link] of LINKS.entries()) {
     await button(page, 'Find a tool').click();
     const results = page.getByRole('main').getByRole('button');
-    await expect(results).toHaveCount(onTheWeb.length);
+    await expect(results).toHaveCount(LINKS.length);
     await results.nth(index).click();
     await expect(page).toHaveURL(link);
     await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(/Find a tool|^Home$|^$/);

@@ -13,6 +13,7 @@ const SOURCES = [
   'domain',
   'public',
   'app.json',
+  'app.config.js',
   'metro.config.cjs',
   'package-lock.json',
   import.meta.filename,

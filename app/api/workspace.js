@@ -1,4 +1,4 @@
-import { takeTurns } from '#domain/turns.js';
+import pLimit from 'p-limit';
 import { forgetSharedFiles } from '../device/files';
 import { eraseRecordStorage, openRecordStorage } from '../device/recordStorage';
 import { currentAccountKey } from '../stores/account';
@@ -9,7 +9,7 @@ import { startSync } from './sync';
 let open = null;
 
 // Opening and closing take turns, so that a quick change of account cannot leave the wrong one open.
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 
 async function close() {
   forgetSharedFiles();

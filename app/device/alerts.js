@@ -1,10 +1,10 @@
-import { takeTurns } from '#domain/turns.js';
+import pLimit from 'p-limit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const CHANNEL = 'timer';
 // Out of order, a quick start and pause would leave the start's alert standing.
-const inTurn = takeTurns();
+const inTurn = pLimit(1);
 const { DATE, DAILY } = Notifications.SchedulableTriggerInputTypes;
 
 /** From Android 12 exact alarms need a switch in system settings, which expo-notifications cannot read. */

@@ -1,9 +1,9 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from '#domain/languages.js';
 import { getLocales } from 'expo-localization';
 import { settings, useSetting } from './settings';
 
-export const LANGUAGES = ['en', 'ja'];
-
-const systemLanguage = getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';
+const systemLanguage =
+  getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? DEFAULT_LANGUAGE;
 
 export const currentLanguage = () => settings.get().language ?? systemLanguage;
 export const useLanguage = () => useSetting('language') ?? systemLanguage;

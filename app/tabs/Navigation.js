@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useFocusLockNotice } from '../components/focusLock';
 import { TimerKeeper } from '../components/timer';
 import { describePage } from '../device/page';
@@ -8,15 +9,16 @@ import { useColors, useLayout, useT } from '../ui';
 import { createLinking, navigationRef } from '../ui/links';
 import { navigationTheme } from '../ui/theme';
 import { TabBar } from './TabBar';
+import { tabsFor } from './table';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
-export function Navigation({ tabs }) {
+export function Navigation({ signedIn }) {
   const t = useT();
   const colors = useColors();
   const { rail } = useLayout();
-  const signedIn = tabs.length > 1;
+  const tabs = useMemo(() => tabsFor({ signedIn, platform: Platform.OS }), [signedIn]);
   useFocusLockNotice();
   const linking = useMemo(() => createLinking(tabs), [tabs]);
   const theme = useMemo(() => navigationTheme(colors), [colors]);

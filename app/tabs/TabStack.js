@@ -15,7 +15,8 @@ const identity = (path) => {
   return ({ params }) => names.map((name) => params?.[name]).join('/') || undefined;
 };
 
-function Routed({ info, screen: Screen, ...props }) {
+function Routed({ info, load, ...props }) {
+  const Screen = load();
   return (
     <RouteInfo value={info}>
       <FaultBoundary>
@@ -30,13 +31,13 @@ export function TabStack({ tab, tabs }) {
   const t = useT();
   const screens = useMemo(
     () =>
-      [tab.routes[0], ...tabs.flatMap(({ routes }) => routes.slice(1))].map(({ path, title, screen }, index) => {
+      [tab.screens[0], ...tabs.flatMap((each) => each.screens.slice(1))].map(({ path, title, load }, index) => {
         const info = { title, root: index === 0, tabs: tabs.length > 1 };
         return {
           path,
           title,
           getId: identity(path),
-          draw: (props) => <Routed info={info} screen={screen} {...props} />,
+          draw: (props) => <Routed info={info} load={load} {...props} />,
         };
       }),
     [tab, tabs],

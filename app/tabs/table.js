@@ -1,35 +1,49 @@
-import account from './routes/account';
-import ai from './routes/ai';
-import companion from './routes/companion';
-import essay from './routes/essay';
-import focusLock from './routes/focusLock';
-import help from './routes/help';
-import home from './routes/home';
-import journal from './routes/journal';
-import plans from './routes/plans';
-import privacy from './routes/privacy';
-import questions from './routes/questions';
-import review from './routes/review';
-import search from './routes/search';
-import sessions from './routes/sessions';
-import settings from './routes/settings';
-import stats from './routes/stats';
-import subjects from './routes/subjects';
-import subscription from './routes/subscription';
-import timer from './routes/timer';
-import transfer from './routes/transfer';
-import vocabulary from './routes/vocabulary';
-import weeklyReport from './routes/weeklyReport';
+import account from '../components/account/screens.js';
+import ai from '../components/ai/screens.js';
+import companion from '../components/companion/screens.js';
+import essay from '../components/essay/screens.js';
+import focusLock from '../components/focusLock/screens.js';
+import help from '../components/help/screens.js';
+import home from '../components/home/screens.js';
+import journal from '../components/journal/screens.js';
+import plans from '../components/plans/screens.js';
+import privacy from '../components/privacy/screens.js';
+import questions from '../components/questions/screens.js';
+import review from '../components/review/screens.js';
+import search from '../components/search/screens.js';
+import sessions from '../components/sessions/screens.js';
+import settings from '../components/settings/screens.js';
+import stats from '../components/stats/screens.js';
+import subjects from '../components/subjects/screens.js';
+import subscription from '../components/subscription/screens.js';
+import timer from '../components/timer/screens.js';
+import transfer from '../components/transfer/screens.js';
+import vocabulary from '../components/vocabulary/screens.js';
+import weeklyReport from '../components/weeklyReport/screens.js';
 
-const tab = (name, icon, ...routes) => ({ name, icon, routes: routes.flat() });
+const tab = (name, icon, ...screens) => ({ name, icon, screens: screens.flat() });
 
-/** A route is `{path, title, screen}`, where `title` is a key of the locale files. A tab opens on its first. */
-export const SIGNED_IN = [
+const TABS = [
   tab('home', 'home', home, timer, sessions, search, plans, vocabulary, review),
   tab('stats', 'stats-chart', stats),
   tab('companion', 'chatbubble-ellipses', journal, companion, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),
-  tab('settings', 'settings', settings, subjects, transfer, subscription, privacy, focusLock),
+  tab('settings', 'settings', settings, subjects, transfer, subscription, privacy, focusLock, account),
 ];
 
-export const SIGNED_OUT = [tab('account', 'person', account)];
+/**
+ * The tabs as `{name, icon, screens}`. Each opens on its first screen. A feature's screens.js lists its own as:
+ * - `path`: the link, such as `/sessions/:id`;
+ * - `title`: a key of the locale files;
+ * - `load()`: the component, so that its code runs only once it is opened, and Node can read this table;
+ * - `search`, optional: Find a tool lists it, by its title and the words at `search.keywords.<search>`;
+ * - `records`, optional: the type of record that each `:param` names;
+ * - `views`, optional: `{path, title, search}` for each part of the screen that has a link of its own;
+ * - `signedOut` and `platform`, optional: it is shown only before sign-in, or only there.
+ */
+export function tabsFor({ signedIn, platform }) {
+  const isShown = (screen) => !screen.signedOut === signedIn && (screen.platform ?? platform) === platform;
+  return TABS.map((each) => ({ ...each, screens: each.screens.filter(isShown) })).filter(
+    ({ screens }) => screens.length,
+  );
+}

@@ -6,7 +6,6 @@ import { account } from '../stores/account';
 import { loadDeviceValues } from '../stores/deviceValues';
 import { openTestRecords } from '../stores/records/testing';
 import { Navigation } from '../tabs/Navigation';
-import { SIGNED_IN, SIGNED_OUT } from '../tabs/table';
 import { go } from '../ui';
 import { UiProvider } from '../ui/UiProvider';
 
@@ -29,7 +28,7 @@ export async function renderApp(link) {
     <SafeAreaProvider>
       <QueryClientProvider client={queries}>
         <UiProvider>
-          <Navigation tabs={account.get().user ? SIGNED_IN : SIGNED_OUT} />
+          <Navigation signedIn={Boolean(account.get().user)} />
         </UiProvider>
       </QueryClientProvider>
     </SafeAreaProvider>,

@@ -34,6 +34,8 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(async () => {}),
   dismissNotificationAsync: jest.fn(async () => {}),
 }));
+// Only Metro has `require.context`.
+jest.mock('../ui/strings', () => ({ stringsOf: (language) => require(`../../assets/locales/${language}.json`) }));
 // Ionicons draws nothing until its font has loaded, and would update outside `act`.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

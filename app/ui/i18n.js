@@ -1,14 +1,15 @@
-import { I18n } from 'i18n-js';
+import { DEFAULT_LANGUAGE } from '#domain/languages.js';
+import { I18n, useMakePlural as pluralsBy } from 'i18n-js';
 import memoize from 'lodash/memoize.js';
-import en from '../../assets/locales/en.json';
-import ja from '../../assets/locales/ja.json';
+import * as pluralRules from 'make-plural/plurals';
 import { currentLanguage, useLanguage } from '../stores/language';
+import { stringsOf } from './strings';
 
-const i18n = new I18n({ en, ja }, { defaultLocale: 'en' });
-// Japanese has one form for every count.
-i18n.pluralization.register('ja', (_, count) => (count === 0 ? ['zero', 'other'] : ['other']));
-
-export const translator = memoize((locale) => (key, values) => i18n.t(key, { ...values, locale }));
+export const translator = memoize((locale) => {
+  const i18n = new I18n({ [locale]: stringsOf(locale) }, { locale, defaultLocale: DEFAULT_LANGUAGE });
+  i18n.pluralization.register(locale, pluralsBy({ pluralizer: pluralRules[locale] }));
+  return (key, values) => i18n.t(key, values);
+});
 
 /** `t('timer.round', {count})`, for components: they redraw when the language changes. */
 export const useT = () => translator(useLanguage());

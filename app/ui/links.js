@@ -12,23 +12,28 @@ import { useSyncExternalStore } from 'react';
 export const navigationRef = createNavigationContainerRef();
 
 let resolve;
+let linkedTabs;
+
+/** The tabs and screens that links lead to just now. */
+export const currentTabs = () => linkedTabs;
 
 /**
- * React Navigation's `linking` for `[{name, routes}]`, where a tab's first route is its root and a route is named by
+ * React Navigation's `linking` for `[{name, screens}]`, where a tab's first screen is its root and a route is named by
  * its path. Every stack can show every screen, so a link opens in the tab that the student is in and Back returns to
  * where they were. Only a reload, or a link from outside, opens a screen in the tab that it belongs to.
  */
 export function createLinking(tabs) {
-  const routes = tabs.flatMap((tab) => tab.routes.map(({ path }) => ({ path, tab })));
+  const routes = tabs.flatMap((tab) => tab.screens.map(({ path }) => ({ path, tab })));
   const config = { screens: Object.fromEntries(routes.map(({ path }) => [path, path.slice(1)])) };
 
   const locate = (link) => {
-    const { name, params } = getStateFromPath(link, config)?.routes[0] ?? tabs[0].routes[0];
+    const { name, params } = getStateFromPath(link, config)?.routes[0] ?? tabs[0].screens[0];
     const { path, tab } = routes.find((route) => route.path === name) ?? routes[0];
-    return { screen: { name: path, params }, tab: tab.name, root: tab.routes[0].path };
+    return { screen: { name: path, params }, tab: tab.name, root: tab.screens[0].path };
   };
 
   resolve = locate;
+  linkedTabs = tabs;
   return {
     prefixes: [createURL('/')],
     getStateFromPath(link) {
@@ -40,7 +45,7 @@ export function createLinking(tabs) {
       const { name, params } = findFocusedRoute(state);
       const tab = tabs.find((candidate) => candidate.name === name);
       // A tab that has not drawn its stack yet is itself the focused route.
-      const screen = tab ? { name: params?.screen ?? tab.routes[0].path, params: params?.params } : { name, params };
+      const screen = tab ? { name: params?.screen ?? tab.screens[0].path, params: params?.params } : { name, params };
       return getPathFromState({ routes: [screen] }, config);
     },
   };

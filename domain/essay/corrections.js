@@ -1,13 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
 import { derivedId } from '../ids.js';
+import { sentenceEnds } from '../sentences.js';
 
 export const CHOICES = ['accepted', 'dismissed'];
 
 export const choicesId = (gradeId) => derivedId('essayChoices', gradeId);
 export const starId = (gradeId, { start }) => derivedId('savedCorrection', gradeId, start);
-
-const ABBREVIATION = /(?:^|[^\p{L}])(?:Mr|Mrs|Ms|Dr|Prof|St|vs|e\.g|i\.e|[A-Z]\.[A-Z])$/u;
-const SENTENCE_END = /[.!?]+["'”’)]*(?=\s)|[。！？]+[」』）]*|\n/g;
 
 /** A grade's corrections in order, less any that do not quote its essay: a device can push any record. */
 export function correctionsOf({ essay, corrections = [] }) {
@@ -24,17 +22,10 @@ export function correctionsOf({ essay, corrections = [] }) {
 export const withChoice = (corrections, choices, ...wanted) =>
   corrections.filter(({ start }) => wanted.includes(choices[start]));
 
-function sentenceEnds(essay, corrections) {
-  const ends = Array.from(essay.matchAll(SENTENCE_END))
-    .filter(({ 0: mark, index }) => mark !== '.' || !ABBREVIATION.test(essay.slice(Math.max(0, index - 6), index)))
-    .map(({ 0: mark, index }) => index + mark.length)
-    .filter((at) => !corrections.some(({ start, end }) => start < at && at < end));
-  return [...ends, essay.length];
-}
-
 /** Each sentence that has a correction, as `{start, end, corrections}`. One that spans two sentences joins them. */
 export function correctedSentences(essay, corrections) {
-  return sentenceEnds(essay, corrections).flatMap((to, index, ends) => {
+  const ends = sentenceEnds(essay).filter((at) => !corrections.some(({ start, end }) => start < at && at < end));
+  return ends.flatMap((to, index) => {
     const from = ends[index - 1] ?? 0;
     const inside = corrections.filter(({ start }) => start >= from && start < to);
     if (!inside.length) return [];

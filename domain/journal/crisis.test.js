@@ -8,7 +8,7 @@ import { findingsOf } from './crisis/findings.js';
 
 const read = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
 const rowsOf = (name) =>
-  read(`../../bench/data/${name}.jsonl`)
+  read(`../../fitting/data/${name}.jsonl`)
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line));

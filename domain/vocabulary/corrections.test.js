@@ -29,3 +29,8 @@ test('the longest correction still makes a valid card', () => {
   const fields = correctionCard({ before: long, quote: long, after: long, replacement: long, reason: long });
   assert.ok(card.schema.pick(['term', 'meaning']).isValidSync(fields));
 });
+
+test('a card keeps "Mr." and "6.30" inside its sentence', () => {
+  const mistake = { before: 'Hello. Mr. Sato ', quote: 'come', after: ' at 6.30 today. We wait.' };
+  assert.equal(correctionCard({ ...mistake, replacement: 'comes', reason: '' }).term, 'Mr. Sato come at 6.30 today.');
+});

@@ -1,29 +1,14 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { tabsFor } from '../../app/tabs/table.js';
 import { spawnServer } from '../../server/testing/index.js';
 import { pull } from './records.js';
 
 const ROOT = join(import.meta.dirname, '../..');
-const ROUTES = join(ROOT, 'app/tabs/routes');
 
-// The type of record that each `:param` names, by the part of the path before it.
-const TYPES = {
-  sessions: 'session',
-  subjects: 'subject',
-  plans: 'plan',
-  vocabulary: 'deck',
-  cards: 'card',
-  entries: 'mood',
-  history: 'essayGrade',
-  questions: 'questionSet',
-  'weekly-report': 'weeklyReport',
-};
-const STATS_TABS = ['calendar', 'hourly', 'subjects', 'radar', 'matrix'];
+export const screensOnTheWeb = (signedIn) =>
+  tabsFor({ signedIn, platform: 'web' }).flatMap((tab) => tab.screens.flatMap((screen) => screen.views ?? screen));
 
-const pathsIn = (file) =>
-  [...readFileSync(join(ROUTES, file), 'utf8').matchAll(/path: '([^']+)'/g)].map(([, path]) => path);
-
-export const SIGNED_OUT_LINKS = pathsIn('account.js');
+export const SIGNED_OUT_LINKS = screensOnTheWeb(false).map(({ path }) => path);
 
 /** What `npm run demo` serves, with its account's `student`. */
 export async function spawnDemo(timeZone = 'UTC') {
@@ -34,13 +19,12 @@ export async function spawnDemo(timeZone = 'UTC') {
 
 /** A link to every screen that the web app has after sign-in, with `:params` filled from the student's records. */
 export async function signedInLinks(student) {
-  const files = readdirSync(ROUTES).filter((file) => !['account.js', 'focusLock.js', 'stats.js'].includes(file));
-  const links = STATS_TABS.map((tab) => `/stats/${tab}`);
-  for (const path of files.flatMap(pathsIn)) {
+  const links = [];
+  for (const { path, records: types } of screensOnTheWeb(true)) {
     const parts = path.split('/');
     for (const [index, part] of parts.entries()) {
       if (!part.startsWith(':')) continue;
-      const records = await pull(student, TYPES[parts[index - 1]]);
+      const records = await pull(student, types[part.slice(1)]);
       parts[index] = (records.find(({ data }) => parts.includes(data.deckId)) ?? records.at(-1)).id;
     }
     links.push(parts.join('/'));

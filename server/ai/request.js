@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
+import Negotiator from 'negotiator';
 import { object } from 'yup';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '#domain/languages.js';
 import { id } from '#domain/records/fields.js';
 
 const idSchema = object({ requestId: id().required() }).strict().required();
@@ -17,14 +19,11 @@ export function readInput(task, body) {
 /** What tells this request from others, with none of its text: `{requestId, inputHash, reuseHash, cost}`. */
 export const claimOf = ({ requestId, task, input, context }, engine) => ({
   requestId,
-  inputHash: hashOf(task.path, input),
-  reuseHash: task.reuseKey ? hashOf(task.path, engine.id, task.reuseKey(input, context)) : null,
+  inputHash: hashOf(task.name, input),
+  reuseHash: task.reuseKey ? hashOf(task.name, engine.id, task.reuseKey(input, context)) : null,
   cost: task.cost(input),
 });
 
 /** The first of our languages in an Accept-Language header, by weight. */
-export function languageOf(header = '') {
-  const offers = [...header.toLowerCase().matchAll(/(?:^|,)\s*(en|ja)\b[\w-]*(?:\s*;\s*q=([\d.]+))?/g)];
-  const weighted = offers.map(([, language, weight = 1]) => ({ language, weight: Number(weight) }));
-  return weighted.filter(({ weight }) => weight > 0).sort((a, b) => b.weight - a.weight)[0]?.language ?? 'en';
-}
+export const languageOf = (header) =>
+  new Negotiator({ headers: { 'accept-language': header } }).language(LANGUAGES) ?? DEFAULT_LANGUAGE;

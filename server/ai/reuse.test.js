@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import times from 'lodash/times.js';
-import { createPath } from './path.js';
+import { createPipeline } from './pipeline.js';
 import { readInput } from './request.js';
-import organize from './tasks/organize.js';
+import organize from './tasks/organize/index.js';
 import { liveRecords, setUp } from './testing/calls.js';
 
 const task = { ...organize, reuseKey: ({ wentWell }) => wentWell };
@@ -19,7 +19,7 @@ async function setUpReuse(t, extra) {
     run: async () => ({ done: [`run ${++runs}`], ...extra }),
   });
   const call = (id = 'model a') =>
-    createPath(server.app, engineOf(id)).answer({
+    createPipeline(server.app, engineOf(id)).answer({
       user: user.user,
       task,
       requestId: randomUUID(),

@@ -1,16 +1,16 @@
 import { quotaRoutes } from '../quota/routes.js';
 import { chooseEngine } from './engines/index.js';
-import { createPath } from './path.js';
+import { createPipeline } from './pipeline.js';
 import { languageOf, readInput, readRequestId } from './request.js';
 import { TASKS } from './tasks/index.js';
 
 export async function aiRoutes(app) {
   const engine = chooseEngine(app.config);
-  const path = createPath(app, engine);
+  const pipeline = createPipeline(app, engine);
 
   for (const task of TASKS) {
-    app.post(`/ai/${task.path}`, async ({ body, headers, user }) =>
-      path.answer({
+    app.post(`/ai/${task.name}`, async ({ body, headers, user }) =>
+      pipeline.answer({
         user,
         task,
         requestId: readRequestId(body),
@@ -20,6 +20,6 @@ export async function aiRoutes(app) {
     );
     if (task.close) app.addHook('onClose', async () => task.close());
   }
-  app.post('/ai/cancel', async ({ body, user }) => path.cancel(user, readRequestId(body)));
+  app.post('/ai/cancel', async ({ body, user }) => pipeline.cancel(user, readRequestId(body)));
   app.register(quotaRoutes, { engine: engine.name });
 }

@@ -1,8 +1,8 @@
-import { modelEngine } from '../ai/engines/model.js';
+import { LANGUAGES } from '#domain/languages.js';
+import { modelEngine } from '../ai/engines/connected.js';
 import { readInput } from '../ai/request.js';
 import { TASKS } from '../ai/tasks/index.js';
 import { TIME_LIMIT_MS, withTimeLimit } from '../ai/timeLimit.js';
-import { LANGUAGE_NAMES } from '../ai/wording.js';
 import { ApiError } from '../errors.js';
 
 export const usage = 'check-model [--show]';
@@ -24,14 +24,14 @@ export async function run({ args, config }) {
   if (args.some((arg) => arg !== '--show')) throw new Error(`Usage: reading-timer ${usage}`);
   if (!config.modelUrl) throw new Error('Set MODEL_URL, and MODEL_NAME if the server has several models.');
   const engine = modelEngine(config);
-  const trials = TASKS.flatMap((task) => Object.keys(LANGUAGE_NAMES).map((language) => ({ task, language })));
+  const trials = TASKS.flatMap((task) => LANGUAGES.map((language) => ({ task, language })));
 
   let failures = 0;
   try {
     for (const { task, language } of trials) {
       const { result, problem, seconds } = await attempt(engine, task, language);
       const verdict = problem ? `failed  ${problem}` : 'valid';
-      console.log(`${task.path.padEnd(14)} ${language}  ${seconds.toFixed(1).padStart(4)} s  ${verdict}`);
+      console.log(`${task.name.padEnd(14)} ${language}  ${seconds.toFixed(1).padStart(4)} s  ${verdict}`);
       if (problem) failures += 1;
       else if (args.includes('--show')) console.log(JSON.stringify(result, null, 2));
     }

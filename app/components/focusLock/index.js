@@ -1,3 +1,1 @@
-export { BlockedAppsScreen } from './BlockedAppsScreen';
-export { FocusLockScreen } from './FocusLockScreen';
 export { useFocusLockNotice } from './useFocusLock';

@@ -1,2 +1,1 @@
 export { CrisisSheet } from './CrisisSheet';
-export { HelpScreen } from './HelpScreen';

@@ -1,3 +1,1 @@
 export { ActivePlans } from './ActivePlans';
-export { PlanScreen } from './PlanScreen';
-export { PlansScreen } from './PlansScreen';

@@ -2,17 +2,19 @@ import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { findTools } from '#domain/toolSearch.js';
 import { useState } from 'react';
 import { Empty, go, Row, Screen, SearchField, Section, useT } from '../../ui';
-import { allTools } from './tools';
+import { currentTabs } from '../../ui/links';
+import { toolsIn } from './tools';
 
 /** Words that suggest a crisis put Get help first, whatever else they find. */
 function toolsFor(query) {
-  if (!query.trim()) return allTools();
-  const help = suggestsCrisis(query) ? allTools().filter(({ link }) => link === '/help') : [];
-  return [...new Set([...help, ...findTools(allTools(), query)])];
+  if (!query.trim()) return all;
+  const help = suggestsCrisis(query) ? all.filter(({ link }) => link === '/help') : [];
+  return [...new Set([...help, ...findTools(all, query)])];
 }
 
 export function SearchScreen() {
   const t = useT();
+  const [all] = useState(() => toolsIn(currentTabs()));
   const [query, setQuery] = useState('');
   const tools = toolsFor(query);
   const open = ({ link }) => go(link, { replace: true });

@@ -1,17 +1,26 @@
-import once from 'lodash/once.js';
-import { hasFocusLock } from '../../device/focusLock';
-import { LANGUAGES } from '../../stores/language';
+import { LANGUAGES } from '#domain/languages.js';
+import uniq from 'lodash/uniq.js';
 import { translator } from '../../ui';
-import INDEX from './tools.json';
+
+const inEveryLanguage = (key) => LANGUAGES.map((language) => translator(language)(key));
 
 /**
- * The index as `{id, link, path, titles, keywords}`. `path` holds locale keys, from the tab down to the tool. Titles and
- * keywords are those of every language, since students ask in either.
+ * The screens that can be searched for, as `{id, link, path, titles, keywords}`. `path` has locale keys, from the tab
+ * down to the tool. Titles and keywords are those of every language, since students ask in any.
  */
-export const allTools = once(() =>
-  INDEX.filter(({ id }) => id !== 'focusLock' || hasFocusLock).map((tool) => ({
-    ...tool,
-    titles: LANGUAGES.map((language) => translator(language)(tool.path.at(-1))),
-    keywords: LANGUAGES.flatMap((language) => translator(language)(`search.keywords.${tool.id}`).split(/, |、/)),
-  })),
-);
+export const toolsIn = (tabs) =>
+  tabs.flatMap(({ name, screens }) =>
+    screens
+      .flatMap((screen) => screen.views ?? screen)
+      .filter(({ search }) => search)
+      .map(({ path, title, search }) => {
+        const above = screens.slice(1).filter((screen) => path.startsWith(`${screen.path}/`));
+        return {
+          id: search,
+          link: path,
+          path: uniq([`tabs.${name}`, ...above.map((screen) => screen.title), title]),
+          titles: inEveryLanguage(title),
+          keywords: inEveryLanguage(`search.keywords.${search}`).flatMap((words) => words.split(/, |、/)),
+        };
+      }),
+  );

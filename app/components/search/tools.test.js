@@ -1,7 +1,9 @@
 import { findTools } from '#domain/toolSearch.js';
-import { allTools } from './tools';
+import { tabsFor } from '../../tabs/table';
+import { toolsIn } from './tools';
 
-const found = (query) => findTools(allTools(), query).map(({ id }) => id);
+const tools = toolsIn(tabsFor({ signedIn: true, platform: 'android' }));
+const found = (query) => findTools(tools, query).map(({ id }) => id);
 
 test.each([
   ['radar', 'radar'],

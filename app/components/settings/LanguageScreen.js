@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../../stores/language';
+import { LANGUAGES } from '#domain/languages.js';
 import { useSetting } from '../../stores/settings';
 import { PickList, Screen, useT } from '../../ui';
 import { changeSettings } from './changeSettings';

@@ -1,2 +1,1 @@
-export { StatsScreen } from './StatsScreen';
 export { useSpanName } from './useSpanName';

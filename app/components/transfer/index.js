@@ -1,2 +1,1 @@
 export { ExportSessionsSection } from './ExportSessionsSection';
-export { TransferScreen } from './TransferScreen';

@@ -1,6 +1,6 @@
 import { createListeners } from '#domain/listeners.js';
 import { isWaiting } from '#domain/sync/rows.js';
-import { takeTurns } from '#domain/turns.js';
+import pLimit from 'p-limit';
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
 import { createBuckets } from './buckets.js';
@@ -14,7 +14,7 @@ export async function openTable(storage) {
   const waiting = new Set();
   const rejected = new Set();
   const listeners = createListeners();
-  const inTurn = takeTurns();
+  const inTurn = pLimit(1);
   let closed = false;
 
   function remember(changed) {

@@ -1,4 +1,4 @@
-import { modelEngine } from './model.js';
+import { modelEngine } from './connected.js';
 import { standInEngine } from './standIn.js';
 
 // An engine is `{name, id, concurrency, run(task, input, context)}`. A saved result is reused only under the same `id`.

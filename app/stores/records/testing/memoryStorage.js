@@ -1,4 +1,4 @@
-import { takeTurns } from '#domain/turns.js';
+import pLimit from 'p-limit';
 
 /**
  * A record storage in a Map. Like a phone's, it writes key by key and never rolls back. Storages made from one
@@ -8,7 +8,7 @@ export const memoryDevice = (entries = []) => ({
   values: new Map(entries),
   writesLeft: Infinity,
   tabs: new Set(),
-  inTurn: takeTurns(),
+  inTurn: pLimit(1),
 });
 
 export function memoryStorage(device = memoryDevice()) {

@@ -1,3 +1,5 @@
+import { sentenceEnds } from '#domain/sentences.js';
+
 const AMOUNT =
   'two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\\w+teen|(?:twen|thir|for|fif|six|seven|eigh|nine)ty';
 const UNIT = 'hours?|minutes?|days?|sessions?|percent';
@@ -12,14 +14,12 @@ const FIGURE = new RegExp(
   'iu',
 );
 
-const AFTER_SENTENCE = /(?<=[.!?]\s|[。！？])/;
-
 /** The sentences that state no amount. A number inside one of the student's own `names`, as in "Math 2", is no amount. */
 export function withoutFigures(text, names) {
   const nameless = (sentence) =>
     names.filter((name) => /\p{L}/u.test(name)).reduce((rest, name) => rest.replaceAll(name, ' '), sentence);
-  return text
-    .split(AFTER_SENTENCE)
+  return sentenceEnds(text)
+    .map((end, index, ends) => text.slice(ends[index - 1] ?? 0, end))
     .filter((sentence) => !FIGURE.test(nameless(sentence)))
     .join('')
     .trim();

@@ -1,0 +1,1 @@
+export default [{ path: '/tools', title: 'tabs.tools', load: () => require('./ToolsScreen').ToolsScreen }];

@@ -1,0 +1,8 @@
+export default [
+  {
+    path: '/companion/name',
+    title: 'companion.title',
+    search: 'companionName',
+    load: () => require('./NameScreen').NameScreen,
+  },
+];

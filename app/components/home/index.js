@@ -1,2 +1,0 @@
-export { FollowUpsScreen } from './FollowUpsScreen';
-export { HomeScreen } from './HomeScreen';

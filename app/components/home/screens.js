@@ -1,0 +1,9 @@
+export default [
+  { path: '/', title: 'tabs.home', load: () => require('./HomeScreen').HomeScreen },
+  {
+    path: '/follow-ups',
+    title: 'followUps.title',
+    search: 'followUps',
+    load: () => require('./FollowUpsScreen').FollowUpsScreen,
+  },
+];

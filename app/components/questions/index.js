@@ -1,3 +1,0 @@
-export { QuestionSetScreen } from './QuestionSetScreen';
-export { QuestionsScreen } from './QuestionsScreen';
-export { SavedSetsScreen } from './SavedSetsScreen';

@@ -1,2 +1,0 @@
-export { PastReviewsScreen } from './PastReviewsScreen';
-export { ReviewScreen } from './ReviewScreen';

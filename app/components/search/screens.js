@@ -1,0 +1,1 @@
+export default [{ path: '/search', title: 'search.title', load: () => require('./SearchScreen').SearchScreen }];

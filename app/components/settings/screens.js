@@ -1,0 +1,32 @@
+export default [
+  {
+    path: '/settings',
+    title: 'tabs.settings',
+    search: 'settings',
+    load: () => require('./SettingsScreen').SettingsScreen,
+  },
+  {
+    path: '/settings/text-size',
+    title: 'settings.textSize.title',
+    search: 'textSize',
+    load: () => require('./TextSizeScreen').TextSizeScreen,
+  },
+  {
+    path: '/settings/language',
+    title: 'settings.language.title',
+    search: 'language',
+    load: () => require('./LanguageScreen').LanguageScreen,
+  },
+  {
+    path: '/settings/notifications',
+    title: 'settings.notifications.title',
+    search: 'notifications',
+    load: () => require('./NotificationsScreen').NotificationsScreen,
+  },
+  {
+    path: '/settings/export',
+    title: 'settings.export.title',
+    search: 'export',
+    load: () => require('./ExportScreen').ExportScreen,
+  },
+];

@@ -1,0 +1,8 @@
+export default [
+  {
+    path: '/settings/subscription',
+    title: 'subscription.title',
+    search: 'subscription',
+    load: () => require('./SubscriptionScreen').SubscriptionScreen,
+  },
+];

@@ -1,0 +1,4 @@
+export default [
+  { path: '/timer', title: 'timer.title', search: 'timer', load: () => require('./TimerScreen').TimerScreen },
+  { path: '/record', title: 'record.title', load: () => require('./QuickRecordScreen').QuickRecordScreen },
+];

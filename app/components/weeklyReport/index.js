@@ -1,2 +1,0 @@
-export { ReportScreen } from './ReportScreen';
-export { ReportsScreen } from './ReportsScreen';

@@ -1,3 +1,0 @@
-import { NameScreen } from '../../components/companion';
-
-export default [{ path: '/companion/name', title: 'companion.title', screen: NameScreen }];

@@ -1,3 +1,0 @@
-import { PinScreen } from '../../components/privacy';
-
-export default [{ path: '/settings/pin', title: 'privacy.title', screen: PinScreen }];

@@ -1,3 +1,0 @@
-import { StatsScreen } from '../../components/stats';
-
-export default [{ path: '/stats/:tab?', title: 'tabs.stats', screen: StatsScreen }];

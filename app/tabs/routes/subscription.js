@@ -1,3 +1,0 @@
-import { SubscriptionScreen } from '../../components/subscription';
-
-export default [{ path: '/settings/subscription', title: 'subscription.title', screen: SubscriptionScreen }];

@@ -1,0 +1,25 @@
+import { wording } from '../../../wording.js';
+
+const QUOTED_WORDS = 18;
+const QUOTED_CHARACTERS = 140;
+
+function shortened(text) {
+  const whole = text.trim().split(/\s+/).join(' ');
+  if (whole.split(' ').length <= QUOTED_WORDS + 3 && whole.length <= QUOTED_CHARACTERS) return whole;
+  const kept = [...whole.split(' ').slice(0, QUOTED_WORDS).join(' ')].slice(0, QUOTED_CHARACTERS).join('');
+  return `${kept.replace(/[,;:]$/, '')}…`;
+}
+
+/** The engine's sentences in one language, and how that language quotes, lists and joins. */
+export function voiceIn(language) {
+  const say = wording('essay')(language);
+  const list = new Intl.ListFormat(language);
+  const quote = (text) => say('quote', { text: shortened(text) });
+  return {
+    say,
+    quote,
+    reason: ({ why, values }) => say(`reasons.${why}`, values),
+    quoteAll: (texts) => (say('betweenSentences') ? list.format(texts.map(quote)) : texts.map(quote).join('')),
+    join: (...sentences) => sentences.filter(Boolean).join(say('betweenSentences')),
+  };
+}
