@@ -82,8 +82,8 @@ test('search looks in prompts and essays, in Japanese too, newest first', () => 
   assert.deepEqual(searchGrades(grades, 'たぶれっと best'), [grades[0]]);
 });
 
-test('the bank has 30 different prompts that the server takes, and the sample fits its range', () => {
-  assert.equal(new Set(PROMPTS.map(({ prompt }) => prompt)).size, 30);
+test('the bank has different prompts that the server takes, and the sample fits its range', () => {
+  assert.equal(new Set(PROMPTS.map(({ prompt }) => prompt)).size, PROMPTS.length);
   for (const task of PROMPTS) essayRequest.validateSync(requestOf(draftOf({ ...taskFields(task), essay: 'Yes.' })));
   assert.equal(placeInRange(countWords(SAMPLE.essay), SAMPLE.wordRange), 'within');
 });
