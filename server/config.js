@@ -1,4 +1,7 @@
+import { existsSync } from 'node:fs';
+import { availableParallelism, totalmem } from 'node:os';
 import { join, resolve } from 'node:path';
+import envPaths from 'env-paths';
 import { number, object, string } from 'yup';
 
 const count = (initial, { min = 0, max = 1e9 } = {}) => {
@@ -20,6 +23,21 @@ const address = (...protocols) =>
     (value) => value == null || protocols.some((name) => value.startsWith(`${name}://`)),
   );
 
+// A machine that is sold with 8 GB reports a little less.
+const MEMORY_FOR_LARGE_MODEL = 7 * 2 ** 30;
+const HUB_NAME = /^(hf:)?\w[\w.-]*\/[\w.-]+(:\w+|\/\S+\.gguf)?$/;
+
+/** True for the usual large model, false for none, or another's `{path}` or `{uri}`. */
+function localModelOf(name) {
+  if (!name) return Math.min(totalmem(), process.constrainedMemory() || Infinity) >= MEMORY_FOR_LARGE_MODEL;
+  if (/^(on|off)$/i.test(name)) return name.toLowerCase() === 'on';
+  const isOnHub = !existsSync(name) && HUB_NAME.test(name) && !/^[^/]+\/[^/]+\.gguf$/.test(name);
+  return isOnHub ? { uri: name.replace(/^(hf:)?/, 'hf:') } : { path: resolve(name) };
+}
+
+/** Half of the processors, which leaves room to serve and is about the number of real cores. */
+const usualThreads = (processors) => Math.min(processors, 8, Math.max(2, Math.floor(processors / 2)));
+
 const settings = object({
   HOST: string().default('127.0.0.1'),
   PORT: count(3000, { max: 65535 }),
@@ -29,6 +47,11 @@ const settings = object({
   MODEL_NAME: string(),
   MODEL_KEY: string(),
   MODEL_CONCURRENCY: count(2, { min: 1 }),
+  MODELS: toggle('on'),
+  MODELS_DIR: string().default(join(envPaths('reading-timer', { suffix: '' }).cache, 'models')),
+  LOCAL_MODEL: string(),
+  MODEL_THREADS: count(usualThreads(availableParallelism()), { min: 1, max: 256 }),
+  HF_ENDPOINT: address('http', 'https').default('https://huggingface.co'),
   AI_ENGINE: string().oneOf(['standin'], '${path} must be standin, or not set'),
   FREE_CREDITS: count(5),
   SUBSCRIBER_CREDITS: count(200),
@@ -63,6 +86,11 @@ export function readConfig(env) {
     modelName: values.MODEL_NAME,
     modelKey: values.MODEL_KEY,
     modelConcurrency: values.MODEL_CONCURRENCY,
+    modelsOn: ON.includes(values.MODELS) && !values.AI_ENGINE,
+    modelsDir: resolve(values.MODELS_DIR),
+    localModel: localModelOf(values.LOCAL_MODEL),
+    modelThreads: values.MODEL_THREADS,
+    hubUrl: values.HF_ENDPOINT.replace(/\/$/, ''),
     aiEngine: values.AI_ENGINE,
     freeCredits: values.FREE_CREDITS,
     subscriberCredits: values.SUBSCRIBER_CREDITS,

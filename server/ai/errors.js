@@ -17,3 +17,5 @@ export const idReused = () => new ApiError(409, 'request_id_reused', 'This reque
 
 export const sourceDeleted = () =>
   new ApiError(410, 'source_deleted', 'What this was for has been deleted. Nothing was charged.');
+
+export const modelFailed = () => new ApiError(502, 'model_failed', 'A model stopped working. Nothing was charged.');

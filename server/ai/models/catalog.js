@@ -1,0 +1,71 @@
+// The trained models, all under Apache-2.0. Every file is pinned by its SHA-256.
+
+const SMOL_TOKENIZER = { bytes: 2104556, sha256: '9ca9acddb6525a194ec8ac7a87f24fbba7232a9a15ffa1af0c1224fcd888e47c' };
+
+/**
+ * `original` is the publisher's weights, which are packed as GGUF here, with `precision` for the matrices.
+ * `published` is a GGUF of the publisher's, which is taken instead where the hub serves it.
+ */
+export const CATALOG = {
+  meaning: {
+    name: 'paraphrase-multilingual-MiniLM-L12-v2',
+    precision: 'Q8_0',
+    original: {
+      repo: 'sentence-transformers/paraphrase-multilingual-MiniLM-L12-v2',
+      revision: 'e8f8c211226b894fcb81acc59f3b34ba3efd5f42',
+      files: {
+        'config.json': { bytes: 645, sha256: '6300193cb75e01cf80c96decef7187dfb33094d97cc1490b7ead6ff134476e4e' },
+        'tokenizer.json': {
+          bytes: 9081518,
+          sha256: '2c3387be76557bd40970cec13153b3bbf80407865484b209e655e5e4729076b8',
+        },
+        'model.safetensors': {
+          bytes: 470641600,
+          sha256: 'eaa086f0ffee582aeb45b36e34cdd1fe2d6de2bef61f8a559a1bbc9bd955917b',
+        },
+      },
+    },
+  },
+  fluency: {
+    name: 'SmolLM2-135M-Instruct',
+    precision: 'Q8_0',
+    original: {
+      repo: 'HuggingFaceTB/SmolLM2-135M-Instruct',
+      revision: '12fd25f77366fa6b3b4b768ec3050bf629380bac',
+      files: {
+        'config.json': { bytes: 861, sha256: '8eb740e8bbe4cff95ea7b4588d17a2432deb16e8075bc5828ff7ba9be94d982a' },
+        'tokenizer.json': SMOL_TOKENIZER,
+        'model.safetensors': {
+          bytes: 269060552,
+          sha256: '5af571cbf074e6d21a03528d2330792e532ca608f24ac70a143f6b369968ab8c',
+        },
+      },
+    },
+  },
+  large: {
+    name: 'SmolLM2-1.7B-Instruct',
+    precision: 'Q4_0',
+    published: {
+      repo: 'HuggingFaceTB/SmolLM2-1.7B-Instruct-GGUF',
+      revision: '2d4a76a30b4af41ecd395c35725ac11688d4cfe4',
+      files: {
+        'smollm2-1.7b-instruct-q4_k_m.gguf': {
+          bytes: 1055609536,
+          sha256: 'decd2598bc2c8ed08c19adc3c8fdd461ee19ed5708679d1c54ef54a5a30d4f33',
+        },
+      },
+    },
+    original: {
+      repo: 'HuggingFaceTB/SmolLM2-1.7B-Instruct',
+      revision: '31b70e2e869a7173562077fd711b654946d38674',
+      files: {
+        'config.json': { bytes: 908, sha256: '994f50b16abb4ae00880baefe03c10260b5bd608d2bf586f7056ca05a534feea' },
+        'tokenizer.json': SMOL_TOKENIZER,
+        'model.safetensors': {
+          bytes: 3422777952,
+          sha256: 'f55217be716b6a997b97b9d8d7eb6fad02e00858f5010ec24f64603c3a98a0e8',
+        },
+      },
+    },
+  },
+};

@@ -1,0 +1,103 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import noop from 'lodash/noop.js';
+import { readConfig } from '../../config.js';
+import { CATALOG } from './catalog.js';
+import { modelProcess } from './modelProcess.js';
+
+export const SMALL = ['meaning', 'fluency'];
+
+const FIRST_RETRY_MS = 60_000;
+const LAST_RETRY_MS = 60 * 60_000;
+
+/** What tasks call. The files in runners/ say what each method does. Options may hold an AbortSignal, `signal`. */
+const CLIENTS = {
+  meaning: (call) => ({ embed: (texts, { signal } = {}) => call('embed', [texts], signal) }),
+  fluency: (call) => ({
+    read: (text, { signal, ...options } = {}) => call('read', [text, options], signal),
+    score: (variants, { signal, ...options } = {}) => call('score', [variants, options], signal),
+  }),
+  large: (call) => ({
+    generate: ({ signal, ...request }) => call('generate', [request], signal),
+    odds: ({ signal, ...request }) => call('odds', [request], signal),
+    passed: (_skill, language) => language === 'en',
+  }),
+};
+
+/** The roles that these settings call for. */
+export const rolesFor = (config) => [...SMALL, ...(config.localModel && !config.modelUrl ? ['large'] : [])];
+
+const modelFor = (role, { localModel }) => (role === 'large' && localModel !== true ? localModel : CATALOG[role]);
+
+/**
+ * The trained models of one server. `ready` holds each that can be used, and `states` has for every role
+ * `{state, percent?, reason?}`: "loading", "ready" or "unavailable". `events` emits "change" with a role and its state.
+ */
+export function createModels(config, roles = rolesFor(config)) {
+  const ready = {};
+  const states = Object.fromEntries(roles.map((role) => [role, { state: 'loading' }]));
+  const processes = Object.fromEntries(roles.map((role) => [role, modelProcess(role, config.modelThreads)]));
+  const events = new EventEmitter();
+  const closing = new AbortController();
+
+  function report(role, state) {
+    if (closing.signal.aborted) return;
+    states[role] = state;
+    events.emit('change', role, state);
+  }
+
+  async function start(role) {
+    const { modelsDir, hubUrl } = config;
+    const onProgress = (percent) => report(role, { state: 'loading', percent });
+    try {
+      await processes[role].start(modelFor(role, config), { modelsDir, hubUrl }, onProgress);
+      ready[role] = CLIENTS[role](processes[role].call);
+      report(role, { state: 'ready' });
+    } catch (error) {
+      report(role, { state: 'unavailable', reason: error.message.split('\n')[0] });
+    }
+  }
+
+  const missing = () => roles.filter((role) => !ready[role]);
+
+  /** One try for each, the small ones first: they make the grade, and should not share the line with gigabytes. */
+  async function load() {
+    await Promise.all(
+      missing()
+        .filter((role) => SMALL.includes(role))
+        .map(start),
+    );
+    if (missing().includes('large') && !closing.signal.aborted) await start('large');
+  }
+
+  async function keepTrying() {
+    for (let wait = FIRST_RETRY_MS; ; wait = Math.min(2 * wait, LAST_RETRY_MS)) {
+      await load();
+      if (missing().length === 0) return;
+      await sleep(wait, undefined, { signal: closing.signal });
+    }
+  }
+
+  return {
+    ready,
+    states,
+    events,
+    load,
+    loadInBackground: () => void keepTrying().catch(noop),
+    async close() {
+      closing.abort();
+      await Promise.all(Object.values(processes).map((child) => child.close()));
+    },
+  };
+}
+
+/** For scripts, benches and tests: `{meaning, fluency, large, close()}` with the given roles ready, fetched if need be. */
+export async function openModels(roles = SMALL, env = process.env) {
+  const config = readConfig(env);
+  const models = createModels({ ...config, localModel: config.localModel || true }, roles);
+  await models.load();
+  const failed = roles.find((role) => !models.ready[role]);
+  if (!failed) return { ...models.ready, close: models.close };
+  await models.close();
+  throw new Error(`The ${failed} model is unavailable: ${models.states[failed].reason}`);
+}

@@ -1,0 +1,47 @@
+import { join } from 'node:path';
+import PQueue from 'p-queue';
+import workerpool from 'workerpool';
+import { modelFailed } from '../errors.js';
+
+const STUCK_MS = 5 * 60_000;
+
+/** A model in a process of its own, which is started again after a crash or a hang. Only the call at fault fails. */
+export function modelProcess(role, threads) {
+  const pool = workerpool.pool(join(import.meta.dirname, 'worker.js'), {
+    workerType: 'process',
+    maxWorkers: 1,
+    forkOpts: { serialization: 'advanced', execArgv: [] },
+  });
+  const queue = new PQueue({ concurrency: 1 });
+  let path;
+
+  const load = () => pool.exec('load', [{ role, path, threads }]).timeout(STUCK_MS);
+
+  return {
+    async start(model, settings, onProgress) {
+      path = await pool.exec('obtain', [model, settings], { on: onProgress });
+      // Packing leaves a process larger than running needs.
+      await pool.terminate();
+      await load();
+      return path;
+    },
+
+    /** A call whose `signal` has fired is dropped if it is still waiting. */
+    call: (method, given, signal) =>
+      queue.add(async () => {
+        signal?.throwIfAborted();
+        try {
+          await load();
+          return await pool.exec('call', [method, ...given]).timeout(STUCK_MS);
+        } catch {
+          // The error could quote a student's text.
+          throw modelFailed();
+        }
+      }),
+
+    async close() {
+      queue.pause();
+      await pool.terminate(true);
+    },
+  };
+}
