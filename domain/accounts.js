@@ -4,8 +4,11 @@ import { textLength } from './text.js';
 
 export const PASSWORD_MIN = 8;
 export const NAME_MAX = 50;
+export const TOKEN_IDLE_DAYS = 90;
 
-const EMAIL = /^[^\s@\p{C}]+@[^\s@\p{C}]+$/u;
+// Some accounts were made with an email that has a typo in it, and must still sign in. Only a new one has to be right.
+const ANY_EMAIL = /^[^\s@\p{C}]+@[^\s@\p{C}]+$/u;
+const RIGHT_EMAIL = /^[^\s@\p{C},;:<>()[\]\\"、。]+@([\p{L}\p{M}\p{N}-]+\.)+\p{L}[\p{L}\p{M}\p{N}-]+$/u;
 
 /** Two emails are the same when their keys match. NFKC takes the full-width letters of a Japanese keyboard. */
 export const emailKey = (email) => email.normalize('NFKC').trim().toLowerCase();
@@ -40,9 +43,15 @@ function isTimeZone(timeZone) {
 
 const filled = (max) => text(max).required('${path} is required');
 
-const email = filled(254).test('email', '${path} must be an email address', (value) =>
-  value ? EMAIL.test(emailKey(value)) : true,
-);
+const emailLike = (pattern) =>
+  filled(254).test('email', '${path} must be an email address', (value) => !value || pattern.test(emailKey(value)));
+
+const email = emailLike(ANY_EMAIL);
+const newEmail = emailLike(RIGHT_EMAIL);
+
+const name = text(NAME_MAX)
+  .nullable()
+  .matches(/^\P{Cc}*$/u, { name: 'oneLine', message: '${path} must be one line of text' });
 
 const password = filled(256);
 
@@ -58,11 +67,9 @@ const form = (fields) => object(fields).strict().required('The request needs a J
 export const signInSchema = form({ email, password });
 
 export const signUpSchema = form({
-  email,
+  email: newEmail,
   password: newPassword,
-  displayName: text(NAME_MAX)
-    .nullable()
-    .matches(/^\P{Cc}*$/u, { name: 'oneLine', message: '${path} must be one line of text' }),
+  displayName: name,
   timeZone: string()
     .nullable()
     .test('timeZone', '${path} must be a time zone such as Asia/Tokyo', (value) => !value || isTimeZone(value)),
@@ -75,6 +82,16 @@ export const passwordSchema = form({ password });
 export const newPasswordSchema = form({ newPassword });
 
 export const changePasswordSchema = form({ password, newPassword });
+
+export const newEmailSchema = form({ email: newEmail });
+
+export const newNameSchema = form({ displayName: name.defined() });
+
+export const profileSchema = form({ displayName: name, email: newEmail });
+
+export const deviceNameSchema = form({ deviceName: name });
+
+export const idSchema = form({ id: filled(64).matches(/^[\w-]+$/, '${path} must be an id') });
 
 export const serverSchema = form({
   address: filled(200).test(

@@ -35,3 +35,15 @@ test('a password’s length is counted in code points', () => {
     [false, true, true, false],
   );
 });
+
+test('a new email needs a real domain, in any script', () => {
+  const accepts = (email) => signUpSchema.isValidSync({ email, password: 'a quiet evening' });
+  const right = [
+    "o'neil+study@mail.example.co.uk",
+    'ｍｅｉ＠ｅｘａｍｐｌｅ．ｊｐ',
+    '芽衣@例え.jp',
+    'a..b.@docomo.ne.jp',
+  ];
+  const wrong = ['typo@gmail,com', 'typo@gmail', 'typo@gmail..com', 'typo@gmail.com.', 'ty,po@gmail.com', 'a@例え。jp'];
+  assert.deepEqual([...right, ...wrong].filter(accepts), right);
+});

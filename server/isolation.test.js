@@ -45,6 +45,7 @@ test('only these routes are open to anyone', () => {
       'GET /.well-known/apple-app-site-association',
       'GET /.well-known/assetlinks.json',
       'GET /health',
+      'POST /auth/exists',
       'POST /auth/passkey-options',
       'POST /auth/recover',
       'POST /auth/signin',

@@ -48,6 +48,26 @@ test('whatever needs the password answers a wrong one with 403, and a missing on
   assert.equal((await owner.post('/account/verify', { password: PASSWORD })).status, 204);
 });
 
+test('the name can be changed or emptied', async () => {
+  const owner = await server.signUp({ displayName: 'Mei' });
+  const rename = async (displayName) => (await owner.post('/account/name', { displayName })).body.user.displayName;
+  assert.deepEqual([await rename(' Mei Tanaka '), await rename('')], ['Mei Tanaka', '']);
+});
+
+test('an account whose email has a typo signs in with it, and can change it to a right one that is free', async () => {
+  const [owner, other] = [await server.signUp(), await server.signUp()];
+  await server.db.updateTable('users').set({ email: 'typo@gmail,com' }).where('id', '=', owner.user.id).execute();
+  assert.equal((await signIn('typo@gmail,com', PASSWORD)).status, 200);
+
+  const change = async (email, password = PASSWORD) => (await owner.post('/account/email', { email, password })).status;
+  assert.equal(await change('still@gmail,com'), 400);
+  assert.equal(await change(other.email), 409);
+  assert.equal(await change('Mended@example.com', 'not the password'), 403);
+  assert.equal(await change('Mended@example.com'), 200);
+  assert.equal((await signIn('mended@example.com', PASSWORD)).body.user.id, owner.user.id);
+  assert.equal((await signIn('typo@gmail,com', PASSWORD)).status, 401);
+});
+
 test('deleting an account revokes every token and frees its email', async () => {
   const phone = await server.signUp();
   const tablet = server.as((await signIn(phone.email, PASSWORD)).body.token);

@@ -1,14 +1,17 @@
-import { newPasswordSchema } from '#domain/accounts.js';
-import { withUserLock } from '../quota/lock.js';
+import { emailKey, newEmailSchema, newNameSchema, newPasswordSchema } from '#domain/accounts.js';
+import { closeAccount, removeClosedAccount } from './deletion.js';
+import { deviceRoutes } from './devices.js';
 import { bearerToken } from './guard.js';
+import { housekeeping } from './housekeeping.js';
 import { requireProof, wrongPassword } from './proof.js';
 import { countRecoveryCodes, issueRecoveryCodes } from './recoveryCodes.js';
 import { hashPassword } from './secrets.js';
 import { revokeTokens } from './tokens.js';
-import { swapPasswordHash } from './users.js';
+import { swapPasswordHash, updateUser } from './users.js';
 
 export async function accountRoutes(app) {
-  const { db } = app;
+  const { db, now } = app;
+  app.register(deviceRoutes).register(housekeeping);
 
   /** Runs `work` in a transaction, unless the password has changed since `row` was proved. */
   const whileProved = (row, passwordHash, work) =>
@@ -22,6 +25,18 @@ export async function accountRoutes(app) {
   app.post('/account/verify', async (request, reply) => {
     await requireProof(request);
     return reply.code(204).send();
+  });
+
+  app.post('/account/name', async ({ user, body }) => {
+    const { displayName } = newNameSchema.validateSync(body);
+    return { user: await updateUser(db, user.id, { display_name: displayName?.trim() ?? '' }) };
+  });
+
+  app.post('/account/email', async (request) => {
+    const { email } = newEmailSchema.validateSync(request.body);
+    const row = await requireProof(request);
+    const change = (transaction) => updateUser(transaction, row.id, { email: emailKey(email) });
+    return { user: await whileProved(row, row.password_hash, change) };
   });
 
   app.post('/account/password', async (request, reply) => {
@@ -41,8 +56,8 @@ export async function accountRoutes(app) {
 
   app.delete('/account', async (request, reply) => {
     const { id } = await requireProof(request);
-    // Every other table's rows go with this one. Without the lock that writers take first, it could deadlock with one.
-    await withUserLock(db, id, (transaction) => transaction.deleteFrom('users').where('id', '=', id).execute());
+    await closeAccount(db, id, now());
+    await removeClosedAccount(db, id);
     return reply.code(204).send();
   });
 }

@@ -21,6 +21,7 @@ export async function requireProof(request) {
   }
   const { password } = passwordSchema.validateSync(body);
   const isRight = () => isPassword(row.password_hash, password);
-  if (await server.checkGuess(request, { userId: user.id, name: 'proof' }, isRight)) return row;
+  if (await server.checkGuess(request, { userId: user.id, target: `proof of ${row.password_hash}` }, isRight))
+    return row;
   throw wrongPassword();
 }

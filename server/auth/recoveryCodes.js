@@ -23,6 +23,16 @@ export async function issueRecoveryCodes(transaction, userId) {
   return codes;
 }
 
+/** One more code, beside those that the user has. */
+export async function addRecoveryCode(db, userId) {
+  const code = newCode();
+  await db
+    .insertInto('recovery_codes')
+    .values({ user_id: userId, hash: hashOf(userId, code) })
+    .execute();
+  return code;
+}
+
 /** Uses a code up, and says whether it was one of the user's. */
 export async function spendRecoveryCode(transaction, userId, code) {
   const { numDeletedRows } = await transaction

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { emailKey, recoverSchema, signInSchema, signUpSchema } from '#domain/accounts.js';
+import { emailKey, idSchema, recoverSchema, signInSchema, signUpSchema } from '#domain/accounts.js';
 import { ApiError } from '../errors.js';
-import { bearerToken, PUBLIC } from './guard.js';
+import { deviceNameOf } from './devices.js';
+import { bearerToken, PUBLIC, refuseIfSuspended } from './guard.js';
 import { findPasskeyOwner } from './passkeys.js';
 import { issueRecoveryCodes, spendRecoveryCode } from './recoveryCodes.js';
-import { hashPassword, isPassword } from './secrets.js';
-import { issueToken, revokeToken, revokeTokens } from './tokens.js';
-import { findUserRow, getUserRow, swapPasswordHash, toUser } from './users.js';
+import { digest, hashPassword, isPassword } from './secrets.js';
+import { issueToken, revokeTokenByHash, revokeTokens } from './tokens.js';
+import { emailTaken, findUserRow, getUserRow, swapPasswordHash, toUser } from './users.js';
 
 const wrongCredentials = () => new ApiError(401, 'wrong_credentials', 'That email and password do not match.');
 const wrongCode = () => new ApiError(401, 'wrong_code', 'That email and recovery code do not match.');
@@ -14,17 +15,20 @@ const wrongCode = () => new ApiError(401, 'wrong_code', 'That email and recovery
 export async function signInRoutes(app) {
   const { config, db, now } = app;
   const inTransaction = (work) => db.transaction().execute(work);
-  const admit = async (transaction, row) => ({
-    token: await issueToken(transaction, row.id, now()),
-    user: toUser(row),
-  });
+
+  async function admit(request, transaction, row) {
+    refuseIfSuspended(row);
+    const token = await issueToken(transaction, { userId: row.id, deviceName: deviceNameOf(request), now: now() });
+    return { token, user: toUser(row) };
+  }
 
   async function userByPassword(request) {
     const { email, password } = signInSchema.validateSync(request.body);
     const row = await findUserRow(db, email);
     // An unknown email takes as long as a wrong password, and is limited in the same way.
     const isRight = () => (row ? isPassword(row.password_hash, password) : hashPassword(password).then(() => false));
-    if (await app.checkGuess(request, { userId: row?.id, name: emailKey(email) }, isRight)) return row;
+    if (await app.checkGuess(request, { userId: row?.id, target: row?.password_hash ?? emailKey(email) }, isRight))
+      return row;
     throw wrongCredentials();
   }
 
@@ -38,6 +42,7 @@ export async function signInRoutes(app) {
   app.post('/auth/signup', PUBLIC, async (request) => {
     if (!config.signup) throw new ApiError(403, 'signup_closed', 'This server is not taking new accounts.');
     const { email, password, displayName, timeZone } = signUpSchema.validateSync(request.body);
+    await app.countSignUp(request);
     const values = {
       id: randomUUID(),
       email: emailKey(email),
@@ -53,8 +58,11 @@ export async function signInRoutes(app) {
         .onConflict((conflict) => conflict.column('email').doNothing())
         .returningAll()
         .executeTakeFirst();
-      if (!row) throw new ApiError(409, 'email_taken', 'That email already has an account.');
-      return { ...(await admit(transaction, row)), recoveryCodes: await issueRecoveryCodes(transaction, row.id) };
+      if (!row) throw emailTaken();
+      return {
+        ...(await admit(request, transaction, row)),
+        recoveryCodes: await issueRecoveryCodes(transaction, row.id),
+      };
     });
   });
 
@@ -62,7 +70,7 @@ export async function signInRoutes(app) {
     const row = await (request.body?.passkey ? userByPasskey(request) : userByPassword(request));
     return inTransaction(async (transaction) => {
       if (!(await swapPasswordHash(transaction, row, row.password_hash))) throw wrongCredentials();
-      return admit(transaction, row);
+      return admit(request, transaction, row);
     });
   });
 
@@ -77,12 +85,17 @@ export async function signInRoutes(app) {
       // Whoever had taken the account may have left themselves a way back in.
       await revokeTokens(transaction, row.id);
       await transaction.deleteFrom('passkeys').where('user_id', '=', row.id).execute();
-      return admit(transaction, row);
+      return admit(request, transaction, row);
     });
   });
 
-  app.post('/auth/signout', async (request, reply) => {
-    await revokeToken(db, bearerToken(request));
+  // For a device that lost the reply to a deletion. An id cannot be guessed, so this tells a stranger nothing.
+  app.post('/auth/exists', PUBLIC, async ({ body }) => ({
+    exists: Boolean(await getUserRow(db, idSchema.validateSync(body).id)),
+  }));
+
+  app.post('/auth/signout', { config: { evenIfSuspended: true } }, async (request, reply) => {
+    await revokeTokenByHash(db, digest(bearerToken(request)));
     return reply.code(204).send();
   });
 }

@@ -1,6 +1,12 @@
 import * as accounts from './001-accounts.js';
 import * as sync from './002-sync.js';
 import * as ai from './003-ai.js';
+import * as accountStates from './005-account-states.js';
 
 /** Each runs once, in name order, on SQLite and PostgreSQL alike. Times are `bigint` milliseconds. */
-export const migrations = { '001-accounts': accounts, '002-sync': sync, '003-ai': ai };
+export const migrations = {
+  '001-accounts': accounts,
+  '002-sync': sync,
+  '003-ai': ai,
+  '005-account-states': accountStates,
+};
