@@ -6,7 +6,7 @@ import { currentTabs } from '../../ui/links';
 import { toolsIn } from './tools';
 
 /** Words that suggest a crisis put Get help first, whatever else they find. */
-function toolsFor(query) {
+function toolsFor(all, query) {
   if (!query.trim()) return all;
   const help = suggestsCrisis(query) ? all.filter(({ link }) => link === '/help') : [];
   return [...new Set([...help, ...findTools(all, query)])];
@@ -16,7 +16,7 @@ export function SearchScreen() {
   const t = useT();
   const [all] = useState(() => toolsIn(currentTabs()));
   const [query, setQuery] = useState('');
-  const tools = toolsFor(query);
+  const tools = toolsFor(all, query);
   const open = ({ link }) => go(link, { replace: true });
 
   return (
