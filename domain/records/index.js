@@ -1,8 +1,10 @@
 import { card, deck } from './vocabulary.js';
+import { book } from './book.js';
 import { essayChoices, essayGrade, savedCorrection } from './essay.js';
 import { companion, mood } from './journal.js';
 import { keptText } from './keptText.js';
 import { plan } from './plan.js';
+import { dayStart, goal } from './preferences.js';
 import { questionSet } from './questionSet.js';
 import { reflection, resultReport } from './reflection.js';
 import { review, reviewSummary, weeklyReport } from './review.js';
@@ -20,6 +22,9 @@ export const RECORD_TYPES = {
   subject,
   session,
   followUp,
+  book,
+  dayStart,
+  goal,
   plan,
   review,
   reviewSummary,

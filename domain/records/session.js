@@ -4,7 +4,8 @@ import { choice, id, instant, requiredText, text, whole } from './fields.js';
 export const MODES = ['direct', 'pomodoro', 'campfire'];
 export const MIN_SESSION_SEC = 60;
 export const MAX_SESSION_SEC = 720 * 60;
-export const SESSION_LIMITS = { name: 30, content: 500, notes: 1000, page: 99999 };
+export const MAX_PAUSED_SEC = 24 * 3600;
+export const SESSION_LIMITS = { name: 30, content: 500, notes: 1000, thoughts: 2000, page: 9_999_999 };
 
 export const subject = {
   schema: object({
@@ -16,15 +17,22 @@ export const subject = {
 
 export const session = {
   orderBy: 'startAt',
-  keptFields: ['content', 'notes'],
+  keptFields: ['content', 'notes', 'thoughts'],
   schema: object({
     subjectId: id().required(),
     mode: choice(MODES).required(),
     startAt: instant().required(),
     durationSec: whole(MIN_SESSION_SEC, MAX_SESSION_SEC).required(),
+    // Pauses and breaks between its start and its end. They are not study time.
+    pausedSec: whole(0, MAX_PAUSED_SEC),
     depth: whole(1, 5).required(),
     content: text(SESSION_LIMITS.content),
+    // Each line of `notes` is a follow-up. `thoughts` are quotes and remarks, which ask for nothing.
     notes: text(SESSION_LIMITS.notes),
+    thoughts: text(SESSION_LIMITS.thoughts),
+    // Null means no book. Left out, the session belongs to the book whose title is its `content`, if there is one.
+    bookId: id().nullable(),
+    fromPage: whole(0, SESSION_LIMITS.page).nullable(),
     page: whole(1, SESSION_LIMITS.page).nullable(),
   }),
 };
