@@ -1,3 +1,4 @@
+import about from '../components/about/screens.js';
 import account from '../components/account/screens.js';
 import ai from '../components/ai/screens.js';
 import companion from '../components/companion/screens.js';
@@ -28,7 +29,7 @@ const TABS = [
   tab('stats', 'stats-chart', stats),
   tab('companion', 'chatbubble-ellipses', journal, companion, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),
-  tab('settings', 'settings', settings, subjects, transfer, subscription, privacy, focusLock, account),
+  tab('settings', 'settings', settings, subjects, transfer, subscription, privacy, focusLock, account, about),
 ];
 
 /**

@@ -18,6 +18,7 @@ export function Button({ label, name, icon, kind = 'filled', destructive, large,
   return (
     <Tap
       label={name ?? label}
+      meaning={label}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[styles.button, large && styles.large, kind === 'plain' && styles.plain, ground, style]}

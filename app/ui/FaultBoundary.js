@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { logError } from '../stores/errorLog';
 import { Button } from './Button';
 import { translate } from './i18n';
 import { Screen } from './Screen';
@@ -10,7 +11,8 @@ export class FaultBoundary extends Component {
 
   static getDerivedStateFromError = () => ({ failed: true });
 
-  componentDidCatch() {
+  componentDidCatch(error) {
+    logError(error, 'draw');
     this.props.onFault?.();
   }
 

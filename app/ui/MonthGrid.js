@@ -54,11 +54,13 @@ export function MonthGrid({ month, onMonthChange, range, selected, onSelect, des
   return (
     <View style={styles.grid}>
       <Inline spread>
-        {onMonthChange && <IconButton icon="chevron-back" label={t('common.previousMonth')} onPress={turn(-1)} />}
+        {onMonthChange && (
+          <IconButton repeats icon="chevron-back" label={t('common.previousMonth')} onPress={turn(-1)} />
+        )}
         <Text heading center variant="headline" style={styles.name}>
           {format.month(month)}
         </Text>
-        {onMonthChange && <IconButton icon="chevron-forward" label={t('common.nextMonth')} onPress={turn(1)} />}
+        {onMonthChange && <IconButton repeats icon="chevron-forward" label={t('common.nextMonth')} onPress={turn(1)} />}
       </Inline>
       <View aria-hidden style={styles.week}>
         {weeks[0].map((_, column) => (

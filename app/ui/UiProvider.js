@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useSetting } from '../stores/settings';
 import { TextScale } from './layout';
 import { MessageHost } from './messages';
+import { SpotCover } from './secondTap';
 import { Palette, PALETTES, paperTheme } from './theme';
 
 export function UiProvider({ children }) {
@@ -16,6 +17,7 @@ export function UiProvider({ children }) {
           {children}
           <MessageHost />
         </PaperProvider>
+        <SpotCover />
       </TextScale>
     </Palette>
   );

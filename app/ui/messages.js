@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { logError } from '../stores/errorLog';
 import { Button, IconButton } from './Button';
 import { Inline, Stack } from './Card';
 import { translate } from './i18n';
@@ -12,7 +13,12 @@ import { HEADER_HEIGHT, Palette, PALETTES } from './theme';
 const host = {};
 
 /** Asks a question and resolves to the chosen `{value, label, kind?, destructive?}`'s value, or null if dismissed. */
-export const ask = (question) => new Promise((resolve) => host.setQuestion({ ...question, resolve }));
+export const ask = (question) =>
+  new Promise((resolve) => {
+    host.dismissQuestion?.();
+    host.dismissQuestion = () => resolve(null);
+    host.setQuestion({ ...question, resolve });
+  });
 
 /** Resolves to whether the student chose `action`. */
 export const confirm = async ({ title, message, action, cancel = translate('common.cancel'), destructive }) =>
@@ -32,7 +38,8 @@ export const toast = (message, { undo } = {}) => host.setNote({ message, undo, k
 export async function trySaving(write) {
   try {
     return await write();
-  } catch {
+  } catch (error) {
+    logError(error, 'save');
     toast(translate('errors.saveFailed'));
   }
 }

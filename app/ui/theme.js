@@ -55,6 +55,9 @@ export const PALETTES = {
 export const RADIUS = { button: 8, group: 10, card: 12 };
 export const GUTTER = 16;
 export const TOUCH = 44;
+/** A tap this soon after another, within a square this wide around it, is the second of a double tap. */
+export const MOMENT_MS = 350;
+export const TAP_SPOT = 56;
 export const HEADER_HEIGHT = 48;
 
 export const Palette = createContext(PALETTES.light);

@@ -50,6 +50,6 @@ export const jestTests = () =>
 
 export const browserTests = () =>
   counted(['npx', 'playwright', 'test', '--reporter=list,json'], { PLAYWRIGHT_JSON_OUTPUT_FILE: report }, (json) => {
-    const { expected, unexpected, flaky, skipped } = JSON.parse(json).stats;
-    return { passed: expected + flaky, failed: unexpected, skipped };
+    const { expected, unexpected, skipped } = JSON.parse(json).stats;
+    return { passed: expected, failed: unexpected, skipped };
   });

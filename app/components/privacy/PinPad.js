@@ -31,7 +31,8 @@ export function PinPad({ title, message, problem, disabled, onEnter }) {
 
   function drawKey(key) {
     if (!key) return <View key="gap" style={styles.key} />;
-    const shared = { disabled, onPress: () => press(key) };
+    // The last digit opens something, which a second tap must not reach.
+    const shared = { disabled, repeats: key === ERASE || count < PIN_LENGTH - 1, onPress: () => press(key) };
     return key === ERASE ? (
       <IconButton key={key} icon="backspace-outline" label={t('privacy.erase')} style={styles.key} {...shared} />
     ) : (

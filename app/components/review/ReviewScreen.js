@@ -36,11 +36,17 @@ function DayHeading({ date, sessions, onDate }) {
   return (
     <Stack gap={0}>
       <Inline spread gap={0}>
-        <IconButton icon="chevron-back" label={t('review.earlier')} onPress={turn(-1)} />
+        <IconButton repeats icon="chevron-back" label={t('review.earlier')} onPress={turn(-1)} />
         <Text heading center variant="title">
           {format.day(date)}
         </Text>
-        <IconButton icon="chevron-forward" label={t('review.later')} disabled={date >= today} onPress={turn(1)} />
+        <IconButton
+          repeats
+          icon="chevron-forward"
+          label={t('review.later')}
+          disabled={date >= today}
+          onPress={turn(1)}
+        />
       </Inline>
       {sessions.length > 0 && (
         <Text center variant="callout" tone="secondary">

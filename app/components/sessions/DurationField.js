@@ -9,6 +9,7 @@ export function DurationField({ label, value, onChange, limits, ...props }) {
   const t = useT();
   const nudge = (icon, name, minutes) => (
     <IconButton
+      repeats
       icon={icon}
       label={t(name, { label, count: STEP })}
       onPress={() => onChange(nudgeDuration(value, minutes, limits))}

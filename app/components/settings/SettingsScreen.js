@@ -59,6 +59,9 @@ export function SettingsScreen() {
               <Row icon="share-outline" title={t('settings.export.title')} to="/settings/export" />
             </Section>
             <AccountSection />
+            <Section>
+              <Row icon="information-circle-outline" title={t('about.title')} to="/settings/about" />
+            </Section>
           </>
         }
       />

@@ -18,6 +18,7 @@ export function TextSizeScreen() {
       <Text center tabular role="status" variant="headline">{`${percent}%`}</Text>
       <Inline>
         <IconButton
+          repeats
           icon="remove"
           label={t('settings.textSize.smaller')}
           disabled={percent <= SMALLEST}
@@ -39,6 +40,7 @@ export function TextSizeScreen() {
           style={styles.slider}
         />
         <IconButton
+          repeats
           icon="add"
           label={t('settings.textSize.larger')}
           disabled={percent >= LARGEST}

@@ -10,11 +10,11 @@ function Stepper({ period, onChange }) {
   const step = (steps) => () => onChange(stepPeriod(period, steps));
   return (
     <Inline spread>
-      <IconButton icon="chevron-back" label={t(`stats.previous.${unit}`)} onPress={step(-1)} />
+      <IconButton repeats icon="chevron-back" label={t(`stats.previous.${unit}`)} onPress={step(-1)} />
       <Text center variant="headline" aria-live="polite">
         {unit === 'month' ? format.month(from) : spanName(period)}
       </Text>
-      <IconButton icon="chevron-forward" label={t(`stats.next.${unit}`)} onPress={step(1)} />
+      <IconButton repeats icon="chevron-forward" label={t(`stats.next.${unit}`)} onPress={step(1)} />
     </Inline>
   );
 }

@@ -59,7 +59,7 @@ export function Adjustments({ mode, subjectId }) {
           right="chevron-down"
           onPress={() => setOpen('subject')}
         />
-        {mode === 'pomodoro' && <Chip label={t('timer.addFive')} onPress={() => act(addFiveMinutes)} />}
+        {mode === 'pomodoro' && <Chip repeats label={t('timer.addFive')} onPress={() => act(addFiveMinutes)} />}
         <Chip label={t('timer.earlier')} onPress={() => setOpen('earlier')} />
       </Inline>
       {open === 'earlier' && <EarlierSheet onClose={close} />}

@@ -1,8 +1,7 @@
 import { SESSION_LIMITS } from '#domain/records/session.js';
 import { nextRound, pause, resume } from '#domain/timer/timer.js';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback } from 'react';
 import { onSpaceBar } from '../../device/page';
 import { useDraft } from '../../stores/drafts';
 import { useTimer } from '../../stores/timer';
@@ -13,7 +12,6 @@ import { phaseOf } from './phase';
 import { Stage } from './Stage';
 import { SubjectMemory } from './SubjectMemory';
 
-const DOUBLE_TAP_MS = 400;
 const SKIP = { label: 'timer.skipBreak', icon: 'play-skip-forward', action: nextRound };
 const MAIN_BUTTONS = {
   running: { label: 'timer.pause', icon: 'pause', action: pause },
@@ -38,19 +36,8 @@ function JottedNotes() {
   );
 }
 
-/** The second tap of a double tap on Start would land on whatever is now under the finger, such as Pause. */
-function useJustStarted(sessionStart) {
-  const [justStarted, setJustStarted] = useState(() => Date.now() - sessionStart < DOUBLE_TAP_MS);
-  useEffect(() => {
-    const timeout = setTimeout(() => setJustStarted(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return justStarted;
-}
-
-export function RunningTimer({ timer: { mode, subjectId, sessionStart, alertNotice } }) {
+export function RunningTimer({ timer: { mode, subjectId, alertNotice } }) {
   const t = useT();
-  const justStarted = useJustStarted(sessionStart);
   const phase = useTimer(phaseOf);
   const { label, icon, action } = MAIN_BUTTONS[phase] ?? MAIN_BUTTONS.running;
   useFocusEffect(useCallback(() => onSpaceBar(() => act(action)), [action]));
@@ -62,28 +49,24 @@ export function RunningTimer({ timer: { mode, subjectId, sessionStart, alertNoti
     </ButtonRow>
   );
   return (
-    <>
-      <Screen wide title={t(`timer.modes.${mode}`)} footer={controls}>
-        <Columns
-          left={
-            <>
-              <Stage mode={mode} phase={phase} />
-              <Adjustments mode={mode} subjectId={subjectId} />
-            </>
-          }
-          right={
-            <>
-              {alertNotice && (
-                <Notice icon="notifications-off-outline" message={t(`timer.alertNotices.${alertNotice}`)} />
-              )}
-              {subjectId ? <SubjectMemory subjectId={subjectId} /> : null}
-              <JottedNotes />
-            </>
-          }
-        />
-      </Screen>
-      {/* A phone drops a view that draws nothing, unless told not to. */}
-      {justStarted && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-    </>
+    <Screen wide title={t(`timer.modes.${mode}`)} footer={controls}>
+      <Columns
+        left={
+          <>
+            <Stage mode={mode} phase={phase} />
+            <Adjustments mode={mode} subjectId={subjectId} />
+          </>
+        }
+        right={
+          <>
+            {alertNotice && (
+              <Notice icon="notifications-off-outline" message={t(`timer.alertNotices.${alertNotice}`)} />
+            )}
+            {subjectId ? <SubjectMemory subjectId={subjectId} /> : null}
+            <JottedNotes />
+          </>
+        }
+      />
+    </Screen>
   );
 }

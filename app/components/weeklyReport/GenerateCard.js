@@ -49,11 +49,18 @@ export function GenerateCard() {
     <Stack>
       <Card>
         <Inline spread gap={0}>
-          <IconButton icon="chevron-back" label={t('weeklyReport.earlier')} disabled={task.busy} onPress={turn(-1)} />
+          <IconButton
+            repeats
+            icon="chevron-back"
+            label={t('weeklyReport.earlier')}
+            disabled={task.busy}
+            onPress={turn(-1)}
+          />
           <Text heading center variant="headline">
             {weekName(monday)}
           </Text>
           <IconButton
+            repeats
             icon="chevron-forward"
             label={t('weeklyReport.later')}
             disabled={task.busy || monday >= thisMonday}

@@ -1,0 +1,3 @@
+export default [
+  { path: '/settings/about', title: 'about.title', search: 'about', load: () => require('./AboutScreen').AboutScreen },
+];
