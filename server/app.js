@@ -2,6 +2,8 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { sql } from 'kysely';
+import { createModels, givenModels } from './ai/models/index.js';
+import { healthOf } from './ai/models/status.js';
 import { aiRoutes } from './ai/routes.js';
 import { accountRoutes } from './auth/accountRoutes.js';
 import { requireUser } from './auth/guard.js';
@@ -24,7 +26,7 @@ async function api(app) {
 
   app.get('/health', { config: { public: true, unlimited: true } }, async () => {
     await sql`select 1`.execute(app.db);
-    return { status: 'ok' };
+    return { status: 'ok', models: healthOf(app.models) };
   });
   app.register(signInRoutes);
   app.register(accountRoutes);
@@ -33,7 +35,7 @@ async function api(app) {
   app.register(aiRoutes);
 }
 
-/** The whole server, not yet listening. Routes reach `app.config`, `app.db` and `app.now()`, in milliseconds. */
+/** The whole server, not yet listening. Routes reach `app.config`, `app.db`, `app.models` and `app.now()`, in milliseconds. */
 export function buildServer({ config, db, now = Date.now, logger = { level: 'warn' } }) {
   const app = Fastify({
     logger,
@@ -44,6 +46,8 @@ export function buildServer({ config, db, now = Date.now, logger = { level: 'war
     frameworkErrors: sendError,
   });
   app.decorate('config', config).decorate('db', db).decorate('now', now);
+  app.decorate('models', config.models ? givenModels(config.models) : createModels(config));
+  app.addHook('onClose', async () => app.models.close());
   app.setErrorHandler(sendError);
   drainOnClose(app);
 

@@ -1,4 +1,5 @@
 import { chooseEngine } from './ai/engines/index.js';
+import { printProgress } from './ai/models/status.js';
 import { buildServer } from './app.js';
 import { openDatabase } from './db/index.js';
 
@@ -16,4 +17,6 @@ export async function listen(app) {
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
   });
   console.log(`Reading Timer is at ${url}\nAI engine: ${chooseEngine(app.config).name}`);
+  printProgress(app.models);
+  app.models.loadInBackground();
 }

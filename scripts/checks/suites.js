@@ -15,7 +15,7 @@ const filesIn = (folders, ending) =>
 
 const nodeFiles = [...filesIn(['domain', 'server', 'scripts'], '.test.js'), ...filesIn(['app'], '.node.test.js')];
 const needs = (tool) => (file) => file.includes(`.${tool}.`);
-const plainFiles = nodeFiles.filter((file) => !['postgres', 'llama'].some((tool) => needs(tool)(file)));
+const plainFiles = nodeFiles.filter((file) => !['postgres', 'llama', 'models'].some((tool) => needs(tool)(file)));
 
 async function onPostgres() {
   const files = [...plainFiles.filter((file) => file.startsWith('server')), ...nodeFiles.filter(needs('postgres'))];
@@ -38,7 +38,8 @@ export const suites = {
     run: onPostgres,
     lacks: !process.env.TEST_DATABASE_URL && !findPostgres() && 'install PostgreSQL, or set TEST_DATABASE_URL',
   },
-  model: {
+  models: { run: () => nodeTests(nodeFiles.filter(needs('models')), { TEST_DATABASE_URL: '' }) },
+  connected: {
     run: () => nodeTests(nodeFiles.filter(needs('llama')), { TEST_DATABASE_URL: '' }),
     lacks: !onPath('llama-server') && 'put llama.cpp’s llama-server on PATH',
   },

@@ -11,7 +11,16 @@ export const timedOut = () => new ApiError(504, 'timeout', 'That took too long. 
 
 export const cancelled = () => new ApiError(409, 'cancelled', 'This request was cancelled. Nothing was charged.');
 
-export const busy = () => new ApiError(503, 'busy', 'Too many AI requests are waiting. Nothing was charged.');
+/** With a `place` in the line, the same request sent again keeps it. */
+export const busy = (place) =>
+  new ApiError(
+    503,
+    'busy',
+    'Other AI requests are ahead. Nothing was charged. Send this one again, with the same id.',
+    { place, retryAfter: place ? 1 : 5 },
+  );
+
+export const notFree = (cost) => new ApiError(409, 'not_free', `This costs ${cost}. Nothing was charged.`, { cost });
 
 export const idReused = () => new ApiError(409, 'request_id_reused', 'This requestId belongs to a different request.');
 

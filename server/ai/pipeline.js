@@ -1,120 +1,117 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import noop from 'lodash/noop.js';
 import { withUserLock } from '../quota/lock.js';
 import { charge, readCredits, termsOf } from '../quota/months.js';
-import { isCancelMark, liveReservations, markCancelled, release, reserve } from '../quota/reservations.js';
-import { cancelled, idReused, timedOut } from './errors.js';
+import { markCancelled, release } from '../quota/reservations.js';
+import { priceOf, reserveOrFind } from './claim.js';
+import { cancelled, timedOut } from './errors.js';
+import { createFollowUps } from './followUps/index.js';
+import { untilWarm } from './models/status.js';
 import { createQueue } from './queue.js';
+import { recordsReader } from './recordsReader.js';
 import { claimOf } from './request.js';
-import { findResult, recordsReader, storeResult } from './results.js';
+import { hasResult, storeResult } from './results.js';
 import { untilAborted, withTimeLimit } from './timeLimit.js';
 
-const POLL_MS = 100;
-
-/** Whether the same work is already under way, in this process or another. */
-async function hasRunningTwin(db, terms, { requestId, inputHash, reuseHash }) {
-  const running = await liveReservations(db, terms);
-  const same = running.find((row) => row.request_id === requestId);
-  if (same && isCancelMark(same)) throw cancelled();
-  if (same && same.input_hash !== inputHash) throw idReused();
-  return Boolean(same) || (reuseHash !== null && running.some((row) => row.reuse_hash === reuseHash));
-}
+// About half of the time limit, so that the other half is left for the work.
+const LONGEST_WAIT_MS = 12_000;
 
 /** What every AI call goes through: check, reserve credits, run the engine, then store the result and charge. */
-export function createPipeline(app, engine) {
-  const { config, db, now } = app;
-  const enqueue = createQueue({ concurrency: engine.concurrency, mostWaiting: config.aiMostWaiting });
+export function createPipeline(app, engine, tasks = []) {
+  const { config, db, models, now } = app;
+  const queue = createQueue({ ...engine, mostWaiting: config.aiMostWaiting });
+  const followUps = createFollowUps(app, { engine, tasks, isIdle: queue.isIdle });
   const running = new Map();
   const keyOf = (user, requestId) => `${user.id} ${requestId}`;
-
-  /** Gives `{saved}` or `{reservation}`. A duplicate waits until the first has either stored a result or let go. */
-  async function takeTurn(user, claim, signal) {
-    for (;;) {
-      const turn = await withUserLock(db, user.id, async (trx) => {
-        const saved = await findResult(trx, user.id, claim);
-        if (saved) return { saved };
-        const terms = termsOf(app, user);
-        return (await hasRunningTwin(trx, terms, claim)) ? null : { reservation: await reserve(trx, terms, claim) };
-      });
-      if (turn) return turn;
-      do {
-        await sleep(POLL_MS);
-        signal.throwIfAborted();
-      } while (await hasRunningTwin(db, termsOf(app, user), claim));
-    }
-  }
 
   const storeAndCharge = ({ user, task, input, context }, claim, reservation, result) =>
     withUserLock(db, user.id, async (trx) => {
       const time = now();
       if (!(await release(trx, reservation, time))) throw time < reservation.expiresAt ? cancelled() : timedOut();
-      const record = await storeResult(trx, user.id, {
-        claim,
-        result,
-        made: task.record(input, result, context),
-        time,
-      });
-      await charge(trx, reservation.terms, reservation.cost);
+      const made = task.record(input, result, context);
+      const record = await storeResult(trx, user.id, { claim, result, made, time });
+      await followUps.add(trx, { user, task, record, result, language: context.language });
+      if (!task.isFree?.(result)) await charge(trx, reservation.terms, reservation.cost);
       return { result, record };
     });
 
+  async function runInTurn({ user, task, input, context, requestId, waitMs = Infinity }, { ahead }) {
+    const { signal } = context;
+    const waitEnds = Date.now() + Math.min(waitMs, LONGEST_WAIT_MS);
+    await untilWarm(models, signal);
+    const work = async () => engine.run(task, input, Object.assign(context, { models: { ...models.ready } }));
+    const call = { key: keyOf(user, requestId), task: task.name, ahead, signal };
+    const made = await queue.run(work, { ...call, waitMs: Math.max(0, waitEnds - Date.now()) });
+    return followUps.mark(task, input, { engine: engine.name, ...made }, context);
+  }
+
   async function produce(request, claim, reservation, controller) {
-    const { user, task, input, context, requestId } = request;
+    const key = keyOf(request.user, request.requestId);
     // If the database is away, the reservation lapses by itself.
-    const letGo = () => release(db, reservation, now()).catch(noop);
-    running.set(keyOf(user, requestId), controller);
+    const freeCredits = () => release(db, reservation, now()).catch(noop);
+    running.set(key, controller);
     try {
-      const made = await enqueue(() => engine.run(task, input, context), { ...reservation, signal: context.signal });
-      const result = { engine: engine.name, ...made };
+      const result = await runInTurn(request, reservation);
       if (!result.crisis) return await storeAndCharge(request, claim, reservation, result);
-      await letGo();
+      await freeCredits();
       return { result };
     } catch (error) {
-      await letGo();
+      await freeCredits();
       throw error;
     } finally {
-      running.delete(keyOf(user, requestId));
+      running.delete(key);
+      followUps.wake();
     }
   }
 
   async function resolve(request, controller) {
     const { user, task, input, context } = request;
     const claim = claimOf(request, engine);
-    const earlier = await findResult(db, user.id, claim);
+    const { saved: earlier } = await priceOf(app, db, user.id, claim);
     if (earlier) return earlier;
 
     const free = await untilAborted(task.precheck?.(input, context), context.signal);
     if (free) return { result: { engine: 'built-in', ...free } };
 
-    const { saved, reservation } = await takeTurn(user, claim, context.signal);
+    const { saved, reservation } = await reserveOrFind(app, user, claim, context.signal);
     return saved ?? produce(request, claim, reservation, controller);
   }
 
   const creditsLeft = (user) => readCredits(db, termsOf(app, user));
 
   return {
+    followUps,
+
     /** A caller that hangs up does not stop its request: the result is stored, and the same id fetches it. */
     answer: (request) =>
       withTimeLimit(async (controller) => {
-        const { user } = request;
-        const given = {
+        const { user, task, input } = request;
+        const context = {
+          ...request.context,
           engine: engine.name,
           now: now(),
           signal: controller.signal,
+          models: { ...models.ready },
           readRecords: recordsReader(db, user.id),
         };
-        const outcome = await resolve({ ...request, context: { ...request.context, ...given } }, controller);
-        return { ...outcome, creditsLeft: await creditsLeft(user) };
+        const outcome = await resolve({ ...request, context }, controller);
+        const result = task.present ? await task.present(outcome.result, input, context) : outcome.result;
+        return { ...outcome, result, creditsLeft: await creditsLeft(user) };
       }, config.aiTimeLimitMs),
+
+    async price(request) {
+      const { cost } = await priceOf(app, db, request.user.id, claimOf(request, engine));
+      return { result: { cost }, creditsLeft: await creditsLeft(request.user) };
+    },
 
     /** `cancelled` is false when the result had already been stored and paid for. */
     async cancel(user, requestId) {
       const inTime = await withUserLock(db, user.id, async (trx) => {
-        if (await findResult(trx, user.id, { requestId })) return false;
+        if (await hasResult(trx, user.id, requestId)) return false;
         await markCancelled(trx, termsOf(app, user), requestId);
         return true;
       });
       if (inTime) running.get(keyOf(user, requestId))?.abort(cancelled());
+      queue.giveUpPlace(keyOf(user, requestId));
       return { result: { cancelled: inTime }, creditsLeft: await creditsLeft(user) };
     },
   };

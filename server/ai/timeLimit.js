@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { timedOut } from './errors.js';
 
 /** Five seconds short of the app's own limit, so that the app hears why. */
@@ -15,8 +14,14 @@ export async function withTimeLimit(work, limitMs = TIME_LIMIT_MS) {
   }
 }
 
-/** Settles as `promise` does, or rejects with the signal's reason if that comes first. */
-export async function untilAborted(promise, signal) {
-  const aborted = signal.aborted ? Promise.resolve() : once(signal, 'abort');
-  return Promise.race([promise, aborted.then(() => signal.throwIfAborted())]);
+/** Gives what `promise` gives, or rejects with the signal's reason if that comes first. */
+export function untilAborted(promise, signal) {
+  return new Promise((resolve, reject) => {
+    const abort = () => reject(signal.reason);
+    if (signal.aborted) abort();
+    signal.addEventListener('abort', abort);
+    Promise.resolve(promise)
+      .then(resolve, reject)
+      .finally(() => signal.removeEventListener('abort', abort));
+  });
 }

@@ -1,5 +1,6 @@
 import { toInstant } from '#domain/dates.js';
 import { validateRecord } from '#domain/records/validate.js';
+import { justAfter } from '#domain/sync/stamps.js';
 import { openLedger } from './ledger.js';
 import { accountFull } from './refusals.js';
 import { readRecord, toVersion } from './rows.js';
@@ -23,4 +24,20 @@ export async function writeRecord(trx, userId, { type, id, data }, now) {
     await ledger.commit();
   }
   return readRecord(trx, userId, id);
+}
+
+/** Sets some fields of a live record. Its stamp only just passes the last, so that a deletion made offline still wins. */
+export async function amendRecord(trx, userId, id, fields) {
+  const ledger = await openLedger(trx, userId);
+  const { type, updatedAt, data } = await readRecord(trx, userId, id);
+  const record = {
+    type,
+    id,
+    updatedAt: justAfter(updatedAt),
+    data: JSON.parse(JSON.stringify({ ...data, ...fields })),
+  };
+  validateRecord(record);
+  await ledger.load([id]);
+  ledger.put(toVersion(record));
+  await ledger.commit();
 }

@@ -15,10 +15,11 @@ const FAULTS_ONLY = { level: 'error' };
  * `routes`, `listen()`, which gives its address, and `close()`.
  * `env` holds settings, `config` overrides what they are read into, and
  * `database` shares one that the caller made and removes. Rate limits are off unless `env` sets them.
+ * It has no trained models but those in `config.models`.
  */
 export async function createTestServer({ env, config: overrides, database, now, logger = FAULTS_ONLY } = {}) {
   const own = database ? null : await createTestDatabase();
-  const settings = { RATE_LIMIT: '0', ...(database ?? own).env, ...env };
+  const settings = { RATE_LIMIT: '0', MODELS: 'off', ...(database ?? own).env, ...env };
   const config = { ...readConfig(settings), ...overrides };
   const db = await openDatabase(config);
   const app = buildServer({ config, db, now, logger });

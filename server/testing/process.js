@@ -12,7 +12,7 @@ export const CLI = join(import.meta.dirname, '../cli.js');
  */
 export async function spawnServer(env, command = [process.execPath, CLI, 'serve']) {
   const child = spawn(command[0], command.slice(1), {
-    env: { PATH: process.env.PATH, PORT: '0', RATE_LIMIT: '0', ...env },
+    env: { PATH: process.env.PATH, PORT: '0', RATE_LIMIT: '0', MODELS: 'off', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit').then(([code]) => code);

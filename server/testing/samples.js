@@ -44,7 +44,9 @@ const BODIES = {
   'POST /sync': () => ({ changes: [session(), entry()] }),
   'POST /ai/ad-bonus': requestId,
   'POST /ai/cancel': requestId,
-  ...Object.fromEntries(TASKS.map(({ path, sample }) => [`POST /ai/${path}`, () => ({ ...requestId(), ...sample })])),
+  'POST /ai/follow-up': () => ({ recordId: randomUUID() }),
+  ...Object.fromEntries(TASKS.map(({ name, sample }) => [`POST /ai/${name}/price`, () => sample])),
+  ...Object.fromEntries(TASKS.map(({ name, sample }) => [`POST /ai/${name}`, () => ({ ...requestId(), ...sample })])),
   // That task's own sample is of a subject that only a model can do.
   'POST /ai/questions': () => ({ ...requestId(), subject: 'Math', style: 'school', difficulty: 3, count: 10 }),
 };

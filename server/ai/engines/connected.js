@@ -47,14 +47,16 @@ export function modelEngine({ modelUrl, modelName = 'default', modelKey, modelCo
     return readReply(completion, question.reply);
   }
 
-  function run(task, input, context) {
+  function asking(work, context) {
     const runAt = async (temperature) =>
-      task.connected(input, { ...context, ask: (question) => ask(question, temperature, context.signal) });
+      work({ ...context, ask: (question) => ask(question, temperature, context.signal) });
     return runAt(TEMPERATURES[0]).catch((error) => {
       if (error.code !== 'invalid_reply') throw error;
       return runAt(TEMPERATURES[1]);
     });
   }
 
-  return { name: 'model', id: `model ${modelName}`, concurrency: modelConcurrency, run };
+  const run = (task, input, context) => asking((given) => task.connected(input, given), context);
+
+  return { name: 'model', id: `model ${modelName}`, concurrency: modelConcurrency, run, asking };
 }

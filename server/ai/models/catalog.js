@@ -1,5 +1,8 @@
 // The trained models, all under Apache-2.0. Every file is pinned by its SHA-256.
 
+/** These make the grade, and run everywhere. */
+export const SMALL = ['meaning', 'fluency'];
+
 const SMOL_TOKENIZER = { bytes: 2104556, sha256: '9ca9acddb6525a194ec8ac7a87f24fbba7232a9a15ffa1af0c1224fcd888e47c' };
 
 /**

@@ -1,23 +1,23 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
 import { readConfig } from '../../config.js';
-import { CATALOG } from './catalog.js';
+import { CATALOG, SMALL } from './catalog.js';
 import { modelProcess } from './modelProcess.js';
-
-export const SMALL = ['meaning', 'fluency'];
 
 const FIRST_RETRY_MS = 60_000;
 const LAST_RETRY_MS = 60 * 60_000;
 
 /** What tasks call. The files in runners/ say what each method does. Options may hold an AbortSignal, `signal`. */
 const CLIENTS = {
-  meaning: (call) => ({ embed: (texts, { signal } = {}) => call('embed', [texts], signal) }),
-  fluency: (call) => ({
+  meaning: ({ call }) => ({ embed: (texts, { signal } = {}) => call('embed', [texts], signal) }),
+  fluency: ({ call }) => ({
     read: (text, { signal, ...options } = {}) => call('read', [text, options], signal),
     score: (variants, { signal, ...options } = {}) => call('score', [variants, options], signal),
   }),
-  large: (call) => ({
+  large: ({ call, isBusy }) => ({
+    isBusy,
     generate: ({ signal, ...request }) => call('generate', [request], signal),
     odds: ({ signal, ...request }) => call('odds', [request], signal),
     passed: (_skill, language) => language === 'en',
@@ -25,7 +25,10 @@ const CLIENTS = {
 };
 
 /** The roles that these settings call for. */
-export const rolesFor = (config) => [...SMALL, ...(config.localModel && !config.modelUrl ? ['large'] : [])];
+export function rolesFor({ modelsOn, localModel, modelUrl }) {
+  if (!modelsOn) return [];
+  return localModel && !modelUrl ? [...SMALL, 'large'] : SMALL;
+}
 
 const modelFor = (role, { localModel }) => (role === 'large' && localModel !== true ? localModel : CATALOG[role]);
 
@@ -51,7 +54,7 @@ export function createModels(config, roles = rolesFor(config)) {
     const onProgress = (percent) => report(role, { state: 'loading', percent });
     try {
       await processes[role].start(modelFor(role, config), { modelsDir, hubUrl }, onProgress);
-      ready[role] = CLIENTS[role](processes[role].call);
+      ready[role] = CLIENTS[role](processes[role]);
       report(role, { state: 'ready' });
     } catch (error) {
       report(role, { state: 'unavailable', reason: error.message.split('\n')[0] });
@@ -90,6 +93,13 @@ export function createModels(config, roles = rolesFor(config)) {
     },
   };
 }
+
+/** Models that a test has opened or made up, in the form that `createModels` gives. */
+export const givenModels = (ready) => ({
+  ready,
+  states: mapValues(ready, () => ({ state: 'ready' })),
+  close: noop,
+});
 
 /** For scripts, benches and tests: `{meaning, fluency, large, close()}` with the given roles ready, fetched if need be. */
 export async function openModels(roles = SMALL, env = process.env) {

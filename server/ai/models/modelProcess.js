@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import PQueue from 'p-queue';
 import workerpool from 'workerpool';
 import { modelFailed } from '../errors.js';
+import { untilAborted } from '../timeLimit.js';
 
 const STUCK_MS = 5 * 60_000;
 
@@ -26,9 +27,9 @@ export function modelProcess(role, threads) {
       return path;
     },
 
-    /** A call whose `signal` has fired is dropped if it is still waiting. */
-    call: (method, given, signal) =>
-      queue.add(async () => {
+    /** When `signal` fires, the call rejects at once, and is dropped if it has not begun. */
+    call(method, given, signal) {
+      const answer = queue.add(async () => {
         signal?.throwIfAborted();
         try {
           await load();
@@ -37,7 +38,11 @@ export function modelProcess(role, threads) {
           // The error could quote a student's text.
           throw modelFailed();
         }
-      }),
+      });
+      return signal ? untilAborted(answer, signal) : answer;
+    },
+
+    isBusy: () => queue.pending > 0,
 
     async close() {
       queue.pause();

@@ -1,5 +1,6 @@
 import { after } from 'node:test';
-import { SMALL, openModels } from '../models/index.js';
+import { SMALL } from '../models/catalog.js';
+import { openModels } from '../models/index.js';
 
 /** The real small models, closed when the file's tests end. They are fetched once, into the usual MODELS_DIR. */
 export async function testModels(roles = SMALL) {

@@ -2,6 +2,7 @@ import * as accounts from './001-accounts.js';
 import * as sync from './002-sync.js';
 import * as ai from './003-ai.js';
 import * as accountStates from './005-account-states.js';
+import * as followUps from './006-follow-ups.js';
 
 /** Each runs once, in name order, on SQLite and PostgreSQL alike. Times are `bigint` milliseconds. */
 export const migrations = {
@@ -9,4 +10,5 @@ export const migrations = {
   '002-sync': sync,
   '003-ai': ai,
   '005-account-states': accountStates,
+  '006-follow-ups': followUps,
 };
