@@ -17,7 +17,7 @@ const SHOWN_ON_SOURCE = {
   mood: {
     name: 'aiReflection',
     type: 'reflection',
-    fields: ['summary', 'feelings', 'inHands', 'outOfHands', 'question', 'step'],
+    fields: ['summary', 'feelings', 'worries', 'inHands', 'outOfHands', 'question', 'step'],
   },
   review: { name: 'aiSummary', type: 'reviewSummary', fields: ['done', 'open', 'tomorrow'] },
 };

@@ -1,4 +1,5 @@
 import { THREAD_TURNS } from '../records/reflection.js';
+import { isMemoryOn, withMemory } from './memory.js';
 
 /** The turns that an entry answers, oldest first. They end where a reflection or an entry has been deleted. */
 function threadOf(entry, recordOf) {
@@ -8,7 +9,8 @@ function threadOf(entry, recordOf) {
     const reflection = recordOf(answer.data.replyTo);
     answer = reflection && recordOf(reflection.data.sourceId);
     if (!answer?.data.text?.trim()) break;
-    turns.unshift({ text: answer.data.text, question: reflection.data.question, step: reflection.data.step });
+    const { question, step } = withMemory(reflection.data, recordOf);
+    turns.unshift({ text: answer.data.text, question, step });
   }
   return turns;
 }
@@ -16,7 +18,7 @@ function threadOf(entry, recordOf) {
 /** Everything that leaves the device when the student asks for a reflection. `recordOf(id)` finds a live record. */
 export function reflectionRequestFor(entry, recordOf) {
   const { text, mood = null, feelings = [] } = entry.data;
-  return { entryId: entry.id, text, mood, feelings, thread: threadOf(entry, recordOf) };
+  return { entryId: entry.id, text, mood, feelings, thread: threadOf(entry, recordOf), memory: isMemoryOn(recordOf) };
 }
 
 /** Each entry's latest reflection by the entry's id, from reflections in the order of their making. */

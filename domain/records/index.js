@@ -6,7 +6,7 @@ import { keptText } from './keptText.js';
 import { plan } from './plan.js';
 import { dayStart, goal } from './preferences.js';
 import { questionSet } from './questionSet.js';
-import { reflection, resultReport } from './reflection.js';
+import { journalMemory, reflection, resultReport } from './reflection.js';
 import { review, reviewSummary, weeklyReport } from './review.js';
 import { followUp, session, subject } from './session.js';
 
@@ -32,6 +32,7 @@ export const RECORD_TYPES = {
   mood,
   reflection,
   resultReport,
+  journalMemory,
   companion,
   deck,
   card,

@@ -7,44 +7,34 @@ import { ENTRY_LIMIT } from './journal.js';
 /** How many earlier turns a request may carry. Send the latest ones. */
 export const THREAD_TURNS = 4;
 
-export const REFLECTION_LIMITS = { summary: 600, line: 200, hands: 3, feelings: 3 };
+export const REFLECTION_LIMITS = { summary: 600, line: 200, hands: 3, feelings: 3, worries: 6, recalls: 3 };
 
-const { summary, line, hands } = REFLECTION_LIMITS;
+const { summary, line, hands, worries, recalls } = REFLECTION_LIMITS;
 const feelings = list(choice(FEELINGS), FEELINGS.length);
 
-/**
- * What `POST /ai/reflect` takes beside `requestId`:
- * - `text`: the entry. An answer to a reflection's question is an entry too;
- * - `mood`, `feelings`: the mood and the feeling words that the student picked for it;
- * - `entryId`: its id, which becomes the reflection's `sourceId`;
- * - `thread`: for an answer, the turns that led to it, oldest first: each earlier entry's `text`, with the `question`
- *   and `step` of its reflection. `text` answers the last of these questions.
- */
+/** What `POST /ai/reflect` takes beside `requestId`. docs/reflection.md describes each field. */
 export const reflectionRequest = object({
   text: requiredText(ENTRY_LIMIT),
   mood: whole(1, 5).nullable(),
   feelings,
   entryId: id(),
   thread: list(
-    object({ text: requiredText(ENTRY_LIMIT), question: requiredText(line), step: text(line) }).required(),
+    object({ text: requiredText(ENTRY_LIMIT), question: text(line), step: text(line) }).required(),
     THREAD_TURNS,
   ),
+  memory: boolean(),
+  saidOk: boolean(),
 });
 
-/**
- * The result of `POST /ai/reflect`, which the server also stores as a record:
- * - `summary`: what I heard;
- * - `feelings`: keys, the strongest first, and none when the text shows none;
- * - `inHands`, `outOfHands`: short lines on what is and isn't in the student's hands. Either may be empty;
- * - `question`, `step`: one of each;
- * - `stepIsStudy`: whether the step is study, and so suits a ten-minute timer. Going to bed does not;
- * - `language`: the entry's, in which all of this is written;
- * - `fingerprint`: the `entryFingerprint` of what was reflected on;
- * - `engine`: which engine made it.
- *
- * A result also has `crisis`. When that is true there is no reflection and no record, and nothing was charged: show
- * the static message. The built-in engine refuses a language that it cannot read, free, as `unsupported_language`.
- */
+/** A line about an earlier entry. It holds none of that entry, so deleting the entry takes the line away everywhere. */
+const recall = object({
+  entryId: id().required(),
+  reflectionId: id(),
+  wording: requiredText(line),
+  question: text(line),
+}).required();
+
+/** The stored result of `POST /ai/reflect`. docs/reflection.md describes each field. Show it through `withMemory`. */
 export const reflection = {
   orderBy: 'createdAt',
   schema: object({
@@ -52,16 +42,29 @@ export const reflection = {
     sourceId: id(),
     summary: requiredText(summary),
     feelings,
+    offeredFeelings: feelings,
+    chosenFeelings: feelings,
+    worries: list(requiredText(line), worries),
+    decision: object({ sides: list(requiredText(line), 2).required(), settledBy: requiredText(line) }).default(
+      undefined,
+    ),
+    recalls: list(recall, recalls),
     inHands: list(requiredText(line), hands),
     outOfHands: list(requiredText(line), hands),
-    question: requiredText(line),
-    step: requiredText(line),
+    question: text(line),
+    step: text(line),
     stepIsStudy: boolean(),
+    ended: boolean(),
+    free: boolean(),
+    situation: text(40),
     language: text(35),
     fingerprint: id(),
     engine: text(200),
   }),
 };
+
+/** The feelings of a reflection's `data`: the student's correction, if they made one. */
+export const feelingsOf = ({ chosenFeelings, feelings: named = [] }) => chosenFeelings ?? named;
 
 /** Changes with whatever a reflection reads of an entry's `data`, and so not with its date. */
 export const entryFingerprint = (entry) =>
@@ -69,6 +72,9 @@ export const entryFingerprint = (entry) =>
 
 /** Whether an entry has changed since it was reflected on. Both are the records' `data`. */
 export const isOutdated = ({ fingerprint }, entry) => Boolean(fingerprint) && fingerprint !== entryFingerprint(entry);
+
+/** Whether reflections may draw on earlier entries. An account has one, under `MEMORY_ID`; without it they may. */
+export const journalMemory = { schema: object({ on: boolean().required() }) };
 
 export const REPORT_REASONS = ['wrong', 'hurtful', 'unsafe', 'unhelpful'];
 

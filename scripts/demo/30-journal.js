@@ -40,7 +40,8 @@ export default async function journal({ now, newId, post }) {
     entry({ mood: 2, feelings: ['anxious'], text: STUCK[0] }, now - 60_000),
   ];
   await post('/sync', { changes: reflected.map((record) => ({ ...record, updatedAt: toInstant(now) })) });
-  for (const record of reflected) await post('/ai/reflect', { requestId: newId(), ...reflectionRequestFor(record) });
+  for (const record of reflected)
+    await post('/ai/reflect', { requestId: newId(), ...reflectionRequestFor(record, () => undefined) });
 
   return earlier;
 }

@@ -4,6 +4,7 @@ import { entryFingerprint, reflectionRequest } from '#domain/records/reflection.
 import { refusal } from '../../errors.js';
 import { canRead, reflect } from './builtIn.js';
 import { languageOf } from './language.js';
+import { cannedReply } from './standIn.js';
 import { BOOKS } from './wording/index.js';
 import { askModel } from './connected.js';
 
@@ -48,16 +49,7 @@ export default {
     return reflection.crisis ? crisisResult(input, context) : resultOf(input, language, reflection);
   },
 
-  standIn: (input) =>
-    resultOf(input, 'en', {
-      summary: 'You sound worried about the test.',
-      feelings: ['anxious'],
-      inHands: ['Which topic gets the next ten minutes'],
-      outOfHands: ['Which questions come up'],
-      question: 'Which topic are you most hoping won’t come up?',
-      step: 'Try one practice question.',
-      stepIsStudy: true,
-    }),
+  standIn: (input) => resultOf(input, 'en', cannedReply(input)),
 
   record: ({ entryId }, { crisis: _crisis, ...reflection }) => ({
     type: 'reflection',
