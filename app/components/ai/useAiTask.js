@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { createListeners } from '#domain/listeners.js';
 import isEqual from 'lodash/isEqual.js';
-import { useRef } from 'react';
+import memoize from 'lodash/memoize.js';
+import { useState, useSyncExternalStore } from 'react';
 import { askAi, cancelAi } from '../../api/ai';
 import { errorCode } from '../../api/http';
 import { syncNow } from '../../api/workspace';
@@ -15,17 +16,40 @@ const SPENT_ID = ['cancelled', 'request_id_reused'];
 
 const problemOf = (error) => ({ ...error.response?.data?.error, code: errorCode(error) });
 
+const IDLE = { busy: false, problem: null };
+
+/** How a task's call stands, and its last request that has had no answer. */
+function createCall() {
+  const { subscribe, tell } = createListeners();
+  let [status, unanswered] = [IDLE, null];
+  return {
+    subscribe,
+    status: () => status,
+    show(fields) {
+      status = { ...IDLE, ...fields };
+      tell();
+    },
+    unanswered: () => unanswered,
+    setUnanswered: (request) => (unanswered = request),
+  };
+}
+
+const sharedCall = memoize(createCall);
+
 /**
  * One AI call, by its path under /ai, such as `useAiTask('essay')`. Give it to an `AiButton`.
  *
  * `await run(input)` gives `{result, record}`, with the record already in the store, or undefined if the call failed or
  * was cancelled. It never throws. Running the same input again after a failure sends the same request id, so it is
  * paid for once. `problem` is the failure's `{code, message}`, until the next `run` or `reset()`.
- * `syncFirst` is for a task that needs the server to hold this device's latest records.
+ * `syncFirst` is for a task that needs the server to hold this device's latest records. A `shared` task is the same
+ * one on every screen of this account, so a student who leaves and comes back finds it still working.
  */
-export function useAiTask(path, { syncFirst } = {}) {
+export function useAiTask(path, { syncFirst, shared } = {}) {
   const updateQuota = useQuotaUpdate();
-  const unanswered = useRef(null);
+  const [ownCall] = useState(createCall);
+  const call = shared ? sharedCall(`${currentAccountKey()}/${path}`) : ownCall;
+  const status = useSyncExternalStore(call.subscribe, call.status);
 
   async function send({ input, requestId, controller }) {
     const accountKey = currentAccountKey();
@@ -38,24 +62,29 @@ export function useAiTask(path, { syncFirst } = {}) {
     return answer;
   }
 
-  const { mutateAsync, isPending, error, reset } = useMutation({ mutationFn: send, networkMode: 'always' });
+  const reset = () => call.show(IDLE);
 
   async function run(input) {
-    const last = unanswered.current;
+    const last = call.unanswered();
     if (last?.running) return undefined;
     const requestId = last && isEqual(last.input, input) ? last.requestId : newId();
     const request = { input, requestId, controller: new AbortController(), running: true };
-    unanswered.current = request;
+    call.setUnanswered(request);
+    call.show({ busy: true });
     try {
-      const answer = await mutateAsync(request);
-      unanswered.current = null;
+      const answer = await send(request);
+      if (call.unanswered() === request) {
+        call.setUnanswered(null);
+        reset();
+      }
       if (!answer?.result.crisis) haptics.success();
       return answer;
     } catch (failure) {
       if (request.controller.signal.aborted) return undefined;
-      const { code, creditsLeft } = problemOf(failure);
-      if (SPENT_ID.includes(code)) unanswered.current = null;
-      if (code === 'quota_exhausted') await updateQuota({ creditsLeft });
+      const problem = problemOf(failure);
+      if (SPENT_ID.includes(problem.code)) call.setUnanswered(null);
+      if (problem.code === 'quota_exhausted') await updateQuota({ creditsLeft: problem.creditsLeft });
+      call.show({ problem });
       haptics.error();
       return undefined;
     } finally {
@@ -64,17 +93,17 @@ export function useAiTask(path, { syncFirst } = {}) {
   }
 
   async function cancel() {
-    const request = unanswered.current;
+    const request = call.unanswered();
     if (!request?.running) return;
-    unanswered.current = null;
+    call.setUnanswered(null);
     request.controller.abort();
     reset();
     if (await cancelAi(request.requestId).catch(() => false)) return;
     // It may have been paid for already: then sync brings it, and the same id fetches it for free.
-    unanswered.current ??= request;
+    call.setUnanswered(call.unanswered() ?? request);
     syncNow();
     updateQuota();
   }
 
-  return { path, run, cancel, reset, busy: isPending, problem: error && problemOf(error) };
+  return { path, run, cancel, reset, ...status };
 }

@@ -5,4 +5,5 @@ export { Legend } from './Legend';
 export { LineChart } from './LineChart';
 export { MatrixChart } from './MatrixChart';
 export { PieChart } from './PieChart';
+export { Plot } from './Plot';
 export { RadarChart } from './RadarChart';
