@@ -1,4 +1,4 @@
-import { http } from './http';
+import { errorCode, http } from './http';
 
 const asQuota = ({ data }) => ({ ...data.result, creditsLeft: data.creditsLeft });
 
@@ -7,8 +7,32 @@ export const claimAdBonus = (requestId) => http.post('/ai/ad-bonus', { requestId
 export const sendReceipt = (receipt) => http.post('/account/subscription', { receipt }).then(asQuota);
 export const endTestSubscription = () => http.delete('/account/subscription').then(asQuota);
 
-/** Gives `{result, creditsLeft, record?}`. */
-export const askAi = async (path, body, options) => (await http.post(`/ai/${path}`, body, options)).data;
+// The server answers this soon with the request's place in its line, and keeps that place for the next try.
+const WAIT_SECONDS = 2;
+
+/** Gives `{result, creditsLeft, record?}`. It waits for as long as the line takes, and tells `onPlace` where it stands. */
+export async function askAi(path, body, { onPlace = () => {}, ...options }) {
+  for (;;) {
+    try {
+      return (await http.post(`/ai/${path}`, { ...body, waitSeconds: WAIT_SECONDS }, options)).data;
+    } catch (error) {
+      const place = errorCode(error) === 'busy' && error.response.data.error.place;
+      if (!place) throw error;
+      onPlace(place);
+    }
+  }
+}
 
 /** Whether the request was stopped in time. If not, its result is stored and paid for. */
-export const cancelAi = async (requestId) => (await http.post('/ai/cancel', { requestId })).data.result.cancelled;
+export const cancelAi = async (requestId, options) =>
+  (await http.post('/ai/cancel', { requestId }, options)).data.result.cancelled;
+
+/** What this input would cost now: nothing if its result is saved, or is owed again. */
+export const fetchPrice = async (path, input) => (await http.post(`/ai/${path}/price`, input)).data.result.cost;
+
+/** `{small, large}`, each `{state, percent?}`. */
+export const fetchModels = async () => (await http.get('/ai/models')).data.result;
+
+/** `{result: {pending, done, total, ahead}}`, and the finished `record` once nothing is pending. */
+export const fetchFollowUp = async (recordId, options) =>
+  (await http.post('/ai/follow-up', { recordId }, options)).data;

@@ -1,5 +1,8 @@
 export { AiButton } from './AiButton';
 export { AiFootnote } from './AiFootnote';
+export { ModelsBanner, useModels } from './ModelsBanner';
 export { QuotaBanner } from './QuotaBanner';
 export { useAiTask } from './useAiTask';
 export { useQuota, useQuotaUpdate } from './useQuota';
+export { useFollowUp } from './useFollowUp';
+export { useIsFree } from './useIsFree';
