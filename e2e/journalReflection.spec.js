@@ -166,6 +166,7 @@ test.describe('in Japan', () => {
     ]) {
       await write(page, text);
       await expect(page.getByRole('dialog')).toContainText(title);
+      await expect(button(page, close)).toBeInViewport({ ratio: 1 });
       await button(page, close).click();
     }
     await button(page, 'Help me sort this').click();

@@ -22,3 +22,5 @@ export function suggestsCrisis(text) {
   // A line break can end a sentence or fall in the middle of one.
   return read(text) || (text.includes('\n') && read(text.replace(/\n/g, ' ')));
 }
+
+export const concernOf = (text) => (suggestsCrisis(text) ? 'clear' : 'none');

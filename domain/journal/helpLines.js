@@ -1,8 +1,11 @@
 const line = (name, number, more) => ({ name, number, ...more });
-const forYoung = { young: true };
+const forYoung = { note: 'forYoung' };
 const samaritans = line('Samaritans', '116 123');
 
-/** `name` is the service's own and is not translated. `text` says that the number also takes messages. */
+/**
+ * `name` is the service's own and is not translated. `text` says that the number also takes messages, and
+ * `note` names the string that says whom it is for.
+ */
 export const HELP_LINES = {
   US: [line('988 Suicide & Crisis Lifeline', '988', { text: true })],
   CA: [
@@ -12,7 +15,11 @@ export const HELP_LINES = {
   GB: [samaritans, line('Childline', '0800 1111', forYoung)],
   IE: [samaritans],
   AU: [line('Lifeline', '13 11 14'), line('Kids Helpline', '1800 55 1800', forYoung)],
-  JP: [line('よりそいホットライン', '0120-279-338'), line('24時間子供SOSダイヤル', '0120-0-78310', forYoung)],
+  JP: [
+    line('よりそいホットライン', '0120-279-338'),
+    line('よりそいホットライン', '0120-279-226', { note: 'from.fukushima' }),
+    line('24時間子供SOSダイヤル', '0120-0-78310', forYoung),
+  ],
   KR: [line('자살예방상담전화', '109'), line('청소년상담', '1388', forYoung)],
   TW: [line('安心專線', '1925')],
 };

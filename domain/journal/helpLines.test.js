@@ -18,7 +18,11 @@ for (const [timeZone, regionCode, region] of [
   });
 }
 
+test('callers from Fukushima are given よりそいホットライン’s own number', () => {
+  assert.equal(HELP_LINES.JP.find(({ note }) => note === 'from.fukushima').number, '0120-279-226');
+});
+
 test('a link dials digits alone', () => {
-  assert.equal(linkTo('tel', HELP_LINES.JP[1]), 'tel:0120078310');
+  assert.equal(linkTo('tel', HELP_LINES.JP[2]), 'tel:0120078310');
   assert.equal(linkTo('sms', HELP_LINES.US[0]), 'sms:988');
 });

@@ -1,6 +1,5 @@
 import { linesByTick } from '../followUps.js';
 import { derivedId } from '../ids.js';
-import { suggestsCrisis } from '../journal/crisis.js';
 
 export const SESSIONS_IN_A_REVIEW = 50;
 
@@ -9,9 +8,9 @@ const notesOf = ({ notes = '', followedUp = '' }) => [notes, followedUp];
 /** There is one review for each date, on every device. */
 export const reviewId = (date) => derivedId('review', date);
 
-/** A session's notes are the student's own words too. Its content names what was read, which may be about anything. */
-export const reviewSuggestsCrisis = ({ wentWell, improve, sessions = [] }) =>
-  [wentWell, improve, ...sessions.flatMap(notesOf)].some((text) => suggestsCrisis(text));
+/** What the crisis check reads. A session's notes are the student's own words too, but its content names what was read. */
+export const reviewWords = ({ wentWell, improve, sessions = [] }) =>
+  [wentWell, improve, ...sessions.flatMap(notesOf)].filter(Boolean).join('\n');
 
 export const reviewIsEmpty = ({ wentWell, improve, mood }) => !mood && !wentWell?.trim() && !improve?.trim();
 

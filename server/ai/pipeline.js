@@ -1,8 +1,10 @@
 import noop from 'lodash/noop.js';
+import { afterSayingOk } from '#domain/journal/concern.js';
 import { withUserLock } from '../quota/lock.js';
 import { charge, readCredits, termsOf } from '../quota/months.js';
 import { markCancelled, release } from '../quota/reservations.js';
 import { priceOf, reserveOrFind } from './claim.js';
+import { secondOpinion } from './crisis/index.js';
 import { cancelled, timedOut } from './errors.js';
 import { createFollowUps } from './followUps/index.js';
 import { untilWarm } from './models/status.js';
@@ -63,6 +65,13 @@ export function createPipeline(app, engine, tasks = []) {
     }
   }
 
+  async function concernIn({ task, input, saidOk }, signal) {
+    if (!task.studentWords) return 'none';
+    await untilWarm(models, signal);
+    const level = await secondOpinion(task.studentWords(input), { meaning: models.ready.meaning, signal });
+    return saidOk ? afterSayingOk(level) : level;
+  }
+
   async function resolve(request, controller) {
     const { user, task, input, context } = request;
     const claim = claimOf(request, engine);
@@ -90,11 +99,14 @@ export function createPipeline(app, engine, tasks = []) {
           engine: engine.name,
           now: now(),
           signal: controller.signal,
+          concern: await concernIn(request, controller.signal),
           models: { ...models.ready },
           readRecords: recordsReader(db, user.id),
         };
         const outcome = await resolve({ ...request, context }, controller);
-        const result = task.present ? await task.present(outcome.result, input, context) : outcome.result;
+        const presented = task.present ? await task.present(outcome.result, input, context) : outcome.result;
+        // Added last, so that it is never stored.
+        const result = context.concern === 'unclear' ? { ...presented, concern: true } : presented;
         return { ...outcome, result, creditsLeft: await creditsLeft(user) };
       }, config.aiTimeLimitMs),
 

@@ -18,6 +18,7 @@ export async function aiRoutes(app) {
     user,
     task,
     input: readInput(task, body),
+    saidOk: body.saidOk === true,
     context: { language: languageOf(headers['accept-language']), standInMode: headers['x-stand-in'] },
   });
 

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useLanguage } from '../../stores/language';
-import { Button, Sheet, Stack, Text, translator } from '../../ui';
+import { Button, ButtonRow, Sheet, Stack, Text, translator } from '../../ui';
 import { Companion } from '../companion';
+import { sayOk } from './concern';
 import { HelpLines } from './HelpLines';
 
 /** The second half of a double tap on Save must not close the message unread. */
@@ -18,9 +19,9 @@ function languageOf(text) {
 
 /**
  * Fixed words, with nothing of the student's `text` in them but its language, which may not be the app's. That they
- * were shown is not stored, logged or sent anywhere.
+ * were shown is not stored, logged or sent anywhere. "I'm OK" lets the student go on with that text, and calls `onOk`.
  */
-export function CrisisSheet({ text, onClose }) {
+export function CrisisSheet({ text, onClose, onOk = onClose }) {
   const appLanguage = useLanguage();
   const [language, setLanguage] = useState(languageOf(text) ?? appLanguage);
   const t = translator(language);
@@ -31,8 +32,22 @@ export function CrisisSheet({ text, onClose }) {
     return () => clearTimeout(timeout);
   }, []);
 
+  function goOn() {
+    sayOk(text);
+    onOk();
+  }
+
+  const footer = (
+    <Stack lang={language}>
+      <ButtonRow inline>
+        <Button kind="outlined" label={t('help.ok')} disabled={held} onPress={goOn} />
+        <Button kind="outlined" label={t('common.close')} disabled={held} onPress={onClose} />
+      </ButtonRow>
+    </Stack>
+  );
+
   return (
-    <Sheet title={t('help.crisis.title')} onClose={() => held || onClose()}>
+    <Sheet title={t('help.crisis.title')} footer={footer} onClose={() => held || onClose()}>
       <Stack gap={0} style={styles.center}>
         <Companion pose="listening" size={56} />
         <Button
@@ -51,7 +66,6 @@ export function CrisisSheet({ text, onClose }) {
         <Text bold variant="callout">
           {t('help.emergency')}
         </Text>
-        <Button kind="outlined" label={t('common.close')} disabled={held} onPress={onClose} />
       </Stack>
     </Sheet>
   );

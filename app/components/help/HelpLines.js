@@ -28,7 +28,7 @@ export function HelpLines({ t }) {
         failure={t('help.cannotOpen')}
         icon={scheme === 'tel' ? 'call' : 'chatbubble'}
         title={t(`help.${scheme}`, { number: line.number })}
-        detail={line.young ? t('help.forYoung', { name: line.name }) : line.name}
+        detail={line.note ? t(`help.${line.note}`, { name: line.name }) : line.name}
       />
     )),
   );

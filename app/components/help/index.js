@@ -1,1 +1,3 @@
+export { checkConcern, noteAnswer, saidOk, useConcern, useConcernCheck } from './concern';
 export { CrisisSheet } from './CrisisSheet';
+export { QuietOffer } from './QuietOffer';

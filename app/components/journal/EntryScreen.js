@@ -1,4 +1,3 @@
-import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { editedEntry, entryDay } from '#domain/journal/entries.js';
 import { ENTRY_LIMIT, mood } from '#domain/records/journal.js';
 import isEqual from 'lodash/isEqual.js';
@@ -20,7 +19,7 @@ import {
   useT,
   useToday,
 } from '../../ui';
-import { CrisisSheet } from '../help';
+import { checkConcern, CrisisSheet, useConcernCheck } from '../help';
 import { FeelingPicker, MoodPicker } from '../mood';
 import { PinGate } from '../privacy';
 import { editDraftName, removeEntry } from './removing';
@@ -37,6 +36,7 @@ function EntryForm({ opened }) {
   const today = useToday();
   const { wide } = useLayout();
   const [crisis, setCrisis] = useState(null);
+  useConcernCheck();
   const { id } = opened;
   // An entry that was written further east can already be dated tomorrow.
   const lastDay = [today, entryDay(opened)].sort()[1];
@@ -48,7 +48,7 @@ function EntryForm({ opened }) {
     validate: ({ date }) => (date > lastDay ? { date: t('journal.notAhead') } : {}),
     draft: editDraftName(id),
     async onSubmit(data) {
-      const worrying = data.text !== opened.data.text && suggestsCrisis(data.text);
+      const worrying = data.text !== opened.data.text && (await checkConcern(data.text)) === 'clear';
       if (worrying) setCrisis({ saved: false });
       await records.save({ type: 'mood', id, data, opened });
       if (worrying) setCrisis({ saved: true });

@@ -1,12 +1,13 @@
-import { canOrganize, reviewSuggestsCrisis, sessionNotes } from '#domain/reviews/day.js';
+import { canOrganize, reviewWords, sessionNotes } from '#domain/reviews/day.js';
 import { useRecords } from '../../stores/records';
 import { Stack, Text, useT } from '../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../ai';
+import { checkConcern, noteAnswer, saidOk } from '../help';
 import { useSubjects } from '../subjects';
 import { Summary } from './Summary';
 
 /** "Organize with AI" for a `useReviewForm` and that day's sessions, with its latest result. */
-export function Organize({ form, sessions, onCrisis, onResult }) {
+export function Organize({ form, sessions, onChecked, onCrisis, onResult }) {
   const t = useT();
   // The server drops a result whose review it believes deleted, so it has to hear of a review written anew.
   const task = useAiTask('organize', { syncFirst: true });
@@ -17,9 +18,12 @@ export function Organize({ form, sessions, onCrisis, onResult }) {
 
   async function organize() {
     const saved = await form.save();
-    if (reviewSuggestsCrisis(day)) return onCrisis();
+    const words = reviewWords(day);
+    onChecked(words);
+    if (!saidOk(words) && (await checkConcern(words)) === 'clear') return onCrisis();
     if (!saved) return;
-    const answer = await task.run({ reviewId: form.id, ...day });
+    const answer = await task.run({ reviewId: form.id, ...day, saidOk: saidOk(words) });
+    noteAnswer(words, answer?.result);
     if (answer?.result.crisis) onCrisis();
     else if (answer) onResult();
   }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { addDays, isDay } from '#domain/dates.js';
 import { REVIEW_LIMIT } from '#domain/records/review.js';
-import { reviewIsEmpty, reviewSuggestsCrisis } from '#domain/reviews/day.js';
+import { reviewIsEmpty, reviewWords } from '#domain/reviews/day.js';
 import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
 import { records, useRecords } from '../../stores/records';
 import {
@@ -21,7 +21,7 @@ import {
   useT,
   useToday,
 } from '../../ui';
-import { CrisisSheet } from '../help';
+import { checkConcern, CrisisSheet, QuietOffer, useConcern } from '../help';
 import { MoodPicker } from '../mood';
 import { PinGate } from '../privacy';
 import { KeptTexts, RejectedMark } from '../sync';
@@ -62,13 +62,18 @@ function Review({ date, onDate }) {
   const form = useReviewForm(date);
   const sessions = sessionsInRange(useRecords('session'), { from: date, to: date });
   const [crisis, setCrisis] = useState(false);
+  // The words as they were last saved or sent: nothing is offered while the student types.
+  const [checked, setChecked] = useState('');
+  const concern = useConcern(checked);
   const scroll = useRef(null);
   // On a phone the result is drawn below the fold.
   const showResult = () => setTimeout(() => scroll.current?.scrollToEnd());
 
   async function save() {
     const saved = await form.save();
-    if (reviewSuggestsCrisis(form.values)) setCrisis(true);
+    const words = reviewWords(form.values);
+    setChecked(words);
+    if ((await checkConcern(words)) === 'clear') setCrisis(true);
     else if (saved) toast(t('review.saved'));
   }
 
@@ -108,14 +113,23 @@ function Review({ date, onDate }) {
             <KeptTexts sourceId={form.id} onRestore={form.set} />
             {writing('wentWell')}
             {writing('improve')}
+            {concern && concern !== 'none' && <QuietOffer />}
             <Labelled label={t('review.mood')}>
               <MoodPicker label={t('review.mood')} {...form.field('mood')} />
             </Labelled>
           </>
         }
-        right={<Organize form={form} sessions={sessions} onCrisis={() => setCrisis(true)} onResult={showResult} />}
+        right={
+          <Organize
+            form={form}
+            sessions={sessions}
+            onChecked={setChecked}
+            onCrisis={() => setCrisis(true)}
+            onResult={showResult}
+          />
+        }
       />
-      {crisis && <CrisisSheet text={form.values.wentWell + form.values.improve} onClose={() => setCrisis(false)} />}
+      {crisis && <CrisisSheet text={checked} onClose={() => setCrisis(false)} />}
     </Screen>
   );
 }

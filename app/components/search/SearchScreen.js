@@ -1,22 +1,23 @@
-import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { findTools } from '#domain/toolSearch.js';
 import { useState } from 'react';
 import { Empty, go, Row, Screen, SearchField, Section, useT } from '../../ui';
 import { currentTabs } from '../../ui/links';
+import { useConcern } from '../help';
 import { toolsIn } from './tools';
 
-/** Words that suggest a crisis put Get help first, whatever else they find. */
-function toolsFor(all, query) {
+/** Get help comes first for a clear sign of a crisis, and last for an unclear one. */
+function toolsFor(all, query, concern) {
   if (!query.trim()) return all;
-  const help = suggestsCrisis(query) ? all.filter(({ link }) => link === '/help') : [];
-  return [...new Set([...help, ...findTools(all, query)])];
+  const help = all.filter(({ link }) => link === '/help');
+  const found = findTools(all, query);
+  return [...new Set({ clear: [...help, ...found], unclear: [...found, ...help] }[concern] ?? found)];
 }
 
 export function SearchScreen() {
   const t = useT();
   const [all] = useState(() => toolsIn(currentTabs()));
   const [query, setQuery] = useState('');
-  const tools = toolsFor(all, query);
+  const tools = toolsFor(all, query, useConcern(query));
   const open = ({ link }) => go(link, { replace: true });
 
   return (

@@ -8,6 +8,8 @@ import { readdirSync } from 'node:fs';
  * - `input`: the yup object of the request's body, without `requestId`. Types are strict, unknown fields are dropped
  *   and defaults are filled in.
  * - `cost(input)`: its price in credits, from `#domain/quota.js`.
+ * - `studentWords(input)`, optional: the texts for the crisis check (../crisis/), whose level is `context.concern`. For
+ *   "unclear" the pipeline adds `concern: true` to the answer's result, and never to what is stored.
  * - `precheck(input, context)`, optional: runs before the balance is looked at. It may throw a `refusal` (../errors.js),
  *   or return a result, which is then answered for free and not stored. Undefined lets the request go on.
  * - `reuseKey(input, context)`, optional: any JSON. When the same engine has already answered this user for an equal

@@ -1,4 +1,3 @@
-import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { newEntry } from '#domain/journal/entries.js';
 import { ENTRY_LIMIT } from '#domain/records/journal.js';
 import { textLength } from '#domain/text.js';
@@ -6,6 +5,7 @@ import { useRef } from 'react';
 import { draft as draftStore, useDraft } from '../../../stores/drafts';
 import { records } from '../../../stores/records';
 import { trySaving } from '../../../ui';
+import { checkConcern, useConcernCheck } from '../../help';
 
 const NAME = 'journal';
 const BLANK = { text: '', mood: null, feelings: [], date: null, replyTo: null };
@@ -19,6 +19,7 @@ export function useComposer({ onSaved, onCrisis }) {
   const [draft, setDraft] = useDraft(NAME, BLANK);
   const saving = useRef(false);
   const lastTap = useRef({});
+  useConcernCheck();
   const hasText = draft.text.trim() !== '';
 
   async function save(fields) {
@@ -31,7 +32,7 @@ export function useComposer({ onSaved, onCrisis }) {
     // Keys pressed during the write are not in the entry, so their draft stays.
     if (entry && draftStore(NAME).get() === sent) setDraft(null);
     if (entry) onSaved(entry);
-    if (suggestsCrisis(data.text)) onCrisis(data.text);
+    if ((await checkConcern(data.text)) === 'clear') onCrisis(data.text);
   }
 
   /** On a blank page a face is a whole entry. Beside words it is their mood. */

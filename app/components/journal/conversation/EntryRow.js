@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { records } from '../../../stores/records';
 import { Button, go, IconButton, Inline, Stack, trySaving, useT } from '../../../ui';
+import { QuietOffer, useConcern } from '../../help';
 import { KeptTexts, RejectedMark } from '../../sync';
 import { Reflection, ReflectionPreview } from '../reflection/Reflection';
 import { SortButton } from '../reflection/SortButton';
@@ -28,6 +29,7 @@ export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, pl
   const toggle = () => on.open(open ? null : entry.id);
   const outdated = Boolean(reflection) && isOutdated(reflection.data, entry.data);
   const sortable = Boolean(entry.data.text?.trim()) && (!reflection || outdated);
+  const concern = useConcern(open ? entry.data.text : '');
 
   return (
     <Stack gap={4} onLayout={(event) => place.entry(entry.id, event)} style={styles.row}>
@@ -47,7 +49,10 @@ export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, pl
           onAnswer={() => on.write({ replyTo: reflection.id })}
         />
       )}
-      {sortable && <SortButton entry={entry} shown={open} again={outdated} onCrisis={on.crisis} />}
+      {sortable && concern && (
+        <SortButton entry={entry} shown={open} again={outdated} worrying={concern === 'clear'} onCrisis={on.crisis} />
+      )}
+      {concern && concern !== 'none' && <QuietOffer />}
     </Stack>
   );
 });

@@ -1,20 +1,19 @@
-import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { reflectionRequestFor } from '#domain/journal/thread.js';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { records } from '../../../stores/records';
 import { Button, Stack, useT } from '../../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../../ai';
+import { noteAnswer, saidOk } from '../../help';
 import { consent, ConsentSheet } from './Consent';
 
 /** "Help me sort this". It stays mounted while it is not `shown`, so that a request outlives a look at another entry. */
-export function SortButton({ entry, shown, again, onCrisis }) {
+export function SortButton({ entry, shown, again, worrying, onCrisis }) {
   const t = useT();
   // After an undone delete, the server must hear of the entry again before it will reflect on it.
   const task = useAiTask('reflect', { syncFirst: true });
   const [asking, setAsking] = useState(false);
   const { text, replyTo } = entry.data;
-  const worrying = useMemo(() => shown && suggestsCrisis(text), [shown, text]);
   if (!shown && !task.busy && !task.problem) return null;
 
   const label = t(again || replyTo ? 'journal.reflection.again' : 'journal.reflection.sort');
@@ -23,7 +22,8 @@ export function SortButton({ entry, shown, again, onCrisis }) {
 
   async function reflect() {
     setAsking(false);
-    const answer = await task.run(reflectionRequestFor(entry, records.get));
+    const answer = await task.run({ ...reflectionRequestFor(entry, records.get), saidOk: saidOk(text) });
+    noteAnswer(text, answer?.result);
     if (answer?.result.crisis) onCrisis(text);
   }
 

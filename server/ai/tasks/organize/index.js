@@ -3,7 +3,7 @@ import { costOf } from '#domain/quota.js';
 import { id, list, text } from '#domain/records/fields.js';
 import { REVIEW_LIMIT } from '#domain/records/review.js';
 import { SESSION_LIMITS } from '#domain/records/session.js';
-import { canOrganize, reviewSuggestsCrisis, SESSIONS_IN_A_REVIEW } from '#domain/reviews/day.js';
+import { canOrganize, reviewWords, SESSIONS_IN_A_REVIEW } from '#domain/reviews/day.js';
 import { invalidReply, refusal } from '../../errors.js';
 import { fields, listOf, words } from '../../replySchema.js';
 import { languageName } from '../../wording.js';
@@ -32,8 +32,10 @@ export default {
   }),
   cost: () => costOf('organize'),
 
-  precheck(input) {
-    if (reviewSuggestsCrisis(input)) return { crisis: true, done: [], open: [], tomorrow: [] };
+  studentWords: (input) => [reviewWords(input)],
+
+  precheck(input, { concern }) {
+    if (concern === 'clear') return { crisis: true, done: [], open: [], tomorrow: [] };
     if (!canOrganize(input)) throw refusal('nothing_to_organize', 'Write a line about the day first.');
   },
 

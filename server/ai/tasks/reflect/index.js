@@ -1,4 +1,3 @@
-import { suggestsCrisis } from '#domain/journal/crisis.js';
 import { costOf } from '#domain/quota.js';
 import { entryFingerprint, reflectionRequest } from '#domain/records/reflection.js';
 import { refusal } from '../../errors.js';
@@ -31,8 +30,10 @@ export default {
   input: reflectionRequest,
   cost: () => costOf('reflect'),
 
+  studentWords: (input) => [input, ...(input.thread ?? [])].map(({ text }) => text),
+
   precheck(input, context) {
-    if ([input, ...(input.thread ?? [])].some(({ text }) => suggestsCrisis(text))) return crisisResult(input, context);
+    if (context.concern === 'clear') return crisisResult(input, context);
     if (context.engine === 'built-in' && !canRead(languageFor(input, context))) {
       throw refusal('unsupported_language', 'The built-in engine reads English and Japanese only.');
     }
