@@ -3,8 +3,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { restoreSession } from './api/auth';
+import { keepFinishingRequests, restoreSession } from './api/auth';
 import { openWorkspace } from './api/workspace';
+import { KeptRecordsOffer } from './components/account';
 import { describePage } from './device/page';
 import { useAccountKey } from './stores/account';
 import { loadDeviceValues } from './stores/deviceValues';
@@ -30,10 +31,12 @@ function After({ load, children }) {
 function Workspace({ signedIn }) {
   const [queries] = useState(() => new QueryClient());
   useEffect(() => SplashScreen.hide(), []);
+  useEffect(keepFinishingRequests, []);
   return (
     <QueryClientProvider client={queries}>
       <UiProvider>
         <Navigation signedIn={signedIn} />
+        <KeptRecordsOffer />
       </UiProvider>
     </QueryClientProvider>
   );

@@ -33,6 +33,8 @@ export function serverOrigin(address) {
   return `${scheme ?? (LOCAL_HOST.test(host) ? 'http://' : 'https://')}${host}${port}`;
 }
 
+export const isOnLocalNetwork = (origin) => LOCAL_HOST.test(SERVER.exec(origin)?.[2] ?? '');
+
 function isTimeZone(timeZone) {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));

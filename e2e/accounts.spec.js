@@ -1,5 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import { heading, inDialog, input, signIn, signOut, storedText, tab, writeReview } from './support/accounts.js';
+import {
+  heading,
+  inDialog,
+  input,
+  removesRecords,
+  signIn,
+  signOut,
+  storedText,
+  tab,
+  writeReview,
+} from './support/accounts.js';
 import { button, expect, pull, shown, test } from './support/index.js';
 
 const NEW_PASSWORD = 'another chapter before bed';
@@ -41,6 +51,127 @@ test('a student signs up, saves the recovery codes, and later gets back in with 
   await input(page, 'Password').fill(NEW_PASSWORD);
   await inDialog(page, 'Continue').click();
   await expect(shown(page, /^\w{4}(-\w{4}){3}$/)).toHaveCount(8);
+  await button(page, 'Back').click();
+  await inDialog(page, 'I have saved them').click();
+  await expect(shown(page, '8')).toBeVisible();
+});
+
+test('Back on the recovery codes asks before it leaves them, and then signs the student in', async ({ page }) => {
+  await button(page, 'Create an account').click();
+  await input(page, 'Email').fill('typo@gmail,com');
+  await input(page, 'Password').fill(NEW_PASSWORD);
+  await button(page, 'Create account').click();
+  await expect(input(page, 'Email')).toHaveAttribute('aria-invalid', 'true');
+  await input(page, 'Email').fill(`${crypto.randomUUID()}@example.com`);
+  await button(page, 'Create account').click();
+  await expect(heading(page, 'Recovery codes')).toBeVisible();
+
+  await page.goBack();
+  await inDialog(page, 'Not yet').click();
+  await expect(shown(page, /^\w{4}(-\w{4}){3}$/)).toHaveCount(8);
+  await button(page, 'Back').click();
+  await inDialog(page, 'I have saved them').click();
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a student changes their name, and with the password their email', async ({ page, server, student }) => {
+  const [other, email] = [await server.signUp(), `${crypto.randomUUID()}@example.com`];
+  async function saveWith(typed) {
+    await input(page, 'Email').fill(typed);
+    await button(page, 'Save').click();
+    await input(page, 'Password').fill(student.password);
+    await inDialog(page, 'Continue').click();
+  }
+  await signIn(page, student);
+  await page.goto('/settings/profile');
+  await input(page, 'Name (optional)').fill('Mei');
+  await saveWith(other.email);
+  await expect(shown(page, 'Another account has this email.')).toBeVisible();
+  await saveWith(email);
+  await expect(shown(page, email)).toBeVisible();
+  expect((await student.get('/account')).body.user).toMatchObject({ email, displayName: 'Mei' });
+});
+
+test('Settings lists the devices that are signed in, and signs one out', async ({ page, server }) => {
+  const phone = await server.signUp({ deviceName: 'Pixel 9' });
+  await signIn(page, phone);
+  await page.goto('/settings/devices');
+  await expect(shown(page, /^This device/)).toBeVisible();
+  await button(page, 'Sign out Pixel 9').click();
+  await inDialog(page, 'Sign out').click();
+  await expect(shown(page, 'Pixel 9')).toBeHidden();
+  expect((await phone.get('/account')).status).toBe(401);
+});
+
+test('signing out of a browser counts what is unsent, and removes the records once there is none', async ({
+  page,
+  student,
+}) => {
+  await signIn(page, student);
+  await blockSync(page);
+  await writeReview(page, 'A private line');
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(shown(page, '1 change has not been sent to the server yet.')).toBeVisible();
+  await expect(removesRecords(page)).not.toBeChecked();
+
+  await page.unrouteAll();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(removesRecords(page)).toBeChecked();
+  await inDialog(page, 'Sign out').click();
+  await expect.poll(() => storedText(page)).not.toMatch(/A private line|@example|token\./);
+  expect(await reviewsOf(student)).toEqual(['A private line']);
+});
+
+test('a sign-out made offline is sent when the connection is back', async ({ page, context, student }) => {
+  const countDevices = async () => (await student.get('/account/devices')).body.devices.length;
+  await signIn(page, student);
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await context.setOffline(true);
+  await inDialog(page, 'Sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  expect(await countDevices()).toBe(2);
+  await context.setOffline(false);
+  await expect.poll(countDevices).toBe(1);
+});
+
+test('a deletion whose reply is lost ends as a deletion, at the next start if need be', async ({ page, student }) => {
+  await signIn(page, student);
+  await writeReview(page, 'A private line');
+  await page.goto('/settings/delete-account');
+  await page.route(/\/(sync|auth)/, (route) => route.abort());
+  await page.route('**/account', async (route) => {
+    if (route.request().method() === 'DELETE') await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Delete my account').click();
+  await input(page, 'Password').fill(student.password);
+  await inDialog(page, 'Delete everything').click();
+  await expect(shown(page, /^Can’t reach the server/)).toBeVisible();
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(shown(page, /^Please sign in again/)).toBeHidden();
+  await expect.poll(() => storedText(page)).not.toMatch(/A private line|@example|token\./);
+});
+
+test('a deletion that never arrived wipes nothing when the device is later signed out', async ({ page, student }) => {
+  await signIn(page, student);
+  await writeReview(page, 'A private line');
+  await page.goto('/settings/delete-account');
+  await page.route(/\/(sync|auth|account$)/, (route) => route.abort());
+  await button(page, 'Delete my account').click();
+  await input(page, 'Password').fill(student.password);
+  await inDialog(page, 'Delete everything').click();
+  await expect(shown(page, /^Can’t reach the server/)).toBeVisible();
+
+  await student.post('/account/password', { password: student.password, newPassword: NEW_PASSWORD });
+  await page.unrouteAll();
+  await page.reload();
+  await expect(shown(page, /^Please sign in again/)).toBeVisible();
+  expect(await storedText(page)).toContain('A private line');
 });
 
 test('a device whose time zone the server does not know can still sign up', async ({ page }) => {
@@ -63,7 +194,7 @@ test('a refused or unreachable sign-in says why, and keeps what was typed', asyn
   await expect(input(page, 'Email')).toHaveValue(student.email);
 });
 
-test('D1: after a 401, another account neither sees nor uploads unsent records, and they upload for their owner', async ({
+test('after a 401, another account neither sees nor uploads unsent records, and they upload for their owner', async ({
   page,
   server,
   student,

@@ -1,17 +1,47 @@
-import { currentAccountKey } from '../stores/account';
+import noop from 'lodash/noop.js';
+import { defaultServerUrl } from '../device/server';
+import { readToken } from '../device/token';
+import { account, currentAccountKey, findLocalAccount, localAccounts } from '../stores/account';
 import { http } from './http';
-import { endSession, forgetLocalAccount } from './session';
-import { eraseWorkspace } from './workspace';
+import { removeFromDevice } from './keptRecords';
+import { endSession, rememberUser } from './session';
 
-/** It leaves the list last, so that an erase which is cut short is offered again. */
-export async function removeFromDevice(key) {
-  await eraseWorkspace(key);
-  await forgetLocalAccount(key);
+const LONGEST_DELETION_MS = 120_000;
+
+const markDeleting = (key, deletingSince) =>
+  localAccounts.set(localAccounts.get().map((each) => (each.key === key ? { ...each, deletingSince } : each)));
+
+async function wipe(key) {
+  if ([key, null].includes(currentAccountKey())) await endSession({ deleted: true });
+  await removeFromDevice(key);
+}
+
+/** Asks the server what became of a deletion that got no reply, and resolves to whether the account is gone. */
+async function checkDeletion({ key, userId, serverUrl, deletingSince }) {
+  const options = { baseURL: serverUrl ?? defaultServerUrl, token: null };
+  const { exists } = (await http.post('/auth/exists', { id: userId }, options)).data;
+  if (exists === false) await wipe(key);
+  // While its token works, the request may still be on its way.
+  const isOver = !readToken(key) || Date.now() - deletingSince > LONGEST_DELETION_MS;
+  if (exists === true && isOver) await markDeleting(key, undefined);
+  return exists === false;
+}
+
+export async function checkDeletions() {
+  for (const each of localAccounts.get()) if (each.deletingSince) await checkDeletion(each).catch(noop);
 }
 
 export async function deleteAccount(proof) {
-  const key = currentAccountKey();
-  await http.delete('/account', { data: proof, timeout: 120_000 });
-  await endSession();
-  await removeFromDevice(key);
+  const key = await rememberUser(account.get().user).catch(currentAccountKey);
+  const earlier = findLocalAccount(key).deletingSince;
+  // A full disk must not keep anyone from deleting; the mark still holds in memory.
+  await markDeleting(key, Date.now()).catch(noop);
+  try {
+    await http.delete('/account', { data: proof, timeout: LONGEST_DELETION_MS });
+  } catch (error) {
+    if ([400, 403, 429].includes(error.response?.status)) await markDeleting(key, earlier);
+    else if (await checkDeletion(findLocalAccount(key)).catch(noop)) return;
+    throw error;
+  }
+  await wipe(key);
 }

@@ -1,22 +1,35 @@
 import { removeToken, writeToken } from '../device/token';
-import { account, accountKey, currentAccountKey } from '../stores/account';
-import { deviceValue } from '../stores/deviceValues';
+import { account, accountKey, currentAccountKey, GUEST_KEY, rememberLocalAccount } from '../stores/account';
+import { lockJournal } from '../stores/pin';
 
-/** The accounts whose data is on this device, as `{key, email}`, the latest first. */
-export const localAccounts = deviceValue(() => 'localAccounts', []);
-
-export const forgetLocalAccount = (key) => localAccounts.set(localAccounts.get().filter((each) => each.key !== key));
+/** Lists this user of the chosen server among the device's accounts, and gives its key. */
+export async function rememberUser({ id, email }) {
+  const { serverUrl } = account.get();
+  const key = accountKey(serverUrl, id);
+  await rememberLocalAccount(key, { email, userId: id, serverUrl });
+  return key;
+}
 
 /** Takes the server's answer to a sign-in and opens that account. */
 export async function beginSession({ token, user }) {
-  const key = accountKey(account.get().serverUrl, user.id);
-  await writeToken(key, token);
-  await localAccounts.set([{ key, email: user.email }, ...localAccounts.get().filter((each) => each.key !== key)]);
-  await account.merge({ user, refused: false });
+  await writeToken(await rememberUser(user), token);
+  await account.set({ user, serverUrl: account.get().serverUrl });
 }
 
-/** Goes back to Sign in, which says so if the server `refused` the token. The account's records and their queue stay on the device. */
-export async function endSession({ refused = false } = {}) {
-  const key = currentAccountKey();
-  await Promise.all([account.merge({ user: null, refused }), key && removeToken(key)]);
+export async function startAsGuest() {
+  await rememberLocalAccount(GUEST_KEY);
+  await account.set({ user: null, guest: true, serverUrl: account.get().serverUrl });
 }
+
+/**
+ * Goes back to Sign in, which says so if the server `refused` the token or the account was `deleted`. The account's
+ * records and their queue stay on the device.
+ */
+export async function endSession({ refused = false, deleted = false } = {}) {
+  const key = currentAccountKey();
+  lockJournal();
+  await Promise.all([account.merge({ user: null, guest: false, refused, deleted }), key && removeToken(key)]);
+}
+
+/** Shows a guest the Sign in screen, from which they can also come back. */
+export const askToSignIn = () => endSession();

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { forgetSharedFiles } from '../device/files';
 import { eraseRecordStorage, openRecordStorage } from '../device/recordStorage';
-import { currentAccountKey } from '../stores/account';
+import { currentAccountKey, GUEST_KEY } from '../stores/account';
 import { eraseDeviceValues } from '../stores/deviceValues';
 import { closeRecords, openRecords } from '../stores/records';
 import { startSync } from './sync';
@@ -13,12 +13,12 @@ const inTurn = pLimit(1);
 
 async function close() {
   forgetSharedFiles();
-  open?.sync.stop();
+  open?.sync?.stop();
   open = null;
   await closeRecords();
 }
 
-/** Loads the current account's records and starts syncing them. */
+/** Loads the current account's records and, unless they are a guest's, starts syncing them. */
 export const openWorkspace = () =>
   inTurn(async () => {
     const accountKey = currentAccountKey();
@@ -26,17 +26,17 @@ export const openWorkspace = () =>
     await close();
     if (!accountKey) return;
     const table = await openRecords(await openRecordStorage(accountKey));
-    open = { accountKey, sync: startSync(table, accountKey) };
+    open = { accountKey, sync: accountKey === GUEST_KEY ? null : startSync(table, accountKey) };
   });
 
 export const closeWorkspace = () => inTurn(close);
 
-/** Removes all that this device holds of an account: records, unsent edits, drafts and the timer. */
-export const eraseWorkspace = (accountKey) =>
+/** Removes an account's records from this device, unsent edits too, and all its values but those named in `keep`. */
+export const eraseWorkspace = (accountKey, { keep } = {}) =>
   inTurn(async () => {
     if (open?.accountKey === accountKey) await close();
-    await Promise.all([eraseRecordStorage(accountKey), eraseDeviceValues(`${accountKey}/`)]);
+    await Promise.all([eraseRecordStorage(accountKey), eraseDeviceValues(`${accountKey}/`, keep)]);
   });
 
 /** Resolves once a sync has ended, well or not. It never rejects. */
-export const syncNow = async () => open?.sync.now();
+export const syncNow = async () => open?.sync?.now();

@@ -34,7 +34,7 @@ beforeEach(async () => {
 });
 afterEach(closeWorkspace);
 
-test('D4: 400 entries of 2,000 kana all open after a restart, and no stored value nears Android’s 2 MB', async () => {
+test('400 entries of 2,000 kana all open after a restart, and no stored value nears Android’s 2 MB', async () => {
   await records.save(times(400, () => entry('あ'.repeat(2000))));
   await restart();
   expect(records.list('mood').map(({ data }) => data.text.length)).toEqual(Array(400).fill(2000));
@@ -42,7 +42,7 @@ test('D4: 400 entries of 2,000 kana all open after a restart, and no stored valu
   expect(Math.max(...stored.map(([, text]) => Buffer.byteLength(text)))).toBeLessThan(200_000);
 });
 
-test('D5: when async-storage is full the save fails, and what was stored stays', async () => {
+test('when async-storage is full the save fails, and what was stored stays', async () => {
   const saved = await records.save(entry('Before'));
   await syncNow();
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full (code 13 SQLITE_FULL)'));
@@ -51,7 +51,7 @@ test('D5: when async-storage is full the save fails, and what was stored stays',
   expect(records.all()).toEqual([saved]);
 });
 
-test('D1: another account neither sees nor uploads what is unsent, and it goes when its owner is back', async () => {
+test('another account neither sees nor uploads what is unsent, and it goes when its owner is back', async () => {
   await records.save(entry('Mine'));
   await signIn(B);
   goOnline();

@@ -2,3 +2,8 @@
 export const defaultServerUrl = location.origin;
 
 export const canChooseServer = false;
+
+/** The server names a browser by its User-Agent. */
+export const deviceName = undefined;
+
+export const obstacleTo = () => undefined;

@@ -32,8 +32,12 @@ export async function loadDeviceValues() {
   otherTabs ??= openTabChannel('values', ([key, value]) => remember(key, value));
 }
 
-export const eraseDeviceValues = (prefix) =>
-  Promise.all([...values.keys()].filter((key) => key.startsWith(prefix)).map((key) => write(key, null)));
+/** The values whose keys start with `prefix`, as `[the rest of the key, value]`. */
+export const deviceValuesUnder = (prefix) =>
+  [...values].filter(([key]) => key.startsWith(prefix)).map(([key, value]) => [key.slice(prefix.length), value]);
+
+export const eraseDeviceValues = (prefix, keep = []) =>
+  Promise.all(deviceValuesUnder(prefix).map(([name]) => !keep.includes(name) && write(prefix + name, null)));
 
 /** One JSON value that stays on this device, under the key that `keyOf` gives at each use. */
 export function deviceValue(keyOf, initial) {

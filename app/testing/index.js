@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { account } from '../stores/account';
+import { account, currentAccountKey } from '../stores/account';
 import { loadDeviceValues } from '../stores/deviceValues';
 import { openTestRecords } from '../stores/records/testing';
 import { Navigation } from '../tabs/Navigation';
@@ -28,7 +28,7 @@ export async function renderApp(link) {
     <SafeAreaProvider>
       <QueryClientProvider client={queries}>
         <UiProvider>
-          <Navigation signedIn={Boolean(account.get().user)} />
+          <Navigation signedIn={Boolean(currentAccountKey())} />
         </UiProvider>
       </QueryClientProvider>
     </SafeAreaProvider>,

@@ -13,10 +13,20 @@ const LONGEST_WAIT_MS = 3_600_000;
 const ROUNDS = 1000;
 
 /** In plain JavaScript, because a page on plain http has no `crypto.subtle`. */
-const hashPin = (pin, salt) => bytesToHex(pbkdf2(sha256, pin, salt, { c: ROUNDS, dkLen: 32 }));
+const hashPin = (pin, salt) => bytesToHex(pbkdf2(sha256, pin.normalize('NFKC'), salt, { c: ROUNDS, dkLen: 32 }));
 
 /** What a device keeps of a PIN. */
 export const sealPin = (pin, salt) => ({ salt, hash: hashPin(pin, salt), failures: 0, failedAt: 0 });
+
+// Twenty bits of a password's hash: a guess passes once in a million tries, each with its wait. Whoever copies the
+// storage finds that one password in every million fits, and can tell the real one only by asking the server.
+const PASSWORD_DIGITS = 5;
+
+/** What a device keeps of a password, for `tryPin` to check. */
+export function sealPassword(password, salt) {
+  const sealed = sealPin(password, salt);
+  return { ...sealed, hash: sealed.hash.slice(0, PASSWORD_DIGITS) };
+}
 
 /** Milliseconds until the next try: none for the first few, then doubling with each wrong one. */
 export function pinWait({ failures, failedAt }, now) {
@@ -29,6 +39,6 @@ export function pinWait({ failures, failedAt }, now) {
 /** One try: whether it opens, and what the device keeps afterwards. During a wait even the right PIN does not. */
 export function tryPin(sealed, pin, now) {
   if (pinWait(sealed, now)) return { opens: false, sealed };
-  const opens = hashPin(pin, sealed.salt) === sealed.hash;
+  const opens = hashPin(pin, sealed.salt).startsWith(sealed.hash);
   return { opens, sealed: { ...sealed, failures: opens ? 0 : sealed.failures + 1, failedAt: opens ? 0 : now } };
 }

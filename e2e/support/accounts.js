@@ -17,9 +17,15 @@ export async function signIn(page, { email, password }) {
   await expect(tab(page, 'Settings')).toBeVisible();
 }
 
+export const removesRecords = (page) => page.getByRole('switch', { name: /^Remove my records from this device/ });
+
+/** Signs out, and leaves the records on the device. */
 export async function signOut(page) {
   await page.goto('/settings');
   await button(page, 'Sign out').click();
+  // The switch turns itself on once all is sent, but not after it has been touched.
+  await removesRecords(page).click();
+  await removesRecords(page).setChecked(false);
   await inDialog(page, 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
 }

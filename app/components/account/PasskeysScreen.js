@@ -1,23 +1,9 @@
 import { dayOf } from '#domain/dates.js';
 import { useState } from 'react';
-import { addPasskey, passkeysWork, removePasskey } from '../../api/passkeys';
-import {
-  Button,
-  confirm,
-  Empty,
-  IconButton,
-  Loading,
-  Notice,
-  Row,
-  Screen,
-  Section,
-  toast,
-  useFormat,
-  useT,
-} from '../../ui';
-import { describeProblem } from './problems';
+import { addPasskey, listPasskeys, passkeysWork, removePasskey } from '../../api/passkeys';
+import { Button, confirm, Empty, IconButton, Notice, Row, Screen, Section, toast, useFormat, useT } from '../../ui';
+import { describeProblem, FetchState, useFetched } from './problems';
 import { ProofSheet } from './ProofSheet';
-import { usePasskeys } from './usePasskeys';
 
 function PasskeyRow({ passkey, onRemoved }) {
   const t = useT();
@@ -55,7 +41,8 @@ function PasskeyRow({ passkey, onRemoved }) {
 
 export function PasskeysScreen() {
   const t = useT();
-  const { data: passkeys, error, isPending, refetch } = usePasskeys();
+  const query = useFetched('passkeys', listPasskeys);
+  const { data: passkeys, refetch } = query;
   const [adding, setAdding] = useState(false);
 
   async function add(proof) {
@@ -66,12 +53,7 @@ export function PasskeysScreen() {
   return (
     <Screen footer={passkeysWork() && <Button label={t('account.passkeys.add')} onPress={() => setAdding(true)} />}>
       {!passkeysWork() && <Notice message={t('account.passkeys.unavailable')} />}
-      {isPending && <Loading />}
-      {error && (
-        <Notice tone="error" message={describeProblem(error)}>
-          <Button kind="outlined" label={t('common.tryAgain')} onPress={refetch} />
-        </Notice>
-      )}
+      <FetchState query={query} />
       {passkeys?.length === 0 && (
         <Empty icon="key-outline" title={t('account.passkeys.none')} message={t('account.passkeys.about')} />
       )}

@@ -1,5 +1,5 @@
 import { changePasswordSchema } from '#domain/accounts.js';
-import { changePassword } from '../../api/auth';
+import { changePassword } from '../../api/profile';
 import { goBack, Screen, Text, toast, useT } from '../../ui';
 import { PasswordField, Submit } from './fields';
 import { useAccountForm } from './useAccountForm';

@@ -1,14 +1,14 @@
 import { passwordSchema } from '#domain/accounts.js';
-import { passkeysWork } from '../../api/passkeys';
+import { listPasskeys, passkeysWork } from '../../api/passkeys';
 import { Button, Sheet, Stack, useT } from '../../ui';
 import { PasswordField, Submit } from './fields';
+import { useFetched } from './problems';
 import { useAccountForm } from './useAccountForm';
-import { usePasskeys } from './usePasskeys';
 
 /** Asks for the password or a passkey, and hands it to `send` as `{password}` or `{passkey}`. */
 export function ProofSheet({ title, action, destructive, send, onClose }) {
   const t = useT();
-  const hasPasskey = usePasskeys().data?.length > 0 && passkeysWork();
+  const hasPasskey = useFetched('passkeys', listPasskeys).data?.length > 0 && passkeysWork();
   const form = useAccountForm({ initialValues: { password: '' }, schema: passwordSchema, send });
 
   return (

@@ -2,6 +2,7 @@ import { serverOrigin, serverSchema } from '#domain/accounts.js';
 import { useState } from 'react';
 import { chooseServer } from '../../api/auth';
 import { serverUrl } from '../../api/http';
+import { obstacleTo } from '../../device/server';
 import { account } from '../../stores/account';
 import { useDeviceValue } from '../../stores/deviceValues';
 import { Button, ButtonRow, Field, Row, Section, Sheet, useForm, useT } from '../../ui';
@@ -13,8 +14,10 @@ function ServerSheet({ onClose }) {
     initialValues: { address: serverUrl() },
     schema: serverSchema,
     async onSubmit({ address }, { setFieldError }) {
-      if (await chooseServer(serverOrigin(address))) onClose();
-      else setFieldError('address', t('account.server.silent'));
+      const origin = serverOrigin(address);
+      if (await chooseServer(origin)) return onClose();
+      const obstacle = obstacleTo(origin);
+      setFieldError('address', t(obstacle ? `account.problems.${obstacle}` : 'account.server.silent'));
     },
   });
 

@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { restoreSession } from '../../api/auth';
 import { errorCode, http } from '../../api/http';
 import { beginSession } from '../../api/session';
+import { obstacleTo } from '../../device/server';
 import { account, accountKey, currentAccountKey } from '../../stores/account';
 import { renderApp, setUpDevice, USER } from '../../testing';
 
@@ -59,6 +61,14 @@ test('a phone signs in to the server that was typed, and keeps the token in the 
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(/secret|quiet/);
 });
 
+test('a release build says why it cannot reach an address on the local network', async () => {
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  const reason = Platform.OS === 'ios' ? 'local_network' : 'https_only';
+  const origins = ['http://192.168.1.20:3000', 'http://study.example.com', SCHOOL];
+  expect(origins.map(obstacleTo)).toEqual([reason, 'https_only', undefined]);
+  release.restore();
+});
+
 test('the app opens signed in while offline, and signed out once its token is gone', async () => {
   await beginSession({ token: 'first', user: USER });
   await restoreSession();
@@ -68,7 +78,7 @@ test('the app opens signed in while offline, and signed out once its token is go
   expect(account.get()).toMatchObject({ user: null, refused: true });
 });
 
-test('D1: a call that carries one account’s data is not sent once another has signed in', async () => {
+test('a call that carries one account’s data is not sent once another has signed in', async () => {
   await beginSession({ token: 'first', user: USER });
   const first = currentAccountKey();
   await beginSession({ token: 'second', user: { ...USER, id: 'another' } });

@@ -3,23 +3,26 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { signIn } from '../../api/auth';
 import { passkeysWork } from '../../api/passkeys';
-import { localAccounts } from '../../api/session';
 import { canChooseServer } from '../../device/server';
-import { account } from '../../stores/account';
+import { account, localAccounts } from '../../stores/account';
 import { useDeviceValue } from '../../stores/deviceValues';
 import { Button, go, Inline, Notice, Screen, Stack, Text, useT } from '../../ui';
 import { Companion } from '../companion';
 import { EmailField, PasswordField, Submit } from './fields';
-import { LocalAccounts } from './LocalAccounts';
+import { GuestButton, TakeAlongSwitch } from './Guest';
+import { KeptAccounts } from './KeptAccounts';
 import { ServerSection } from './ServerSection';
 import { useAccountForm } from './useAccountForm';
 
 export function SignInScreen() {
   const t = useT();
-  const { refused } = useDeviceValue(account);
+  const { refused, deleted } = useDeviceValue(account);
+  const last = useDeviceValue(localAccounts, (all) => all[0]);
+  // A deletion whose reply was lost also ends in a refused token.
+  const wasRefused = refused && !last?.deletingSince;
   const password = useRef();
   const form = useAccountForm({
-    initialValues: { email: (refused && localAccounts.get()[0]?.email) || '', password: '' },
+    initialValues: { email: (wasRefused && last?.email) || '', password: '' },
     schema: signInSchema,
     send: signIn,
   });
@@ -36,11 +39,14 @@ export function SignInScreen() {
             {t('account.tagline')}
           </Text>
         </Stack>
-        {refused && <Notice message={t('account.signIn.refused')} />}
+        {wasRefused && <Notice message={t('account.signIn.refused')} />}
+        {deleted && <Notice tone="good" message={t('account.delete.done')} />}
+        {!wasRefused && <GuestButton />}
         <Stack>
           <EmailField {...form.field('email')} enterKeyHint="next" onSubmit={() => password.current.focus()} />
           <PasswordField {...form.field('password')} ref={password} enterKeyHint="go" onSubmit={form.submit} />
         </Stack>
+        <TakeAlongSwitch />
         <Stack gap={8}>
           <Submit form={form} label={t('account.signIn.title')} />
           {passkeysWork() && (
@@ -58,7 +64,8 @@ export function SignInScreen() {
           </Inline>
         </Stack>
         {canChooseServer && <ServerSection />}
-        <LocalAccounts />
+        <KeptAccounts link="/kept-records" title={t('account.local.title')} />
+        {wasRefused && <GuestButton />}
       </Stack>
     </Screen>
   );

@@ -1,9 +1,9 @@
 import { NAME_MAX, signUpSchema } from '#domain/accounts.js';
 import { useState } from 'react';
-import { signUp } from '../../api/auth';
-import { beginSession } from '../../api/session';
+import { enterAccount, signUp } from '../../api/auth';
 import { Field, Screen, Text, trySaving, useT } from '../../ui';
 import { EmailField, PasswordField, Submit } from './fields';
+import { TakeAlongSwitch } from './Guest';
 import { RecoveryCodes } from './RecoveryCodes';
 import { useAccountForm } from './useAccountForm';
 
@@ -17,7 +17,7 @@ export function SignUpScreen() {
   });
 
   if (created) {
-    const enter = () => trySaving(() => beginSession(created));
+    const enter = () => trySaving(() => enterAccount(created, form.values.password));
     return <RecoveryCodes codes={created.recoveryCodes} email={created.user.email} onDone={enter} />;
   }
 
@@ -29,6 +29,7 @@ export function SignUpScreen() {
       <Field {...form.field('displayName')} label={t('account.signUp.name')} limit={NAME_MAX} autoComplete="nickname" />
       <EmailField {...form.field('email')} />
       <PasswordField {...form.field('password')} isNew enterKeyHint="go" onSubmit={form.submit} />
+      <TakeAlongSwitch />
     </Screen>
   );
 }

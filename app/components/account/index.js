@@ -1,1 +1,3 @@
-export { AccountSection } from './AccountSection';
+export { AccountSection, ProfileSection } from './AccountSection';
+export { KeptRecordsOffer } from './KeptAccounts';
+export { needingAccount } from './NeedsAccount';

@@ -1,3 +1,5 @@
+const needingAccount = (screen) => require('./NeedsAccount').needingAccount(screen);
+
 export default [
   {
     path: '/sign-in',
@@ -18,27 +20,50 @@ export default [
     load: () => require('./RecoverScreen').RecoverScreen,
   },
   {
+    path: '/kept-records',
+    title: 'account.local.title',
+    signedOut: true,
+    load: () => require('./KeptRecordsScreen').KeptRecordsScreen,
+  },
+  {
+    path: '/settings/kept-records',
+    title: 'account.local.title',
+    load: () => needingAccount(require('./KeptRecordsScreen').KeptRecordsScreen),
+  },
+  {
+    path: '/settings/profile',
+    title: 'account.profile.title',
+    search: 'profile',
+    load: () => needingAccount(require('./ProfileScreen').ProfileScreen),
+  },
+  {
+    path: '/settings/devices',
+    title: 'account.devices.title',
+    search: 'devices',
+    load: () => needingAccount(require('./DevicesScreen').DevicesScreen),
+  },
+  {
     path: '/settings/password',
     title: 'account.password',
     search: 'password',
-    load: () => require('./PasswordScreen').PasswordScreen,
+    load: () => needingAccount(require('./PasswordScreen').PasswordScreen),
   },
   {
     path: '/settings/passkeys',
     title: 'account.passkeys.title',
     search: 'passkeys',
-    load: () => require('./PasskeysScreen').PasskeysScreen,
+    load: () => needingAccount(require('./PasskeysScreen').PasskeysScreen),
   },
   {
     path: '/settings/recovery-codes',
     title: 'account.codes.title',
     search: 'recoveryCodes',
-    load: () => require('./RecoveryCodesScreen').RecoveryCodesScreen,
+    load: () => needingAccount(require('./RecoveryCodesScreen').RecoveryCodesScreen),
   },
   {
     path: '/settings/delete-account',
     title: 'account.delete.title',
     search: 'deleteAccount',
-    load: () => require('./DeleteAccountScreen').DeleteAccountScreen,
+    load: () => needingAccount(require('./DeleteAccountScreen').DeleteAccountScreen),
   },
 ];

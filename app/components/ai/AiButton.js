@@ -1,6 +1,8 @@
 import { costOf } from '#domain/quota.js';
+import { askToSignIn } from '../../api/session';
 import { useOnline } from '../../device/network';
-import { Button, ButtonRow, Stack, Text, useT } from '../../ui';
+import { useIsGuest } from '../../stores/account';
+import { Button, ButtonRow, confirm, Stack, Text, trySaving, useT } from '../../ui';
 import { useQuota } from './useQuota';
 
 const WORTH_RETRYING = [
@@ -22,6 +24,16 @@ function wordsFor({ code, message }, t) {
   return t(`ai.problems.${code}`, { defaultValue: other });
 }
 
+function GuestButton({ label, kind, style }) {
+  const t = useT();
+  async function explain() {
+    const [title, message, action] = ['needed', 'why', 'signIn'].map((name) => t(`account.guest.${name}`));
+    if (await confirm({ title, message, action })) await trySaving(askToSignIn);
+  }
+  const words = t('ai.priced', { action: label, cost: t('account.guest.ai') });
+  return <Button icon="sparkles-outline" kind={kind} label={words} style={style} onPress={explain} />;
+}
+
 /**
  * The button of a `useAiTask`: its cost, "Needs connection", Cancel while it works, and what went wrong. `onPress`
  * calls `task.run`, for "Try again" too. Too few credits do not disable it, since some answers are free: keep a
@@ -31,6 +43,7 @@ export function AiButton({ task, label, busyLabel, cost = costOf(task.path), dis
   const t = useT();
   const online = useOnline();
   const { quota } = useQuota();
+  if (useIsGuest()) return <GuestButton label={label} {...props} />;
 
   if (task.busy) {
     return (

@@ -1,5 +1,6 @@
 import { adsNeeded } from '#domain/quota.js';
 import { useOnline } from '../../device/network';
+import { useIsGuest } from '../../stores/account';
 import { Button, go, Icon, Inline, Notice, Stack, Text, useFormat, useT } from '../../ui';
 import { useAdBonus } from './useAdBonus';
 import { useQuota } from './useQuota';
@@ -36,10 +37,11 @@ export function QuotaBanner({ cost = 1, afterRefusalOf: task }) {
   const t = useT();
   const online = useOnline();
   const { quota, failed } = useQuota();
+  const isGuest = useIsGuest();
   const asked = !task || task.problem?.code === 'quota_exhausted';
   if (asked && quota && quota.creditsLeft < cost) return <Offers quota={quota} cost={cost} />;
 
-  const unknown = t(failed || !online ? 'ai.leftUnknown' : 'ai.leftLoading');
+  const unknown = t(isGuest ? 'account.guest.aiBanner' : failed || !online ? 'ai.leftUnknown' : 'ai.leftLoading');
   return (
     <Inline gap={6}>
       <Icon name="sparkles-outline" size={15} tone="secondary" />

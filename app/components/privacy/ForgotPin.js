@@ -1,8 +1,11 @@
 import { object, string } from 'yup';
-import { verifyPassword } from '../../api/auth';
+import { verifyPassword } from '../../api/profile';
 import { errorCode } from '../../api/http';
+import { isDeviceOwner } from '../../device/biometrics';
+import { useIsGuest } from '../../stores/account';
 import { setPin } from '../../stores/pin';
-import { Button, ButtonRow, Field, Sheet, Text, toast, useForm, useT } from '../../ui';
+import { Button, ButtonRow, Field, Sheet, Text, toast, trySaving, useForm, useT } from '../../ui';
+import { useOwnerChecks } from './useOwnerChecks';
 
 const schema = object({ password: string().required() });
 
@@ -15,7 +18,7 @@ async function refusalOf(password) {
 }
 
 /** The account's password takes the PIN away. Only the server can check it, so this needs a connection. */
-export function ForgotPin({ onClose }) {
+function ByPassword({ onClose }) {
   const t = useT();
   const form = useForm({
     initialValues: { password: '' },
@@ -32,7 +35,7 @@ export function ForgotPin({ onClose }) {
   });
 
   return (
-    <Sheet title={t('privacy.forgot.title')} onClose={onClose}>
+    <>
       <Text variant="callout" tone="secondary">
         {t('privacy.forgot.message')}
       </Text>
@@ -49,6 +52,39 @@ export function ForgotPin({ onClose }) {
         <Button kind="outlined" label={t('common.cancel')} onPress={onClose} />
         <Button label={t('privacy.remove')} busy={form.isSubmitting} onPress={form.submit} />
       </ButtonRow>
+    </>
+  );
+}
+
+/** A guest has no password, so the phone's own lock stands in for it. */
+function ByScreenLock({ onClose }) {
+  const t = useT();
+  const { screenLock } = useOwnerChecks();
+
+  async function remove() {
+    if (!(await isDeviceOwner({ prompt: t('privacy.remove'), cancel: t('common.cancel'), orPasscode: true }))) return;
+    await setPin(null);
+    toast(t('privacy.forgot.done'));
+  }
+
+  return (
+    <>
+      <Text variant="callout" tone="secondary">
+        {t(`privacy.ifForgotten.${screenLock ? 'screenLock' : 'nothing'}`)}
+      </Text>
+      <ButtonRow>
+        <Button kind="outlined" label={t('common.close')} onPress={onClose} />
+        {screenLock && <Button label={t('privacy.remove')} onPress={() => trySaving(remove)} />}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function ForgotPin({ onClose }) {
+  const t = useT();
+  return (
+    <Sheet title={t('privacy.forgot.title')} onClose={onClose}>
+      {useIsGuest() ? <ByScreenLock onClose={onClose} /> : <ByPassword onClose={onClose} />}
     </Sheet>
   );
 }

@@ -1,33 +1,25 @@
-import { pinWait } from '#domain/journal/pin.js';
-import { useEffect, useReducer, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { haptics } from '../../device/haptics';
-import { unlockJournal, useJournalLocked, useSealedPin } from '../../stores/pin';
+import { useDeviceValue } from '../../stores/deviceValues';
+import {
+  pinOpensByBiometrics,
+  unlockJournal,
+  unlockJournalByBiometrics,
+  useJournalLocked,
+  useSealedPin,
+} from '../../stores/pin';
 import { Button, go, Screen, Stack, useT } from '../../ui';
 import { ForgotPin } from './ForgotPin';
-import { PinPad } from './PinPad';
+import { PinPrompt } from './PinPrompt';
 
 function Unlock() {
   const t = useT();
-  const [wrong, setWrong] = useState(false);
   const [forgot, setForgot] = useState(false);
-  const [, redraw] = useReducer((ticks) => ticks + 1, 0);
-  const wait = pinWait(useSealedPin(), Date.now());
-  const waiting = wait > 0;
+  const byBiometrics = useDeviceValue(pinOpensByBiometrics);
+  // It waits for a tap: asked at once, Face ID would undo "Lock now" before the phone had changed hands.
+  const askSystem = () =>
+    unlockJournalByBiometrics({ prompt: t('privacy.biometrics.prompt'), cancel: t('common.cancel') });
 
-  useEffect(() => {
-    if (!waiting) return;
-    const interval = setInterval(redraw, 1000);
-    return () => clearInterval(interval);
-  }, [waiting]);
-
-  function enter(pin) {
-    if (unlockJournal(pin)) return;
-    haptics.error();
-    setWrong(true);
-  }
-
-  const problem = waiting ? t('privacy.wait', { count: Math.ceil(wait / 60_000) }) : wrong ? t('privacy.wrong') : null;
   return (
     <Screen>
       <Button
@@ -38,12 +30,12 @@ function Unlock() {
         style={styles.help}
       />
       <Stack style={styles.centre}>
-        <PinPad
+        <PinPrompt
           title={t('privacy.locked')}
           message={t('privacy.enter')}
-          problem={problem}
-          disabled={waiting}
-          onEnter={enter}
+          sealed={useSealedPin()}
+          onTry={unlockJournal}
+          onBiometrics={byBiometrics ? askSystem : undefined}
         />
         <Button kind="plain" label={t('privacy.forgot.link')} onPress={() => setForgot(true)} />
       </Stack>

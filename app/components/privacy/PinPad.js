@@ -9,7 +9,7 @@ const ERASE = 'Backspace';
 const ROWS = [[...'123'], [...'456'], [...'789'], [null, '0', ERASE]];
 
 /** A keypad of the app's own, as a password field would be filled in and saved by the browser. */
-export function PinPad({ title, message, problem, disabled, onEnter }) {
+export function PinPad({ title, message, problem, disabled, onEnter, onBiometrics }) {
   const t = useT();
   const colors = useColors();
   const ground = useInsetColor();
@@ -30,6 +30,12 @@ export function PinPad({ title, message, problem, disabled, onEnter }) {
   useLayoutEffect(() => (onScreen ? onKeyPress((key) => hear(key)) : undefined), [onScreen]);
 
   function drawKey(key) {
+    if (!key && onBiometrics) {
+      const label = t('privacy.biometrics.title');
+      return (
+        <IconButton key="gap" icon="finger-print" size={30} label={label} style={styles.key} onPress={onBiometrics} />
+      );
+    }
     if (!key) return <View key="gap" style={styles.key} />;
     // The last digit opens something, which a second tap must not reach.
     const shared = { disabled, repeats: key === ERASE || count < PIN_LENGTH - 1, onPress: () => press(key) };

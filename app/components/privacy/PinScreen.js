@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { lockJournal, setPin, useSealedPin } from '../../stores/pin';
-import { Button, Empty, goBack, Row, Screen, Section, Stack, Text, toast, trySaving, useT } from '../../ui';
+import { useIsGuest } from '../../stores/account';
+import { useDeviceValue } from '../../stores/deviceValues';
+import { lockJournal, pinOpensByBiometrics, setPin, useSealedPin } from '../../stores/pin';
+import { Button, Empty, goBack, Row, Screen, Section, Stack, SwitchRow, Text, toast, trySaving, useT } from '../../ui';
 import { Companion } from '../companion';
 import { PinGate } from './PinGate';
 import { PinPad } from './PinPad';
+import { useOwnerChecks } from './useOwnerChecks';
 
 function NewPin({ onCancel }) {
   const t = useT();
@@ -37,6 +40,9 @@ function PinSettings() {
   const t = useT();
   const hasPin = useSealedPin() !== null;
   const [choosing, setChoosing] = useState(false);
+  const { biometrics, screenLock } = useOwnerChecks();
+  const byBiometrics = useDeviceValue(pinOpensByBiometrics);
+  const ifForgotten = !useIsGuest() ? 'password' : screenLock ? 'screenLock' : 'nothing';
   if (choosing) return <NewPin onCancel={() => setChoosing(false)} />;
 
   return (
@@ -49,6 +55,15 @@ function PinSettings() {
       {hasPin ? (
         <Section>
           <Row icon="lock-closed-outline" title={t('privacy.lockNow')} onPress={lockJournal} />
+          {(biometrics || byBiometrics) && (
+            <SwitchRow
+              icon="finger-print"
+              title={t('privacy.biometrics.title')}
+              detail={t('privacy.biometrics.detail')}
+              value={byBiometrics}
+              onChange={(on) => trySaving(() => pinOpensByBiometrics.set(on))}
+            />
+          )}
           <Row icon="keypad-outline" title={t('privacy.change')} onPress={() => setChoosing(true)} />
           <Row
             icon="lock-open-outline"
@@ -61,7 +76,7 @@ function PinSettings() {
         <Button label={t('privacy.set')} onPress={() => setChoosing(true)} />
       )}
       <Text center variant="footnote" tone="secondary">
-        {t('privacy.limits')}
+        {`${t('privacy.thisDevice')}\n${t(`privacy.ifForgotten.${ifForgotten}`)}`}
       </Text>
     </>
   );

@@ -28,7 +28,7 @@ test('only break alerts start on, and a reminder that the system blocks says so'
   await waitFor(() => expect(settings.get().dailyReminder).toBeNull());
 });
 
-test('J5: with a PIN set, the export is locked', async () => {
+test('with a PIN set, the export is locked', async () => {
   await setPin('2468');
   await renderApp('/settings/export');
   expect(screen.getByText('Your journal is locked')).toBeTruthy();

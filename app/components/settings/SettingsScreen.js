@@ -1,14 +1,12 @@
 import { hasFocusLock } from '../../device/focusLock';
-import { useUser } from '../../stores/account';
 import { useLanguage } from '../../stores/language';
 import { useSetting } from '../../stores/settings';
 import { Columns, Row, Screen, Section, useLayout, useT } from '../../ui';
-import { AccountSection } from '../account';
+import { AccountSection, ProfileSection } from '../account';
 
 export function SettingsScreen() {
   const t = useT();
   const { wide } = useLayout();
-  const { displayName, email, tier = 'free' } = useUser() ?? {};
   const textScale = useSetting('textScale');
   const language = useLanguage();
 
@@ -17,15 +15,7 @@ export function SettingsScreen() {
       <Columns
         left={
           <>
-            <Section>
-              <Row icon="person-circle-outline" title={displayName || email} detail={displayName && email} />
-              <Row
-                icon="star-outline"
-                title={t('settings.subscription')}
-                value={t(`settings.tiers.${tier}`)}
-                to="/settings/subscription"
-              />
-            </Section>
+            <ProfileSection />
             <Section title={t('settings.study')}>
               <Row icon="library-outline" title={t('settings.subjects')} to="/settings/subjects" />
               <Row

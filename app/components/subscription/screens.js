@@ -3,6 +3,6 @@ export default [
     path: '/settings/subscription',
     title: 'subscription.title',
     search: 'subscription',
-    load: () => require('./SubscriptionScreen').SubscriptionScreen,
+    load: () => require('../account').needingAccount(require('./SubscriptionScreen').SubscriptionScreen),
   },
 ];

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import noop from 'lodash/noop.js';
 import { endTestSubscription, sendReceipt } from '../../api/ai';
-import { refreshUser } from '../../api/auth';
+import { refreshUser } from '../../api/profile';
 import { billing } from '../../device/billing';
 import { toast, translate } from '../../ui';
 import { useQuotaUpdate } from '../ai';

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useSyncStatus } from '../../api/sync';
 import { syncNow } from '../../api/workspace';
 import { useOnline } from '../../device/network';
+import { useIsGuest } from '../../stores/account';
 import { records } from '../../stores/records';
-import { confirm, Icon, Tap, Text, TOUCH, translate, trySaving, useT } from '../../ui';
+import { confirm, go, Icon, Tap, Text, TOUCH, translate, trySaving, useT } from '../../ui';
 
 const ICONS = {
   synced: 'cloud-done-outline',
@@ -42,6 +43,18 @@ async function offerRetry() {
   if (again) await trySaving(() => records.save(stillThere.map(({ type, id }) => ({ type, id, data: {} }))));
 }
 
+function GuestStatus() {
+  const t = useT();
+  return (
+    <Tap onPress={() => go('/settings')} style={styles.line}>
+      <Icon name="phone-portrait-outline" size={16} tone="secondary" />
+      <Text variant="footnote" tone="secondary">
+        {t('account.guest.sync')}
+      </Text>
+    </Tap>
+  );
+}
+
 /** One quiet line on where the student's records stand. A tap syncs now. */
 export function SyncStatus() {
   const t = useT();
@@ -50,6 +63,7 @@ export function SyncStatus() {
   const refused = state === 'rejected';
   const tone = refused ? 'warning' : 'secondary';
   const words = t(`sync.status.${state}`, { count: refused ? status.rejected : status.waiting });
+  if (useIsGuest()) return <GuestStatus />;
 
   return (
     <Tap accessibilityHint={t('sync.now')} onPress={refused ? offerRetry : syncNow} style={styles.line}>
