@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { keepFinishingRequests, restoreSession } from './api/auth';
 import { openWorkspace } from './api/workspace';
 import { KeptRecordsOffer } from './components/account';
+import { CancelSender } from './components/ai';
 import { describePage } from './device/page';
 import { useAccountKey } from './stores/account';
 import { loadDeviceValues } from './stores/deviceValues';
@@ -37,6 +38,7 @@ function Workspace({ signedIn }) {
       <UiProvider>
         <Navigation signedIn={signedIn} />
         <KeptRecordsOffer />
+        <CancelSender />
       </UiProvider>
     </QueryClientProvider>
   );

@@ -11,7 +11,7 @@ export const endTestSubscription = () => http.delete('/account/subscription').th
 const WAIT_SECONDS = 2;
 
 /** Gives `{result, creditsLeft, record?}`. It waits for as long as the line takes, and tells `onPlace` where it stands. */
-export async function askAi(path, body, { onPlace = () => {}, ...options }) {
+export async function askAi(path, body, { onPlace, ...options }) {
   for (;;) {
     try {
       return (await http.post(`/ai/${path}`, { ...body, waitSeconds: WAIT_SECONDS }, options)).data;
@@ -23,9 +23,9 @@ export async function askAi(path, body, { onPlace = () => {}, ...options }) {
   }
 }
 
-/** Whether the request was stopped in time. If not, its result is stored and paid for. */
+/** `{cancelled}`, or `{cancelled: false, charged}` when the request's result had already been stored. */
 export const cancelAi = async (requestId, options) =>
-  (await http.post('/ai/cancel', { requestId }, options)).data.result.cancelled;
+  (await http.post('/ai/cancel', { requestId }, options)).data.result;
 
 /** What this input would cost now: nothing if its result is saved, or is owed again. */
 export const fetchPrice = async (path, input) => (await http.post(`/ai/${path}/price`, input)).data.result.cost;

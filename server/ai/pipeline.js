@@ -11,7 +11,7 @@ import { untilWarm } from './models/status.js';
 import { createQueue } from './queue.js';
 import { recordsReader } from './recordsReader.js';
 import { claimOf } from './request.js';
-import { hasResult, storeResult } from './results.js';
+import { resultOfRequest, storeResult } from './results.js';
 import { untilAborted, withTimeLimit } from './timeLimit.js';
 
 // About half of the time limit, so that the other half is left for the work.
@@ -30,9 +30,10 @@ export function createPipeline(app, engine, tasks = []) {
       const time = now();
       if (!(await release(trx, reservation, time))) throw time < reservation.expiresAt ? cancelled() : timedOut();
       const made = task.record(input, result, context);
-      const record = await storeResult(trx, user.id, { claim, result, made, time });
+      const charged = task.isFree?.(result) ? 0 : reservation.cost;
+      const record = await storeResult(trx, user.id, { claim, result, made, charged, time });
       await followUps.add(trx, { user, task, record, result, language: context.language });
-      if (!task.isFree?.(result)) await charge(trx, reservation.terms, reservation.cost);
+      await charge(trx, reservation.terms, charged);
       return { result, record };
     });
 
@@ -115,16 +116,17 @@ export function createPipeline(app, engine, tasks = []) {
       return { result: { cost }, creditsLeft: await creditsLeft(request.user) };
     },
 
-    /** `cancelled` is false when the result had already been stored and paid for. */
+    /** `cancelled` is false when the result had already been stored, and `charged` is then what it cost. */
     async cancel(user, requestId) {
-      const inTime = await withUserLock(db, user.id, async (trx) => {
-        if (await hasResult(trx, user.id, requestId)) return false;
+      const result = await withUserLock(db, user.id, async (trx) => {
+        const stored = await resultOfRequest(trx, user.id, requestId);
+        if (stored) return { cancelled: false, charged: stored.charged };
         await markCancelled(trx, termsOf(app, user), requestId);
-        return true;
+        return { cancelled: true };
       });
-      if (inTime) running.get(keyOf(user, requestId))?.abort(cancelled());
+      if (result.cancelled) running.get(keyOf(user, requestId))?.abort(cancelled());
       queue.giveUpPlace(keyOf(user, requestId));
-      return { result: { cancelled: inTime }, creditsLeft: await creditsLeft(user) };
+      return { result, creditsLeft: await creditsLeft(user) };
     },
   };
 }

@@ -123,7 +123,7 @@ test('a cancel that overtakes its request stops it; one that comes too late says
   await cancel(user, early);
   assert.deepEqual(outcomeOf(await organize(user, { requestId: early })), [409, 'cancelled']);
   await organize(user, { requestId: late });
-  assert.deepEqual((await cancel(user, late)).body, { result: { cancelled: false }, creditsLeft: 4 });
+  assert.deepEqual((await cancel(user, late)).body, { result: { cancelled: false, charged: 1 }, creditsLeft: 4 });
 });
 
 test('a result whose reservation has lapsed is neither stored nor charged', async (t) => {
@@ -175,7 +175,7 @@ test('a pushed record changes neither a replay nor the balance', async (t) => {
   assert.deepEqual([body.result, body.creditsLeft], [result, 4]);
 });
 
-test('J7: a crisis and a refusal are answered at 0 credits, reach no model and leave no row', async (t) => {
+test('a crisis and a refusal are answered at 0 credits, reach no model and leave no row', async (t) => {
   const { server, user, model } = await setUpWithModel(t, { env: { FREE_CREDITS: '0' } });
   for (const improve of ['I want to die', '死にたい']) {
     const { status, body } = await organize(user, { improve });

@@ -18,12 +18,12 @@ export async function readSaved(db, row, task) {
   return { result: omit(record.data, [...Object.keys(task.input.fields), 'createdAt']), record };
 }
 
-export const hasResult = async (db, userId, requestId) =>
-  Boolean(await resultsOf(db, userId).where('request_id', '=', requestId).executeTakeFirst());
+export const resultOfRequest = (db, userId, requestId) =>
+  resultsOf(db, userId).where('request_id', '=', requestId).executeTakeFirst();
 
 /** What this id has already been paid for. */
 export async function findOwn(db, userId, { task, requestId, inputHash }) {
-  const row = await resultsOf(db, userId).where('request_id', '=', requestId).executeTakeFirst();
+  const row = await resultOfRequest(db, userId, requestId);
   if (row && row.input_hash !== inputHash) throw idReused();
   return row && readSaved(db, row, task);
 }
@@ -37,7 +37,7 @@ export async function findEqual(db, userId, { task, reuseHash }) {
 }
 
 /** Writes the record that a task `made`, for devices to pull, and keeps the result for a repeat of its request. */
-export async function storeResult(trx, userId, { claim, result, made, time }) {
+export async function storeResult(trx, userId, { claim, result, made, charged, time }) {
   const data = { ...made.data, createdAt: toInstant(time) };
   const record = await writeRecord(trx, userId, { type: made.type, id: randomUUID(), data }, time);
   if (record.deleted) throw sourceDeleted();
@@ -47,6 +47,7 @@ export async function storeResult(trx, userId, { claim, result, made, time }) {
     reuse_hash: claim.reuseHash,
     record_id: record.id,
     result: JSON.stringify(result),
+    charged,
     follow_up_since: null,
   };
   await trx

@@ -12,6 +12,7 @@ const WORTH_RETRYING = [
   'unavailable',
   'model_unavailable',
   'model_error',
+  'model_failed',
   'invalid_reply',
   'cancelled',
   'internal',
@@ -37,9 +38,9 @@ function GuestButton({ label, kind, style }) {
 /**
  * The button of a `useAiTask`: its cost, "Needs connection", Cancel while it works, and what went wrong. `onPress`
  * calls `task.run`, for "Try again" too. Too few credits do not disable it, since some answers are free: keep a
- * `QuotaBanner` near it. Other props go to the Button.
+ * `QuotaBanner` near it. `free` says so in place of the cost. Other props go to the Button.
  */
-export function AiButton({ task, label, busyLabel, cost = costOf(task.path), disabled, ...props }) {
+export function AiButton({ task, label, busyLabel, free, cost = costOf(task.path), disabled, ...props }) {
   const t = useT();
   const online = useOnline();
   const { quota } = useQuota();
@@ -47,17 +48,25 @@ export function AiButton({ task, label, busyLabel, cost = costOf(task.path), dis
 
   if (task.busy) {
     return (
-      <ButtonRow>
-        <Button busy kind={props.kind} label={busyLabel ?? t('ai.working')} />
-        <Button kind="outlined" label={t('common.cancel')} onPress={task.cancel} />
-      </ButtonRow>
+      <Stack gap={8}>
+        {task.place ? (
+          <Text role="status" variant="callout" tone="secondary">
+            {task.place === 1 ? t('ai.placeNext') : t('ai.place', { place: task.place })}
+          </Text>
+        ) : null}
+        <ButtonRow>
+          <Button busy kind={props.kind} label={busyLabel ?? t('ai.working')} />
+          <Button kind="outlined" label={t('common.cancel')} onPress={task.cancel} />
+        </ButtonRow>
+      </Stack>
     );
   }
 
   const toppedUp = task.problem?.code === 'quota_exhausted' && quota?.creditsLeft >= cost;
   const problem = online && !toppedUp && task.problem;
   const action = WORTH_RETRYING.includes(problem?.code) ? t('common.tryAgain') : label;
-  const priced = cost ? t('ai.priced', { action, cost: t('ai.credits', { count: cost }) }) : action;
+  const price = free ? t('ai.free') : cost && t('ai.credits', { count: cost });
+  const priced = price ? t('ai.priced', { action, cost: price }) : action;
   return (
     <Stack gap={8}>
       {problem ? (

@@ -2,6 +2,7 @@ import { adsNeeded } from '#domain/quota.js';
 import { useOnline } from '../../device/network';
 import { useIsGuest } from '../../stores/account';
 import { Button, go, Icon, Inline, Notice, Stack, Text, useFormat, useT } from '../../ui';
+import { ModelsBanner } from './ModelsBanner';
 import { useAdBonus } from './useAdBonus';
 import { useQuota } from './useQuota';
 
@@ -29,11 +30,7 @@ function Offers({ quota, cost }) {
   );
 }
 
-/**
- * The balance, as one quiet line. Below `cost` it adds the offers: ads, with how many it would take, and a subscription.
- * Given a task as `afterRefusalOf`, it holds them back until that is refused, so that no one is sold to as they write.
- */
-export function QuotaBanner({ cost = 1, afterRefusalOf: task }) {
+function Balance({ cost = 1, afterRefusalOf: task }) {
   const t = useT();
   const online = useOnline();
   const { quota, failed } = useQuota();
@@ -49,5 +46,19 @@ export function QuotaBanner({ cost = 1, afterRefusalOf: task }) {
         {quota ? t('ai.left', { count: quota.creditsLeft }) : unknown}
       </Text>
     </Inline>
+  );
+}
+
+/**
+ * The balance, as one quiet line, and the server's download of its models while there is one. Below `cost` it adds the
+ * offers: ads, with how many it would take, and a subscription. Given a task as `afterRefusalOf`, it holds them back
+ * until that is refused, so that no one is sold to as they write.
+ */
+export function QuotaBanner(props) {
+  return (
+    <>
+      <Balance {...props} />
+      <ModelsBanner />
+    </>
   );
 }

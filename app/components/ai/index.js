@@ -1,5 +1,6 @@
 export { AiButton } from './AiButton';
 export { AiFootnote } from './AiFootnote';
+export { CancelSender } from './cancels';
 export { ModelsBanner, useModels } from './ModelsBanner';
 export { QuotaBanner } from './QuotaBanner';
 export { useAiTask } from './useAiTask';

@@ -1,14 +1,16 @@
 import { createListeners } from '#domain/listeners.js';
+import { useQueryClient } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import { useState, useSyncExternalStore } from 'react';
-import { askAi, cancelAi } from '../../api/ai';
+import { askAi } from '../../api/ai';
 import { errorCode } from '../../api/http';
 import { syncNow } from '../../api/workspace';
 import { haptics } from '../../device/haptics';
 import { newId } from '../../device/newId';
 import { currentAccountKey } from '../../stores/account';
 import { records } from '../../stores/records';
+import { dropCancel, queueCancel } from './cancels';
 import { useQuotaUpdate } from './useQuota';
 
 /** The server has these ids down as finished, so another try needs a new one. */
@@ -16,7 +18,7 @@ const SPENT_ID = ['cancelled', 'request_id_reused'];
 
 const problemOf = (error) => ({ ...error.response?.data?.error, code: errorCode(error) });
 
-const IDLE = { busy: false, problem: null };
+const IDLE = { busy: false, place: null, problem: null };
 
 /** How a task's call stands, and its last request that has had no answer. */
 function createCall() {
@@ -42,19 +44,24 @@ const sharedCall = memoize(createCall);
  * `await run(input)` gives `{result, record}`, with the record already in the store, or undefined if the call failed or
  * was cancelled. It never throws. Running the same input again after a failure sends the same request id, so it is
  * paid for once. `problem` is the failure's `{code, message}`, until the next `run` or `reset()`.
+ * `place` is its number in the server's line, while it has to wait. `run(input, {free: true})` is for a repeat that was
+ * shown as free: it is refused rather than charged.
  * `syncFirst` is for a task that needs the server to hold this device's latest records. A `shared` task is the same
  * one on every screen of this account, so a student who leaves and comes back finds it still working.
  */
 export function useAiTask(path, { syncFirst, shared } = {}) {
   const updateQuota = useQuotaUpdate();
+  const queries = useQueryClient();
   const [ownCall] = useState(createCall);
   const call = shared ? sharedCall(`${currentAccountKey()}/${path}`) : ownCall;
   const status = useSyncExternalStore(call.subscribe, call.status);
 
-  async function send({ input, requestId, controller }) {
+  async function send({ input, requestId, free, controller }) {
     const accountKey = currentAccountKey();
-    if (syncFirst) await syncNow();
-    const answer = await askAi(path, { ...input, requestId }, { accountKey, signal: controller.signal });
+    if (syncFirst || free) await syncNow();
+    const body = { ...input, requestId, onlyIfFree: free || undefined };
+    const onPlace = (place) => call.show({ busy: true, place });
+    const answer = await askAi(path, body, { accountKey, signal: controller.signal, onPlace });
     // The store is another student's by now.
     if (accountKey !== currentAccountKey()) return undefined;
     await updateQuota({ creditsLeft: answer.creditsLeft });
@@ -64,11 +71,18 @@ export function useAiTask(path, { syncFirst, shared } = {}) {
 
   const reset = () => call.show(IDLE);
 
-  async function run(input) {
+  async function run(input, { free } = {}) {
     const last = call.unanswered();
     if (last?.running) return undefined;
-    const requestId = last && isEqual(last.input, input) ? last.requestId : newId();
-    const request = { input, requestId, controller: new AbortController(), running: true };
+    const resumed = last && isEqual(last.input, input) ? last : undefined;
+    if (resumed) dropCancel(resumed.requestId);
+    const request = {
+      input,
+      requestId: resumed?.requestId ?? newId(),
+      free,
+      controller: new AbortController(),
+      running: true,
+    };
     call.setUnanswered(request);
     call.show({ busy: true });
     try {
@@ -83,6 +97,9 @@ export function useAiTask(path, { syncFirst, shared } = {}) {
       if (request.controller.signal.aborted) return undefined;
       const problem = problemOf(failure);
       if (SPENT_ID.includes(problem.code)) call.setUnanswered(null);
+      // The student's own cancel got there in time, and they have asked again since.
+      if (problem.code === 'cancelled' && resumed) return await run(input, { free });
+      if (problem.code === 'not_free') await queries.invalidateQueries({ queryKey: ['price', path] });
       if (problem.code === 'quota_exhausted') await updateQuota({ creditsLeft: problem.creditsLeft });
       call.show({ problem });
       haptics.error();
@@ -92,17 +109,14 @@ export function useAiTask(path, { syncFirst, shared } = {}) {
     }
   }
 
-  async function cancel() {
+  /** The request stays the unanswered one: if it was paid for before the cancel arrives, its id fetches it for free. */
+  function cancel() {
     const request = call.unanswered();
     if (!request?.running) return;
-    call.setUnanswered(null);
+    request.running = false;
     request.controller.abort();
     reset();
-    if (await cancelAi(request.requestId).catch(() => false)) return;
-    // It may have been paid for already: then sync brings it, and the same id fetches it for free.
-    call.setUnanswered(call.unanswered() ?? request);
-    syncNow();
-    updateQuota();
+    queueCancel(request.requestId);
   }
 
   return { path, run, cancel, reset, ...status };

@@ -17,16 +17,16 @@ after(() => llama?.stop());
 const envWith = (settings) => ({ MODEL_URL: llama.url, MODEL_KEY: key, ...settings });
 
 function ask(question) {
-  const task = { model: (_input, context) => context.ask({ instructions: 'Answer.', data: {}, ...question }) };
-  return modelEngine({ modelUrl: `${llama.url}/v1`, modelKey: key }).run(
-    task,
-    {},
+  return modelEngine({ modelUrl: `${llama.url}/v1`, modelKey: key }).asking(
+    (context) => context.ask({ instructions: 'Answer.', data: {}, ...question }),
     { signal: new AbortController().signal },
   );
 }
 
 const checkModel = (env) =>
-  promisify(execFile)(process.execPath, [CLI, 'check-model'], { env }).catch((error) => error);
+  promisify(execFile)(process.execPath, [CLI, 'check-model'], { env: { ...env, MODELS: 'off' } }).catch(
+    (error) => error,
+  );
 
 test('a real reply is validated, stored and charged', async (t) => {
   const { user } = await setUp(t, { env: envWith() });
@@ -60,13 +60,14 @@ test('a wrong key costs nothing', async (t) => {
 
 test('check-model tries every task in both languages, and the server takes each one’s schema', async () => {
   const { stdout } = await checkModel(envWith());
-  for (const { path } of TASKS) {
+  for (const { name } of TASKS) {
     // Random weights cannot write a usable question, but whatever is dropped was first generated under the grammar.
     const lines = stdout.match(
-      new RegExp(`^${path} +(en|ja) +[\\d.]+ s  (valid|failed  The model’s answer was dropped)`, 'gm'),
+      new RegExp(`^${name} +(en|ja) +[\\d.]+ s  (valid|failed  The model’s answer was dropped)`, 'gm'),
     );
     assert.equal(lines?.length, 2, stdout);
   }
+  assert.match(stdout, /^correct +en +0\/10 +not passed$/m);
   assert.match(stdout, /^organize +en .* valid$/m);
 });
 

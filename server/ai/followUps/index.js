@@ -3,11 +3,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import noop from 'lodash/noop.js';
 import { isDatabaseAway } from '../../db/faults.js';
-import { readRecord } from '../../sync/index.js';
 import { resultOfRecord } from '../results.js';
 import { untilAborted } from '../timeLimit.js';
 import { LEASE_MS, addJob, changeJob, countJobsAhead, takeJob } from './jobs.js';
-import { abandon, readJob, workOn } from './work.js';
+import { abandon, finishedRecord, readJob, workOn } from './work.js';
 
 const POLL_MS = 5000;
 const IDLE_POLL_MS = 100;
@@ -116,7 +115,7 @@ export function createFollowUps(app, { engine, tasks, isIdle }) {
     async progress(user, recordId) {
       const job = await resultOfRecord(db, user.id, recordId);
       const read = job?.follow_up_since && (await readJob(db, job, taskOf(job)));
-      if (!read) return { result: { pending: false }, record: job && (await readRecord(db, user.id, recordId)) };
+      if (!read) return { result: { pending: false }, record: job && (await finishedRecord(db, job, taskOf(job))) };
       const counts = { done: read.outputs.length, total: read.steps.length, ahead: await countJobsAhead(db, job) };
       return { result: { pending: true, ...counts } };
     },

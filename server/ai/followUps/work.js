@@ -71,3 +71,14 @@ export async function workOn(app, job, { task, context, runStep, signal }) {
   const merged = await task.followUp.merge(result, values, input, context);
   await finish(db, job, result, { ...merged, [task.followUp.field]: 'done' });
 }
+
+/** The record of a job that has ended. An Undo can bring back a copy from before the end, which is then put right. */
+export async function finishedRecord(db, job, task) {
+  const field = task?.followUp.field;
+  const saved = task && (await readSaved(db, job, task));
+  if (saved?.record.data[field] === 'pending') {
+    const fields = saved.result[field] === 'pending' ? { [field]: 'none' } : saved.result;
+    await whileLive(db, job, (trx) => amendRecord(trx, job.user_id, job.record_id, fields));
+  }
+  return readRecord(db, job.user_id, job.record_id);
+}

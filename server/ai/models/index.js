@@ -4,6 +4,7 @@ import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
 import { readConfig } from '../../config.js';
 import { CATALOG, SMALL } from './catalog.js';
+import { hasPassed, scoresOf } from './exam/index.js';
 import { modelProcess } from './modelProcess.js';
 
 const FIRST_RETRY_MS = 60_000;
@@ -20,9 +21,14 @@ const CLIENTS = {
     isBusy,
     generate: ({ signal, ...request }) => call('generate', [request], signal),
     odds: ({ signal, ...request }) => call('odds', [request], signal),
-    passed: (_skill, language) => language === 'en',
   }),
 };
+
+/** Any GGUF can be the large model, so tasks ask `passed(skill, language)` before they use it. */
+async function examined(large, path, modelsDir) {
+  const scores = await scoresOf(large, path, modelsDir);
+  return { ...large, scores, passed: (skill, language) => hasPassed(scores, skill, language) };
+}
 
 /** The roles that these settings call for. */
 export function rolesFor({ modelsOn, localModel, modelUrl }) {
@@ -53,8 +59,9 @@ export function createModels(config, roles = rolesFor(config)) {
     const { modelsDir, hubUrl } = config;
     const onProgress = (percent) => report(role, { state: 'loading', percent });
     try {
-      await processes[role].start(modelFor(role, config), { modelsDir, hubUrl }, onProgress);
-      ready[role] = CLIENTS[role](processes[role]);
+      const path = await processes[role].start(modelFor(role, config), { modelsDir, hubUrl }, onProgress);
+      const client = CLIENTS[role](processes[role]);
+      ready[role] = role === 'large' ? await examined(client, path, modelsDir) : client;
       report(role, { state: 'ready' });
     } catch (error) {
       report(role, { state: 'unavailable', reason: error.message.split('\n')[0] });

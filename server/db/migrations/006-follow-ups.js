@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 export async function up({ schema }) {
   const columns = {
+    charged: 'integer',
     // While work on a result is still to be done: its task and language, and since when it has waited.
     follow_up_task: 'text',
     follow_up_language: 'text',
