@@ -140,6 +140,7 @@ test('the records of an account that is gone are exported, and taken into anothe
   await student.delete('/account', { password: student.password });
   await page.unrouteAll();
   await page.reload();
+  await expect(shown(page, /^This account is no longer on the server/)).toBeVisible();
 
   await button(page, `Remove ${student.email} from this device`).click();
   await expect(shown(page, /^1 change has not been sent/)).toBeVisible();

@@ -16,15 +16,22 @@ async function wipe(key) {
   await removeFromDevice(key);
 }
 
-/** Asks the server what became of a deletion that got no reply, and resolves to whether the account is gone. */
-async function checkDeletion({ key, userId, serverUrl, deletingSince }) {
+/** Whether one of the device's accounts is no longer on its server. Rejects when the server cannot say. */
+export async function isGone({ userId, serverUrl }) {
   const options = { baseURL: serverUrl ?? defaultServerUrl, token: null };
   const { exists } = (await http.post('/auth/exists', { id: userId }, options)).data;
-  if (exists === false) await wipe(key);
+  if (typeof exists !== 'boolean') throw new Error('The answer did not come from the server.');
+  return !exists;
+}
+
+/** Finds out what became of a deletion that got no reply, and resolves to whether it happened. */
+async function checkDeletion(local) {
+  const happened = await isGone(local);
   // While its token works, the request may still be on its way.
-  const isOver = !readToken(key) || Date.now() - deletingSince > LONGEST_DELETION_MS;
-  if (exists === true && isOver) await markDeleting(key, undefined);
-  return exists === false;
+  const isOver = !readToken(local.key) || Date.now() - local.deletingSince > LONGEST_DELETION_MS;
+  if (happened) await wipe(local.key);
+  else if (isOver) await markDeleting(local.key, undefined);
+  return happened;
 }
 
 export async function checkDeletions() {

@@ -8,7 +8,8 @@ import { rememberUser } from './session';
 async function takeUser({ data }) {
   if (account.get().user?.id !== data.user.id) return data;
   const listed = findLocalAccount(currentAccountKey());
-  await Promise.all([account.merge({ user: data.user }), listed?.email !== data.user.email && rememberUser(data.user)]);
+  const isListed = listed?.userId && listed.email === data.user.email;
+  await Promise.all([account.merge({ user: data.user }), !isListed && rememberUser(data.user)]);
   return data;
 }
 

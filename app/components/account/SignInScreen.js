@@ -2,6 +2,7 @@ import { signInSchema } from '#domain/accounts.js';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { signIn } from '../../api/auth';
+import { isGone } from '../../api/erase';
 import { passkeysWork } from '../../api/passkeys';
 import { canChooseServer } from '../../device/server';
 import { account, localAccounts } from '../../stores/account';
@@ -11,8 +12,16 @@ import { Companion } from '../companion';
 import { EmailField, PasswordField, Submit } from './fields';
 import { GuestButton, TakeAlongSwitch } from './Guest';
 import { KeptAccounts } from './KeptAccounts';
+import { useFetched } from './problems';
 import { ServerSection } from './ServerSection';
 import { useAccountForm } from './useAccountForm';
+
+/** Signing in again is no use to a student whose account was deleted, or lost in a restore. */
+function Refused({ local }) {
+  const t = useT();
+  const { data: gone } = useFetched('gone', () => Boolean(local?.userId) && isGone(local));
+  return <Notice message={t(gone ? 'account.signIn.gone' : 'account.signIn.refused')} />;
+}
 
 export function SignInScreen() {
   const t = useT();
@@ -39,7 +48,7 @@ export function SignInScreen() {
             {t('account.tagline')}
           </Text>
         </Stack>
-        {wasRefused && <Notice message={t('account.signIn.refused')} />}
+        {wasRefused && <Refused local={last} />}
         {deleted && <Notice tone="good" message={t('account.delete.done')} />}
         {!wasRefused && <GuestButton />}
         <Stack>
