@@ -9,7 +9,13 @@ const root = join(import.meta.dirname, '..');
 const MODULE = 'modules/focus-lock';
 const MAIN = `${MODULE}/android/src/main`;
 const SOURCES = `${MAIN}/java/app/readingtimer/focuslock`;
-const UNWANTED = ['QUERY_ALL_PACKAGES', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
+const UNWANTED = [
+  'READ_MEDIA_IMAGES',
+  'QUERY_ALL_PACKAGES',
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 const scratch = mkdtempSync(join(tmpdir(), 'focus-lock-'));
 const read = (path, folder = root) => readFileSync(join(folder, path), 'utf8');
