@@ -8,6 +8,8 @@ export async function openServer(config) {
   const db = await openDatabase(config);
   const app = buildServer({ config, db }).addHook('onClose', () => db.destroy());
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => app.close());
+  printProgress(app.models);
+  app.models.loadInBackground();
   return app;
 }
 
@@ -17,6 +19,4 @@ export async function listen(app) {
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT to another.`) : error;
   });
   console.log(`Reading Timer is at ${url}\nAI engine: ${chooseEngine(app.config).name}`);
-  printProgress(app.models);
-  app.models.loadInBackground();
 }

@@ -43,16 +43,24 @@ function fromCards(decks, cards) {
   return usable.length >= MIN_CARDS ? { topic: 'cards', cards: usable } : { refusal: 'too_few_cards' };
 }
 
+const wordDecksOf = (decks) => decks.filter(({ id }) => id !== CORRECTIONS_DECK_ID);
+const decksNamed = (key, decks) => wordDecksOf(decks).filter(({ data }) => nameKey(data.name) === key);
+
+/** The decks whose cards a subject could draw on. For most subjects there are none, and no card need be read. */
+export function decksFor(subject, decks) {
+  const key = nameKey(subject);
+  return NAMES.cards.includes(key) ? wordDecksOf(decks) : decksNamed(key, decks);
+}
+
 /**
  * What the built-in engine would make of a subject: `{topic, cards?}`, or `{refusal}`. The app asks before
  * Generate, and the server before it reserves credits. A deck that has enough cards comes before a topic.
  */
 export function builtInTopic(subject, { decks, cards }) {
   const key = nameKey(subject);
-  const wordDecks = decks.filter(({ id }) => id !== CORRECTIONS_DECK_ID);
-  const named = wordDecks.filter(({ data }) => nameKey(data.name) === key);
+  const named = decksNamed(key, decks);
   const fromDeck = named.length ? fromCards(named, cards) : { refusal: 'unsupported_subject' };
   const topic = BUILT_IN_TOPICS.find((name) => NAMES[name].includes(key));
   if (fromDeck.topic || !topic) return fromDeck;
-  return topic === 'cards' ? fromCards(wordDecks, cards) : { topic };
+  return topic === 'cards' ? fromCards(wordDecksOf(decks), cards) : { topic };
 }

@@ -30,7 +30,7 @@ async function setUpReuse(t, extra) {
 
 const summaryOf = ({ result, creditsLeft }) => [result.done[0], creditsLeft];
 
-test('E2: equal requests under different ids are run and charged once, also when they arrive together', async (t) => {
+test('equal requests under different ids are run and charged once, also when they arrive together', async (t) => {
   const { call } = await setUpReuse(t);
   assert.deepEqual(
     (await Promise.all(times(6, () => call()))).map(summaryOf),

@@ -18,12 +18,22 @@ import { readdirSync } from 'node:fs';
  *   may be async, and may throw a `refusal`. A failure of any kind costs nothing. The pipeline adds `engine` to the result.
  *   One with `crisis: true` is free and is not stored.
  * - `record(input, result, context)`: the `{type, data}` to store. The pipeline adds the id and `data.createdAt`.
+ * - `isFree(result)`, optional: true for a result that is stored and not charged.
+ * - `isPartial(result)`, optional: true for one that lacks what the small models add. Once they are ready, an equal
+ *   request gets a new result for free.
+ * - `present(result, input, context)`, optional: what is answered, on a replay too. It is never stored.
+ * - `followUp`, optional: free work on the stored result by the large or the connected model (../followUps/), as
+ *   `{field, skill, language, wanted(input, result), steps(input, result), step(item, input, context), merge(result,
+ *   outputs, input, context)}`. The result's `field` is "pending", "done" or "none". A local model must have passed
+ *   `skill` in `language`. Steps and their outputs are JSON, and one that failed gives null. The record must hold the
+ *   input and the result as they are, since they are read back from it.
  * - `sample`: an input for `reading-timer check-model`.
  * - `close()`, optional: stops any worker when the server closes.
  *
- * `context` is `{language, engine, now, signal, readRecords}`: a language by Accept-Language; "model", "built-in" or
- * "stand-in"; the time in milliseconds; an AbortSignal that fires on a cancel or at the time limit; and
- * `await readRecords(type)`, the user's live records of one type.
+ * `context` is `{language, engine, now, signal, models, readRecords}`: a language by Accept-Language; "model", "built-in" or
+ * "stand-in"; the time in milliseconds; an AbortSignal that fires on a cancel or at the time limit; those of the
+ * trained models `meaning`, `fluency` and `large` that are ready (../models/); and a reader of the user's records
+ * (../recordsReader.js).
  *
  * `connected` also gets `context.ask({instructions, data, reply, maxTokens})`, which resolves to the model's valid reply.
  * `instructions` is our own text and never holds the user's; `data` is any JSON, and is given to the model as data;

@@ -1,8 +1,9 @@
 // Puts a model's GGUF in MODELS_DIR, beside a file that holds its SHA-256. Processes that share the folder fetch it once.
-import { existsSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import attempt from 'lodash/attempt.js';
 import noop from 'lodash/noop.js';
 import { lock } from 'proper-lockfile';
 import { download, sha256Of } from './download.js';
@@ -32,14 +33,17 @@ async function alone(path, onProgress, work) {
     });
   }
   let last;
+  function report(share) {
+    // Checking and packing follow the last byte.
+    const percent = Math.min(99, Math.floor(share * 100));
+    if (percent === last) return;
+    last = percent;
+    onProgress(percent);
+    attempt(writeFileSync, progressFile, String(percent));
+  }
   try {
-    return await work((share) => {
-      const percent = Math.floor(share * 100);
-      if (percent === last) return;
-      last = percent;
-      onProgress(percent);
-      writeFile(progressFile, String(percent)).catch(noop);
-    });
+    report(0);
+    return await work(report);
   } finally {
     await rm(progressFile, { force: true });
     await release();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { builtInTopic, MIN_CARDS } from '#domain/questions/topics.js';
+import { builtInTopic, decksFor, MIN_CARDS } from '#domain/questions/topics.js';
 import { costOf } from '#domain/quota.js';
 import { questionRequest } from '#domain/records/questionSet.js';
 import { refusal } from '../../errors.js';
@@ -12,8 +12,13 @@ const REFUSALS = {
   too_few_cards: `Questions from cards need at least ${MIN_CARDS} cards with different terms and meanings.`,
 };
 
+const FEW_DECKS = 3;
+
 async function topicOf(subject, { readRecords }) {
-  const [decks, cards] = await Promise.all([readRecords('deck'), readRecords('card')]);
+  const decks = decksFor(subject, await readRecords('deck'));
+  // Looking for many decks would be slower than taking the latest cards of all.
+  const mentioning = decks.length <= FEW_DECKS ? decks.map(({ id }) => id) : undefined;
+  const cards = decks.length > 0 ? await readRecords('card', { mentioning }) : [];
   return builtInTopic(subject, { decks, cards });
 }
 
