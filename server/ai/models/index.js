@@ -30,6 +30,13 @@ async function examined(large, path, modelsDir) {
   return { ...large, scores, passed: (skill, language) => hasPassed(scores, skill, language) };
 }
 
+function reasonOf({ message }, { hubUrl }) {
+  if (/^(fetch failed|terminated)/.test(message)) return `${hubUrl} cannot be reached`;
+  if (/terminated unexpectedly/i.test(message))
+    return 'its process crashed: the file, or this processor, may be unsupported';
+  return message.split('\n')[0];
+}
+
 /** The roles that these settings call for. */
 export function rolesFor({ modelsOn, localModel, modelUrl }) {
   if (!modelsOn) return [];
@@ -64,7 +71,7 @@ export function createModels(config, roles = rolesFor(config)) {
       ready[role] = role === 'large' ? await examined(client, path, modelsDir) : client;
       report(role, { state: 'ready' });
     } catch (error) {
-      report(role, { state: 'unavailable', reason: error.message.split('\n')[0] });
+      report(role, { state: 'unavailable', reason: reasonOf(error, config) });
     }
   }
 

@@ -11,6 +11,8 @@ export function modelProcess(role, threads) {
   const pool = workerpool.pool(join(import.meta.dirname, 'worker.js'), {
     workerType: 'process',
     maxWorkers: 1,
+    // Only so that a list of processes says which is which.
+    forkArgs: [role],
     forkOpts: { serialization: 'advanced', execArgv: [] },
   });
   const queue = new PQueue({ concurrency: 1 });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { readdir, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { downloadFile } from 'ipull';
@@ -15,18 +15,27 @@ export async function sha256Of(path) {
   return hash.digest('hex');
 }
 
-export const bytesOf = ({ files }) => sumBy(Object.values(files), 'bytes');
+const bytesOf = ({ files }) => sumBy(Object.values(files), 'bytes');
+
+/** The database may share the disk, so a download must not fill it. Half as much again is for packing and to spare. */
+async function checkRoom(source, folder) {
+  const { bavail, bsize } = await statfs(folder);
+  const present = await Promise.all((await readdir(folder)).map((name) => stat(join(folder, name))));
+  const needed = 1.5 * bytesOf(source) - sumBy(present, ({ blocks }) => blocks * 512);
+  if (bavail * bsize < needed) throw new Error(`it needs ${(needed / 1e9).toFixed(1)} GB of free disk space`);
+}
 
 /** Fetches a source of the catalog into `folder`, going on from what is there already, and checks each file. */
 export async function download(source, { hubUrl, folder, onProgress }) {
+  await checkRoom(source, folder);
   let done = 0;
   for (const [name, { bytes, sha256 }] of Object.entries(source.files)) {
     const savePath = join(folder, name);
     if (!existsSync(savePath)) {
       const url = `${hubUrl}/${source.repo}/resolve/${source.revision}/${name}`;
-      const transfer = await downloadFile({ url, savePath, retry: RETRY });
+      const transfer = await downloadFile({ url, savePath, retry: RETRY, parallelStreams: 1 });
       transfer.on('progress', ({ transferredBytes }) => onProgress((done + transferredBytes) / bytesOf(source)));
-      await transfer.download();
+      await transfer.download().finally(() => transfer.close());
     }
     if ((await sha256Of(savePath)) !== sha256) {
       await rm(savePath);
