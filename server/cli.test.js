@@ -1,31 +1,12 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import { copyFileSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
-import { sqliteFile } from './db/sqlite.js';
 import { entry, pullAll } from './sync/testing/records.js';
-import { CLI, createTestDatabase, createTestServer, onPostgres } from './testing/index.js';
-
-const run = promisify(execFile);
-const cli = (args, env) => run(process.execPath, [CLI, ...args], { env: { PATH: process.env.PATH, ...env } });
-
-function scratch(t) {
-  const folder = mkdtempSync(join(tmpdir(), 'reading-timer-cli-'));
-  t.after(() => rmSync(folder, { recursive: true }));
-  return folder;
-}
-
-/** The steps in docs/hosting.md. */
-const restore = (file, { DATA_DIR, DATABASE_URL }) =>
-  onPostgres
-    ? run('pg_restore', ['--no-owner', `--dbname=${DATABASE_URL}`, file])
-    : copyFileSync(file, sqliteFile(DATA_DIR));
+import { cli, createTestDatabase, createTestServer, PASSWORD, scratchFolder } from './testing/index.js';
 
 test('a backup taken during writes restores whole pushes only, and what it lost can be sent again', async (t) => {
-  const [live, empty, file] = [await createTestServer(), await createTestDatabase(), join(scratch(t), 'backup')];
+  const [live, empty, file] = [await createTestServer(), await createTestDatabase(), join(scratchFolder(t), 'backup')];
   t.after(() => live.close());
   const user = await live.signUp();
   const push = () => user.post('/sync', { changes: Array.from({ length: 5 }, () => entry()) });
@@ -38,10 +19,11 @@ test('a backup taken during writes restores whole pushes only, and what it lost 
   await push();
   assert.equal(statSync(file).mode & 0o077, 0);
 
-  await restore(file, empty.env);
+  await cli(['restore', file], empty.env);
   const restored = await createTestServer({ database: empty });
   t.after(() => restored.close().then(empty.remove));
-  const [device, all] = [restored.as(user.token), await pullAll(user)];
+  const { token } = (await restored.post('/auth/signin', { email: user.email, password: PASSWORD })).body;
+  const [device, all] = [restored.as(token), await pullAll(user)];
   const saved = await pullAll(device);
   assert.ok(
     saved.length >= 5 && saved.length < all.length && saved.length % 5 === 0,
@@ -55,14 +37,14 @@ test('a backup taken during writes restores whole pushes only, and what it lost 
 });
 
 test('backup overwrites nothing, and leaves nothing when there is no database', async (t) => {
-  const folder = scratch(t);
+  const folder = scratchFolder(t);
   await assert.rejects(cli(['backup', folder], { DATA_DIR: folder }), { code: 1, stderr: /exists/ });
   await assert.rejects(cli(['backup', join(folder, 'copy')], { DATA_DIR: folder }), { stderr: /no database at/ });
   assert.deepEqual(readdirSync(folder), []);
 });
 
 test('a wrong command or setting is named in one message, with no stack', async (t) => {
-  const DATA_DIR = scratch(t);
+  const DATA_DIR = scratchFolder(t);
   await assert.rejects(cli(['sevre']), { code: 1, stderr: /no command "sevre"[^]*backup FILE/ });
   const wrong = { PORT: 'eighty', SIGNUP: 'maybe', RATE_LIMIT: '-1', MODEL_URL: 'llama', TRUST_PROXY: 'yes' };
   for (const [name, value] of Object.entries(wrong))

@@ -1,5 +1,5 @@
 // Longer than the slowest request, an AI call.
-const LONGEST_WAIT_MS = 28_000;
+export const LONGEST_DRAIN_MS = 26_000;
 
 /** Makes `close()` finish the requests under way and then hang up. Left open, a browser's connections would hold it. */
 export function drainOnClose(app) {
@@ -17,6 +17,6 @@ export function drainOnClose(app) {
 
   app.addHook('preClose', async () => {
     closing = true;
-    setTimeout(hangUp, underWay === 0 ? 0 : LONGEST_WAIT_MS).unref();
+    setTimeout(hangUp, underWay === 0 ? 0 : LONGEST_DRAIN_MS).unref();
   });
 }

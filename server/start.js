@@ -2,14 +2,25 @@ import { chooseEngine } from './ai/engines/index.js';
 import { printProgress } from './ai/models/status.js';
 import { buildServer } from './app.js';
 import { openDatabase } from './db/index.js';
+import { LONGEST_DRAIN_MS } from './drain.js';
 
 /** The server on its database. Closing it, as SIGTERM does, finishes its requests and then closes the database. */
 export async function openServer(config) {
-  const db = await openDatabase(config);
+  const db = await openDatabase(config, { serving: true });
   const app = buildServer({ config, db }).addHook('onClose', () => db.destroy());
+<<<<<<< Updated upstream
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => app.close());
   printProgress(app.models);
   app.models.loadInBackground();
+=======
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, () => {
+      // Whatever has not ended by then, such as a connection to a frozen database, never will.
+      setTimeout(process.exit, LONGEST_DRAIN_MS + 1000).unref();
+      app.close();
+    });
+  }
+>>>>>>> Stashed changes
   return app;
 }
 

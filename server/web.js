@@ -14,8 +14,10 @@ export async function webApp(app) {
     preCompressed: true,
     cacheControl: false,
     // A file named by its content never changes. Any other, such as the page, is checked at each load.
-    setHeaders: (response, path) =>
-      response.setHeader('Cache-Control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    setHeaders(response, path) {
+      response.setHeader('Cache-Control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('Vary', 'Accept-Encoding');
+    },
   });
 
   app.setNotFoundHandler((request, reply) => {

@@ -57,3 +57,15 @@ test('the page runs only its own scripts, and works over plain http; the API is 
   assert.doesNotMatch(policy, /upgrade-insecure-requests/);
   assert.equal((await server.get('/health')).headers['cache-control'], 'no-store');
 });
+
+test('each client gets an encoding that it asked for, and a cache is told that they differ', async () => {
+  for (const [asked, given] of [
+    ['br, gzip', 'br'],
+    ['gzip', undefined],
+    ['br;q=0, identity', undefined],
+    ['', undefined],
+  ]) {
+    const { headers } = await server.app.inject({ url: `/${BUNDLE}`, headers: { 'accept-encoding': asked } });
+    assert.deepEqual([headers['content-encoding'], headers.vary.toLowerCase()], [given, 'accept-encoding'], asked);
+  }
+});

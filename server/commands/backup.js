@@ -1,9 +1,8 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { rename, rm, writeFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
 import { existingSqliteFile } from '../db/existing.js';
+import { runPostgresTool } from '../db/postgresTools.js';
 
 export const usage = 'backup FILE';
 export const summary = 'Copy the database to a new file, even while the server runs';
@@ -18,21 +17,9 @@ function copySqlite({ dataDir }, file) {
   }
 }
 
-async function dumpPostgres({ databaseUrl }, file) {
-  // Any user of the machine can read a command line, so the password goes in the environment.
-  const url = new URL(databaseUrl);
-  const env = { ...process.env, ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }) };
-  url.password = '';
-  const args = [
-    '--format=custom',
-    '--no-password',
-    '--exclude-table-data=rate_limits',
-    `--file=${file}`,
-    `--dbname=${url}`,
-  ];
-  await promisify(execFile)('pg_dump', args, { env }).catch((error) => {
-    throw new Error(error.code === 'ENOENT' ? 'Backing up PostgreSQL needs pg_dump on PATH.' : error.stderr);
-  });
+function dumpPostgres({ databaseUrl }, file) {
+  const leftOut = ['--exclude-table-data=rate_limits', '--exclude-schema=before_restore_*'];
+  return runPostgresTool('pg_dump', ['--format=custom', ...leftOut, `--file=${file}`], databaseUrl);
 }
 
 export async function run({ args, config }) {

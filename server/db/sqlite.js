@@ -1,35 +1,78 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { SqliteDialect } from 'kysely';
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import attempt from 'lodash/attempt.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'reading-timer.sqlite');
 
 const EMPTY_LOG_EVERY_MS = 10_000;
+const TRY_AGAIN_MS = 10;
+
+const PRAGMAS = [
+  'journal_mode = WAL',
+  // An acknowledged write survives a power cut.
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // Deleted text is overwritten, not left in the file's free pages.
+  'secure_delete = ON',
+];
+
+/**
+ * SQLite's own wait for another process's lock would stop this whole process. This one sleeps instead, and lends the
+ * connection to readers meanwhile. A transaction takes the write lock as it begins, so it never waits halfway.
+ */
+class WaitingDriver extends SqliteDriver {
+  constructor(database, longestWaitMs) {
+    super({ database });
+    Object.assign(this, { database, longestWaitMs });
+  }
+
+  async init() {
+    await super.init();
+    const connection = await this.acquireConnection();
+    for (const pragma of PRAGMAS) await connection.executeQuery(CompiledQuery.raw(`pragma ${pragma}`));
+    await this.releaseConnection();
+  }
+
+  async acquireConnection() {
+    const connection = await super.acquireConnection();
+    return { executeQuery: (query) => this.whenFree(() => connection.executeQuery(query)) };
+  }
+
+  async whenFree(run) {
+    const deadline = performance.now() + this.longestWaitMs;
+    for (;;) {
+      try {
+        return await run();
+      } catch (error) {
+        const isLocked = /^SQLITE_BUSY/.test(error.code) && !this.database.inTransaction;
+        if (!isLocked || performance.now() > deadline) throw error;
+      }
+      await super.releaseConnection();
+      await sleep(TRY_AGAIN_MS);
+      await super.acquireConnection();
+    }
+  }
+
+  beginTransaction = (connection) => connection.executeQuery(CompiledQuery.raw('begin immediate'));
+}
 
 /**
  * Until a checkpoint the file keeps a deleted text's page, and the log keeps older copies of it even after one, unless
- * it is cut to nothing. If another process is in the way, as a backup is, this does not wait but leaves it to the next.
+ * it is cut to nothing. If another process is in the way, as a backup is, that is left to the next time.
  */
-function emptyLog(database) {
-  if (database.inTransaction) return;
-  const usualWait = database.pragma('busy_timeout', { simple: true });
-  database.pragma('busy_timeout = 0');
-  attempt(() => database.pragma('wal_checkpoint(TRUNCATE)'));
-  database.pragma(`busy_timeout = ${usualWait}`);
-}
+const emptyLog = (database) => database.inTransaction || attempt(() => database.pragma('wal_checkpoint(TRUNCATE)'));
 
-export function createDialect({ dataDir }) {
+export function createDialect({ dataDir }, { serving } = {}) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Database(sqliteFile(dataDir));
-  database.pragma('journal_mode = WAL');
-  // An acknowledged write survives a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  // Deleted text is overwritten, not left in the file's free pages.
-  database.pragma('secure_delete = ON');
+  const database = new Database(sqliteFile(dataDir), { timeout: 0 });
   const timer = setInterval(() => (database.open ? emptyLog(database) : clearInterval(timer)), EMPTY_LOG_EVERY_MS);
   timer.unref();
-  return new SqliteDialect({ database });
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new WaitingDriver(database, serving ? 5000 : 120_000),
+    // Migrations then run in one transaction, so a crash undoes them, and a second process waits its turn.
+    createAdapter: () => Object.create(new SqliteAdapter(), { supportsTransactionalDdl: { value: true } }),
+  });
 }

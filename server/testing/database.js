@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -7,6 +8,13 @@ import pg from 'pg';
 const { TEST_DATABASE_URL } = process.env;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
+
+/** A folder that goes when the test ends. */
+export function scratchFolder(t) {
+  const folder = mkdtempSync(join(tmpdir(), 'reading-timer-'));
+  t.after(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
 
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);

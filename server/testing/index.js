@@ -5,8 +5,8 @@ import { apiClient, byInjection } from './client.js';
 import { createTestDatabase } from './database.js';
 
 export { apiClient, overHttp, PASSWORD } from './client.js';
-export { createTestDatabase, onPostgres } from './database.js';
-export { CLI, spawnServer } from './process.js';
+export { createTestDatabase, onPostgres, scratchFolder } from './database.js';
+export { CLI, cli, spawnServer } from './process.js';
 
 const FAULTS_ONLY = { level: 'error' };
 
@@ -21,7 +21,7 @@ export async function createTestServer({ env, config: overrides, database, now, 
   const own = database ? null : await createTestDatabase();
   const settings = { RATE_LIMIT: '0', MODELS: 'off', ...(database ?? own).env, ...env };
   const config = { ...readConfig(settings), ...overrides };
-  const db = await openDatabase(config);
+  const db = await openDatabase(config, { serving: true });
   const app = buildServer({ config, db, now, logger });
   const routes = [];
   app.addHook('onRoute', ({ method, url, config }) => {

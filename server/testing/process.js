@@ -1,10 +1,15 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 import { apiClient, overHttp } from './client.js';
 
 export const CLI = join(import.meta.dirname, '../cli.js');
+
+/** Runs a command with no settings but `env`, and gives `{stdout, stderr}`. */
+export const cli = (args, env) =>
+  promisify(execFile)(process.execPath, [CLI, ...args], { env: { PATH: process.env.PATH, MODELS: 'off', ...env } });
 
 /**
  * Runs `reading-timer serve` as a process of its own, on a free port, with no settings but `env`.
