@@ -1,22 +1,38 @@
 import moment from 'moment';
 
-// A "day" is a calendar date, `YYYY-MM-DD`, in the device's time zone. An "instant" is ISO 8601 in UTC.
+// A "day" is a date, `YYYY-MM-DD`, in the device's time zone. It runs from the hour at which the student's day starts,
+// while a "calendar day" always runs from midnight. An "instant" is ISO 8601 in UTC.
 const DAY = 'YYYY-MM-DD';
 const pad = (number) => String(number).padStart(2, '0');
 
 export const toInstant = (time) => new Date(time).toISOString();
 
-/** The day of a time (milliseconds or an instant). It runs once per record in a list, so it skips moment. */
-export function dayOf(time) {
+// Like the time zone, it is set once for the whole app, so that no total can disagree with another.
+let dayStartHour = 0;
+export const setDayStart = (hour) => void (dayStartHour = hour);
+
+/** The calendar day of a time (milliseconds or an instant). It runs once per record in a list, so it skips moment. */
+export function calendarDayOf(time) {
   const date = new Date(time);
   return `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+}
+
+/** The day that a time counts for. */
+export function dayOf(time) {
+  const date = new Date(time);
+  if (date.getHours() >= dayStartHour) return calendarDayOf(date);
+  return calendarDayOf(new Date(date.getFullYear(), date.getMonth(), date.getDate() - 1, 12));
 }
 
 /** The time of day as `HH:mm`. */
 export const clockOf = (time) => moment(time).format('HH:mm');
 
-/** Milliseconds at a day's start, or at its `HH:mm`. */
-export const timeAt = (day, clock = '00:00') => moment(`${day}T${clock}`).valueOf();
+/** Milliseconds at a calendar day's `HH:mm`. */
+export const calendarTimeAt = (day, clock) => moment(`${day}T${clock}`).valueOf();
+
+/** Milliseconds at a day's start, or at its `HH:mm`, which may be in the small hours that end it. */
+export const timeAt = (day, clock = `${pad(dayStartHour)}:00`) =>
+  calendarTimeAt(Number(clock.slice(0, 2)) < dayStartHour ? addDays(day, 1) : day, clock);
 
 export const isDay = (text) => moment(text, DAY, true).isValid();
 export const addDays = (day, count) => moment(day).add(count, 'days').format(DAY);

@@ -1,53 +1,82 @@
+import { distance } from 'fastest-levenshtein';
+import groupBy from 'lodash/groupBy.js';
+import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
 import { toInstant } from './dates.js';
 import { derivedId } from './ids.js';
-import { isIn } from './sessions/recent.js';
 
 const BULLET = /^\s*(?:[-*•]\s+|・)/;
 
-/** Each different line of a session's notes is a follow-up. */
-export const linesOf = (notes) => [
-  ...new Set(
-    notes
-      .split('\n')
-      .map((line) => line.replace(BULLET, '').trim())
-      .filter(Boolean),
-  ),
-];
+// A sentence in quotation marks, with at most a page or a name after it. A word or two in them is one to look up.
+const QUOTATION = /^(?:["“„«‘'].{12,}["”“»’']|[「『].{8,}[」』])[\s.,。]*(?:[(（—–―-].{0,40}|pp?\.?\s*[\d–-]+)?$/i;
+const MOST_TYPO_EDITS = 4;
 
-const keyOf = (sourceId, text) => `${sourceId} ${text}`;
+const withoutBullet = (line) => line.replace(BULLET, '').trim();
 
-const tickedKeys = (followUps) =>
-  new Set(followUps.filter(({ data }) => data.done).map(({ data }) => keyOf(data.sourceId, data.text)));
+/** The different lines of a session's notes. */
+export const linesOf = (notes) => [...new Set(notes.split('\n').map(withoutBullet).filter(Boolean))];
 
-/** Gives a function from a session to the lines of its notes: `[ticked, open]`. */
+/** Each line of the notes is a follow-up, unless it is a quotation. */
+export const isQuotation = (line) => QUOTATION.test(line);
+
+const numbersIn = (text) => String(text.normalize('NFKC').match(/\d+/g));
+
+/** "Redo 7" and "Redo 8" are one letter apart, and yet are two tasks. */
+const differsByTypo = (a, b) =>
+  numbersIn(a) === numbersIn(b) && distance(a, b) <= Math.min(MOST_TYPO_EDITS, Math.floor(a.length / 3));
+
+/** The lines that are ticked. A tick whose line has gone passes to the line that it was mended into. */
+function tickedAmong(lines, ticks) {
+  const done = new Map(ticks.map(({ data }) => [data.text, data.done]));
+  for (const { data } of ticks) {
+    if (!data.done || lines.includes(data.text)) continue;
+    const mended = lines.filter((line) => !done.has(line) && differsByTypo(line, data.text));
+    if (mended.length)
+      done.set(
+        minBy(mended, (line) => distance(line, data.text)),
+        true,
+      );
+  }
+  return (line) => done.get(line);
+}
+
+const ticksBySession = new WeakMap();
+
+/** Gives a function from a session to its follow-ups: `[ticked, open]`. */
 export function linesByTick(followUps) {
-  const ticked = tickedKeys(followUps);
-  return ({ id, data }) => partition(linesOf(data.notes ?? ''), (text) => ticked.has(keyOf(id, text)));
+  if (!ticksBySession.has(followUps)) {
+    ticksBySession.set(
+      followUps,
+      groupBy(followUps, ({ data }) => data.sourceId),
+    );
+  }
+  const ticks = ticksBySession.get(followUps);
+  return ({ id, data }) => {
+    const lines = linesOf(data.notes ?? '').filter((line) => !isQuotation(line));
+    return partition(lines, tickedAmong(lines, ticks[id] ?? []));
+  };
 }
 
 /**
- * Up to `limit` open follow-ups, the newest first, as `{key, text, at, session?, step?}`. They are the lines of
- * sessions' notes that have no tick, and the steps kept from reflections. A tick is a record of its own, so that
- * ticking on one device never overwrites an edit of the session on another.
+ * Up to `limit` follow-ups that are open, or else `done`, the newest first, as `{key, text, at, done, session?, step?}`.
+ * They are the lines in the notes of the `wanted` sessions and, `withJournal`, the steps kept from reflections. A tick is
+ * a record of its own, so that ticking on one device never overwrites an edit of the session on another.
  */
-export function openFollowUps({ sessions, followUps, subject, withJournal, limit = Infinity }) {
-  const ticked = tickedKeys(followUps);
-  const wanted = subject ? isIn(subject) : () => true;
-
+export function listFollowUps({ sessions, followUps, wanted, withJournal, done = false, limit = Infinity }) {
+  const byTick = linesByTick(followUps);
   const lines = [];
   for (let index = sessions.length - 1; index >= 0 && lines.length < limit; index--) {
     const session = sessions[index];
-    if (!session.data.notes || !wanted(session)) continue;
-    for (const text of linesOf(session.data.notes)) {
-      const key = keyOf(session.id, text);
-      if (!ticked.has(key)) lines.push({ key, text, at: session.data.startAt, session });
+    if (!session.data.notes || (wanted && !wanted(session))) continue;
+    const [ticked, open] = byTick(session);
+    for (const text of done ? ticked : open) {
+      lines.push({ key: `${session.id} ${text}`, text, at: session.data.startAt, done, session });
     }
   }
 
-  const steps = (withJournal && !subject ? followUps : [])
-    .filter(({ data }) => data.fromJournal && !data.done)
-    .map((step) => ({ key: step.id, text: step.data.text, at: step.data.createdAt, step }));
+  const steps = (withJournal ? followUps : [])
+    .filter(({ data }) => data.fromJournal && Boolean(data.done) === done)
+    .map((step) => ({ key: step.id, text: step.data.text, at: step.data.createdAt, done, step }));
   return [...steps, ...lines].sort((a, b) => (a.at < b.at) - (a.at > b.at)).slice(0, limit);
 }
 
@@ -60,3 +89,10 @@ export const tickChange = ({ text, session, step }, done, now) =>
         id: derivedId('followUp', session.id, text),
         data: { sourceId: session.id, text, done, createdAt: toInstant(now) },
       };
+
+/** The change that moves a line from a session's follow-ups to its quotes and thoughts. */
+export function keepAsThoughtChange({ text, session: { id, data } }) {
+  const notes = data.notes.split('\n').filter((line) => withoutBullet(line) !== text);
+  const thoughts = [data.thoughts, text].filter(Boolean);
+  return { type: 'session', id, data: { notes: notes.join('\n'), thoughts: thoughts.join('\n') } };
+}

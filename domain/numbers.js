@@ -8,6 +8,10 @@ export function parseNumber(typed) {
   return /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : NaN;
 }
 
+/** A number field that may be left empty, which is null, and back. */
+export const optionalNumber = (typed) => (typed.trim() === '' ? null : parseNumber(typed));
+export const typedNumber = (number) => String(number ?? '');
+
 const CLOCK = /^(\d+):([0-5]\d)$/;
 const UNITS = /^(?:(\d+(?:\.\d+)?)(?:h|hrs?|hours?|時間))?(?:(\d+(?:\.\d+)?)(?:m|mins?|minutes?|分)?)?$/;
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { holdsTerms, nameKey, searchKey, searchTerms, textLength } from './text.js';
+import { hasTerms, nameKey, searchKey, searchTerms, textLength } from './text.js';
 
 test('length is in code points', () => {
   fc.assert(
@@ -18,7 +18,7 @@ test('names match after trimming, NFKC and case folding', () => {
 
 test('a search ignores width, case and the kana script, and needs every term', () => {
   const key = searchKey('ハリー・ポッター Chapter ３');
-  assert.ok(holdsTerms(key, searchTerms('ぽったー　chapter 3')));
-  assert.ok(holdsTerms(key, searchTerms('ﾎﾟｯﾀｰ')));
-  assert.ok(!holdsTerms(key, searchTerms('ポッター 4')));
+  assert.ok(hasTerms(key, searchTerms('ぽったー　chapter 3')));
+  assert.ok(hasTerms(key, searchTerms('ﾎﾟｯﾀｰ')));
+  assert.ok(!hasTerms(key, searchTerms('ポッター 4')));
 });

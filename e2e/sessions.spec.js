@@ -74,12 +74,12 @@ test.describe('with some history', () => {
     await expect(shown(page, '1 session · 50 min')).toBeVisible();
   });
 
-  test('a title shows the time and pages spent on it, and Back and reload work', async ({ page }) => {
-    await button(page, /ハリー/)
+  test('a session leads to its book, and Back and reload work', async ({ page }) => {
+    await button(page, /ハリー.*45 min/)
       .first()
       .click();
-    await button(page, /1 h 15 min · 2 sessions · 95 pages/).click();
-    await expect(shown(page, 'Stopped at page 95')).toBeVisible();
+    await button(page, /1 h 15 min · 2 sessions/).click();
+    await expect(shown(page, 'Page 95')).toBeVisible();
     await page.goBack();
     await expect(page).toHaveURL(`/sessions/${history[2].id}`);
     await page.reload();
@@ -162,6 +162,43 @@ test.describe('with some history', () => {
     await button(page, 'Sessions').click();
     await expect(shown(page, '3 sessions · 2 h 5 min')).toBeVisible();
     expect(await pull(student, 'session')).toEqual(before);
+  });
+
+  test('a rename that was left unsaved is forgotten', async ({ page, student }) => {
+    await page.goto('/settings/subjects');
+    await button(page, 'Math').click();
+    await field(page, 'Name').fill('Algebra');
+    await button(page, 'Back').click();
+    await button(page, 'Math').click();
+    await page.getByRole('radio', { name: 'Purple' }).click();
+    await button(page, 'Save').click();
+    await expect
+      .poll(async () => (await pull(student, 'subject')).find(({ id }) => id === math.id).data)
+      .toMatchObject({ name: 'Math', color: '#AF52DE' });
+  });
+
+  test('merging into an archived subject says so first', async ({ page, student }) => {
+    await push(student, [subject('Latin', { archived: true })]);
+    await page.goto(`/settings/subjects/${math.id}`);
+    await button(page, 'Merge into another subject').click();
+    await button(page, /Latin.*Archived/).click();
+    await expect(page.getByRole('dialog')).toContainText('Latin is archived, so Math will go under Archived');
+  });
+
+  test('a ticked follow-up stays ticked when its typo is mended, and can be opened again', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Ask about limits' }).click();
+    await button(page, /Vectors/).click();
+    await field(page, 'Follow-up notes').fill('Redo 7\nAsk about the limits');
+    await button(page, 'Save').click();
+    await button(page, 'All follow-ups').click();
+    await button(page, 'Keep as a thought: Redo 7').click();
+    await expect(shown(page, 'Nothing to follow up')).toBeVisible();
+    await button(page, 'Dismiss message').click();
+    await page.getByRole('tab', { name: 'Checked off' }).click();
+    await page.getByRole('checkbox', { name: 'Ask about the limits', checked: true }).click();
+    await expect(shown(page, 'Nothing is checked off yet')).toBeVisible();
+    await page.goto(`/sessions/${history[1].id}`);
+    await expect(field(page, 'Quotes and thoughts')).toHaveValue('Redo 7');
   });
 
   test('on a tablet the list and the detail sit side by side', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { useDayStart } from '../stores/dayStart';
 import { useT } from '../ui';
 import { FaultBoundary } from '../ui/FaultBoundary';
 import { RouteInfo } from '../ui/Screen';
@@ -17,10 +18,12 @@ const identity = (path) => {
 
 function Routed({ info, load, ...props }) {
   const Screen = load();
+  // A screen starts afresh when days begin at another hour, as every total that it remembers is then stale.
+  const dayStart = useDayStart();
   return (
     <RouteInfo value={info}>
       <FaultBoundary>
-        <Screen {...props} />
+        <Screen key={dayStart} {...props} />
       </FaultBoundary>
     </RouteInfo>
   );

@@ -14,6 +14,7 @@ import review from '../components/review/screens.js';
 import search from '../components/search/screens.js';
 import sessions from '../components/sessions/screens.js';
 import settings from '../components/settings/screens.js';
+import shelf from '../components/shelf/screens.js';
 import stats from '../components/stats/screens.js';
 import subjects from '../components/subjects/screens.js';
 import subscription from '../components/subscription/screens.js';
@@ -25,7 +26,7 @@ import weeklyReport from '../components/weeklyReport/screens.js';
 const tab = (name, icon, ...screens) => ({ name, icon, screens: screens.flat() });
 
 const TABS = [
-  tab('home', 'home', home, timer, sessions, search, plans, vocabulary, review),
+  tab('home', 'home', home, timer, sessions, shelf, search, plans, vocabulary, review),
   tab('stats', 'stats-chart', stats),
   tab('companion', 'chatbubble-ellipses', journal, companion, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),

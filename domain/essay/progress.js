@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniq from 'lodash/uniq.js';
-import { holdsTerms, searchKeysBy, searchTerms } from '../text.js';
+import { hasTerms, searchKeysBy, searchTerms } from '../text.js';
 import { indexAttempts } from './attempts.js';
 import { correctionsOf, withChoice } from './corrections.js';
 
@@ -42,5 +42,5 @@ const keyOf = searchKeysBy(({ data }) => `${data.prompt ?? ''}\n${data.essay}`);
 /** The grades whose prompt or essay holds every word of the query, newest first. */
 export function searchGrades(grades, query) {
   const terms = searchTerms(query);
-  return grades.filter((grade) => !terms.length || holdsTerms(keyOf(grade), terms)).reverse();
+  return grades.filter((grade) => !terms.length || hasTerms(keyOf(grade), terms)).reverse();
 }

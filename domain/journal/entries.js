@@ -1,6 +1,6 @@
 import meanBy from 'lodash/meanBy.js';
 import { clockOf, dayOf, toInstant } from '../dates.js';
-import { holdsTerms, searchKeysBy, searchTerms } from '../text.js';
+import { hasTerms, searchKeysBy, searchTerms } from '../text.js';
 
 export const MOODS = [1, 2, 3, 4, 5];
 
@@ -57,6 +57,6 @@ export function entrySearch(wordsOf) {
   const keyOf = searchKeysBy(wordsOf);
   return (entries, query) => {
     const terms = searchTerms(query);
-    return terms.length ? entries.filter((entry) => holdsTerms(keyOf(entry), terms)) : entries;
+    return terms.length ? entries.filter((entry) => hasTerms(keyOf(entry), terms)) : entries;
   };
 }

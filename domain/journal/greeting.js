@@ -1,8 +1,8 @@
 import { dayOf, daysBetween } from '../dates.js';
 import { toMinutes } from '../numbers.js';
-import { endOf, sessionsInRange, startOf, totalSeconds } from '../sessions/range.js';
+import { sessionsInRange, startOf, totalSeconds } from '../sessions/range.js';
+import { justStudied } from '../sessions/recent.js';
 
-const JUST_NOW_MS = 20 * 60_000;
 const LONG_DAY_MIN = 180;
 const RECENT_DAYS = 2;
 
@@ -13,16 +13,16 @@ function partOfDay(now) {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function topicOf({ part, last, minutesToday, now }) {
+function topicOf({ part, last, fresh, minutesToday, now }) {
   if (!last) return 'first';
   if (part === 'night') return 'late';
   if (minutesToday >= LONG_DAY_MIN) return 'longDay';
-  if (now - endOf(last) < JUST_NOW_MS) return 'justStudied';
+  if (fresh) return 'justStudied';
   if (minutesToday) return 'studiedToday';
   return daysBetween(dayOf(startOf(last)), dayOf(now)) <= RECENT_DAYS ? 'recent' : 'welcome';
 }
 
-const POSES = { late: 'resting', justStudied: 'glad', longDay: 'campfire', studiedToday: 'reading' };
+const POSES = { late: 'resting', longDay: 'campfire', studiedToday: 'reading' };
 
 /** One of several wordings. It holds through a day and changes with the next. */
 export const ofTheDay = (choices, day) => choices[Math.abs(daysBetween('2000-01-01', day)) % choices.length];
@@ -36,6 +36,7 @@ export function chooseGreeting(sessions, now) {
   const part = partOfDay(now);
   const last = sessions.at(-1);
   const minutesToday = toMinutes(totalSeconds(sessionsInRange(sessions, { from: today, to: today })));
-  const topic = topicOf({ part, last, minutesToday, now });
-  return { part, topic, pose: POSES[topic] ?? 'idle', subjectId: last?.data.subjectId };
+  const fresh = justStudied(sessions, now);
+  const topic = topicOf({ part, last, fresh, minutesToday, now });
+  return { part, topic, pose: fresh ? 'glad' : (POSES[topic] ?? 'idle'), subjectId: last?.data.subjectId };
 }

@@ -22,7 +22,7 @@ test('30 min of a 120 min plan is 25%', () => {
   });
 });
 
-test('S9: the week runs from Monday through a session that starts late on Sunday', () => {
+test('the week runs from Monday through a session that starts late on Sunday', () => {
   const starts = ['2026-03-01T23:40', '2026-03-02T00:00', '2026-03-08T23:40', '2026-03-09T00:00'];
   assert.equal(progress(starts.map((start, at) => studied('English', 10 * 2 ** at, { start }))).minutes, 60);
 });

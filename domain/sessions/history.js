@@ -1,9 +1,13 @@
 import { dayOf } from '../dates.js';
-import { holdsTerms, searchKeysBy } from '../text.js';
+import { searchKeysBy } from '../text.js';
 import { sessionsInRange, totalSeconds } from './range.js';
 import { isIn } from './recent.js';
 
-const keyOf = searchKeysBy(({ data }) => `${data.content ?? ''}\n${data.notes ?? ''}`);
+const keyOf = searchKeysBy(({ data }) => `${data.content ?? ''}\n${data.notes ?? ''}\n${data.thoughts ?? ''}`);
+const subjectKeyOf = searchKeysBy(({ name }) => name);
+
+/** What a search for a book compares. */
+export const bookKeyOf = searchKeysBy(({ title, author }) => `${title}\n${author}`);
 
 /** The sessions that pass `{subject, mode, from, to}`, each of which may be left out, the newest first. */
 export function filterSessions(sorted, { subject, mode, from, to }) {
@@ -13,8 +17,12 @@ export function filterSessions(sorted, { subject, mode, from, to }) {
   return found.reverse();
 }
 
-/** Whether a session's content or notes hold all of the `searchTerms`. */
-export const mentions = (session, terms) => holdsTerms(keyOf(session), terms);
+/** Whether each of the `searchTerms` is in a session's own words, its subject's name, or its book's title or author. */
+export function mentions(session, terms, { subjects, shelf }) {
+  const book = shelf.of(session);
+  const keys = [keyOf(session), subjectKeyOf(subjects.of(session.data.subjectId)), book ? bookKeyOf(book) : ''];
+  return terms.every((term) => keys.some((key) => key.includes(term)));
+}
 
 /**
  * How the session at `index` stands among its day's in a list: whether it is the `last`, and, if it is the first,

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { weekOf } from '../dates.js';
 import { indexSubjects } from '../subjects.js';
-import { sessionRecord, subjectRecord, subjectsNamed } from '../testing/sessions.js';
+import { sessionRecord, shelfOf, subjectRecord, subjectsNamed } from '../testing/sessions.js';
+import { searchTerms } from '../text.js';
 import { filterSessions, mentions, placeInDay } from './history.js';
 import { sessionsInRange, totalSeconds } from './range.js';
-import { lastChoices, recentTitles, subjectsByUse } from './recent.js';
-import { titleTotals } from './titles.js';
+import { isIn, justStudied, lastChoices, recentContents, subjectsByUse, usualBook } from './recent.js';
 
 process.env.TZ = 'Asia/Tokyo';
 
@@ -18,7 +18,7 @@ const sessions = [
   sessionRecord('Math', '2027-01-04T08:00', 25, { notes: 'ベクトルを復習', depth: 5, mode: 'pomodoro' }),
 ];
 
-test('S9: Sunday 23:40 to 00:20 belongs whole to Sunday and to the week that ends', () => {
+test('Sunday 23:40 to 00:20 belongs whole to Sunday and to the week that ends', () => {
   assert.equal(totalSeconds(sessionsInRange(sessions, { from: '2027-01-03', to: '2027-01-03' })), 2400);
   assert.deepEqual(sessionsInRange(sessions, weekOf('2027-01-04')), [sessions[3]]);
 });
@@ -30,10 +30,20 @@ test('filters combine, newest first, and leave the list that they were given alo
     sessions[0],
   ]);
   assert.deepEqual(filterSessions(sessions, { from: '2027-01-03' }), [sessions[3], sessions[2]]);
-  assert.deepEqual(
-    sessions.filter((session) => mentions(session, ['べくとる'])),
-    [sessions[3]],
-  );
+});
+
+test('a search finds notes, subjects, accents, curly quotes and authors', () => {
+  const titled = (content, day, data) => sessionRecord('Reading', `2027-01-0${day}T09:00`, 30, { content, ...data });
+  const all = [
+    sessions[3],
+    titled('Les Misérables', 5),
+    titled('Charlotte’s Web', 6),
+    titled('Ch. 2', 7, { bookId: 'emma' }),
+  ];
+  const shelf = shelfOf(all, [{ id: 'emma', data: { subjectId: 'Reading', title: 'Emma', author: 'Jane Austen' } }]);
+  const found = (query) => all.findIndex((session) => mentions(session, searchTerms(query), { subjects, shelf }));
+  const queries = ['べくとる', 'math', 'miserables', "charlotte's", 'austen ch', 'math web', 'へくとる'];
+  assert.deepEqual(queries.map(found), [0, 0, 1, 2, 3, -1, -1]);
 });
 
 test("a day's first row carries its total", () => {
@@ -61,12 +71,23 @@ test('no subject is guessed for a first session, and an archived one is not repe
   assert.equal(lastChoices(sessions, withoutMath).subjectId, 'Reading');
 });
 
-test('a title is offered once, with its last page, and adds up its time and pages', () => {
-  const reading = subjects.of('Reading');
-  assert.deepEqual(recentTitles(sessions, reading, 4), [
-    { content: 'kokoro ', page: 95 },
-    { content: 'Botchan', page: undefined },
-  ]);
-  const { seconds, pages, lastPage } = titleTotals(sessions, reading, 'KOKORO');
-  assert.deepEqual({ seconds, pages, lastPage }, { seconds: 4200, pages: 95, lastPage: 95 });
+test('a content is offered once', () => {
+  assert.deepEqual(recentContents(sessions, isIn(subjects.of('Reading')), 4), ['kokoro ', 'Botchan']);
+});
+
+test('a new session starts in the last book of its subject, unless the last session had none', () => {
+  const usual = (...later) => {
+    const all = [...sessions, ...later.map((data) => sessionRecord('Reading', '2027-01-05T09:00', 10, data))];
+    return usualBook(all, shelfOf(all), subjects.of('Reading'))?.title;
+  };
+  assert.deepEqual(
+    [usual(), usual({}), usual({ bookId: null }), usual({ content: 'News' })],
+    ['Kokoro', 'Kokoro', undefined, undefined],
+  );
+});
+
+test('a session was just studied until twenty minutes after its last break', () => {
+  const pomodoro = sessionRecord('Math', '2027-01-06T13:00', 100, { pausedSec: 24 * 60 });
+  const at = (clock) => justStudied([pomodoro], Date.parse(`2027-01-06T${clock}`));
+  assert.deepEqual([at('15:05'), at('15:23'), at('15:25')], [pomodoro, pomodoro, undefined]);
 });

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy.js';
 import { addDays, timeAt } from '../dates.js';
 
 export const startOf = ({ data }) => Date.parse(data.startAt);
-export const endOf = (session) => startOf(session) + session.data.durationSec * 1000;
+export const endOf = ({ data }) => startOf({ data }) + (data.durationSec + (data.pausedSec ?? 0)) * 1000;
 export const totalSeconds = (sessions) => sumBy(sessions, ({ data }) => data.durationSec);
 
 /** Where the first session that starts at or after `time` stands, in a list sorted by start. */

@@ -1,11 +1,21 @@
 import findLast from 'lodash/findLast.js';
+import maxBy from 'lodash/maxBy.js';
 import { nameKey } from '../text.js';
+import { endOf } from './range.js';
 
 // Each of these walks back from the newest session and stops as soon as it can, so ten years cost what a week does.
 
 const TITLES_LOOKED_AT = 200;
+const ENDS_LOOKED_AT = 10;
+const JUST_NOW_MS = 20 * 60_000;
 
 export const isIn = (subject) => (session) => subject.ids.includes(session.data.subjectId);
+
+/** The session that ended in the last few minutes, if one did. */
+export function justStudied(sorted, now) {
+  const latest = maxBy(sorted.slice(-ENDS_LOOKED_AT), endOf);
+  return latest && Math.abs(now - endOf(latest)) < JUST_NOW_MS ? latest : undefined;
+}
 
 /** The subjects that are not archived, the most recently used first. */
 export function subjectsByUse(sorted, subjects) {
@@ -26,17 +36,28 @@ export function lastChoices(sorted, subjects, subjectId) {
   return { subjectId: subject?.id, mode: last?.data.mode ?? 'direct', depth: last?.data.depth ?? 3 };
 }
 
-/** The latest different titles in a subject, each as `{content, page}` with the last page that was noted for it. */
-export function recentTitles(sorted, subject, count) {
-  const titles = new Map();
+/**
+ * The book that a new session in a subject starts with: that of the last one which says what it was about, while that is
+ * being read. With no such session, it is the subject's only open book.
+ */
+export function usualBook(sorted, shelf, subject) {
   const inSubject = isIn(subject);
+  const tells = ({ data }) => data.content || data.bookId !== undefined;
+  const last = findLast(sorted, (session) => inSubject(session) && tells(session));
+  const open = shelf.all.filter(({ state, subjectId }) => state === 'reading' && subject.ids.includes(subjectId));
+  if (last) return open.find((book) => book === shelf.of(last));
+  return open.length === 1 ? open[0] : undefined;
+}
+
+/** The latest different contents of the `wanted` sessions. */
+export function recentContents(sorted, wanted, count) {
+  const contents = new Map();
   for (let index = sorted.length - 1, looked = 0; index >= 0 && looked < TITLES_LOOKED_AT; index--) {
-    const { content, page } = sorted[index].data;
-    if (!inSubject(sorted[index]) || !(content || page)) continue;
+    const { content } = sorted[index].data;
+    if (!content || !wanted(sorted[index])) continue;
     looked += 1;
-    const key = nameKey(content ?? '');
-    if (titles.has(key)) titles.get(key).page ??= page;
-    else if (titles.size < count) titles.set(key, { content: content ?? '', page });
+    if (!contents.has(nameKey(content))) contents.set(nameKey(content), content);
+    if (contents.size === count) break;
   }
-  return [...titles.values()];
+  return [...contents.values()];
 }

@@ -44,7 +44,7 @@ test('subjects of the same name are one row, and depth is not weighted by time',
   assert.deepEqual([row.seconds, row.count, row.depth, others], [601 * 60, 2, 3.5, []]);
 });
 
-test('S9: Sunday 23:40 to 00:20 counts whole on Sunday, in hour 23', () => {
+test('Sunday 23:40 to 00:20 counts whole on Sunday, in hour 23', () => {
   const sessions = [studied('Math', 40, { start: '2026-03-01T23:40' })];
   assert.deepEqual(secondsByDay(sessions), { '2026-03-01': 2400 });
   assert.equal(secondsByHour(sessions)[23], 2400);

@@ -6,4 +6,5 @@ import { POMODORO } from './timer.js';
 const minutes = ({ min, max }) => whole(min, max).required();
 
 export const pomodoroSchema = object({ workMin: minutes(POMODORO), breakMin: minutes(POMODORO) });
+export const limitSchema = object({ limitMin: minutes(DURATION_LIMITS) });
 export const earlierSchema = object({ minutes: minutes(DURATION_LIMITS) });

@@ -1,7 +1,12 @@
+import { toInstant } from '../dates.js';
+import { MAX_PAUSED_SEC, MAX_SESSION_SEC } from '../records/session.js';
+
 const MINUTE = 60_000;
 const EXTRA_MS = 5 * MINUTE;
 const LONG_BREAK_FACTOR = 3;
 const REMIND_AFTER_MS = 180 * MINUTE;
+const FORGOTTEN_AFTER_MS = 240 * MINUTE;
+const LONGEST_CLOSING_REST_MS = 30 * MINUTE;
 
 export const ROUNDS_PER_SET = 4;
 export const POMODORO = { workMin: 25, breakMin: 5, min: 5, max: 90 };
@@ -11,8 +16,10 @@ export const POMODORO = { workMin: 25, breakMin: 5, min: 5, max: 90 };
  * - `status`: idle, running, paused, break or stopped;
  * - `accumulatedMs`: study time, without pauses and breaks;
  * - `phaseMs` of `lengthMs`: how far the round or break has got. A count-up timer has no length;
+ * - `limitMs`: the time allowed for a direct session, if any. The timer goes on past it;
+ * - `pausedMs`: how long the present pause has lasted;
  * - `cycle`: rounds finished;
- * - `id` and `sessionStart`: those of the session that it will become.
+ * - `id`, `subjectId`, `bookId` and `sessionStart`: those of the session that it will become.
  *
  * Every action takes a timer that `catchUp` has brought to the present, and ignores one in the wrong status.
  */
@@ -22,6 +29,7 @@ export const isTicking = ({ status }) => status === 'running' || status === 'bre
 export const isUnderWay = (timer) => isTicking(timer) || timer.status === 'paused';
 export const isLongBreak = ({ cycle }) => cycle % ROUNDS_PER_SET === 0;
 export const isBreakOver = ({ status, phaseMs, lengthMs }) => status === 'break' && phaseMs >= lengthMs;
+export const isOverLimit = ({ limitMs, accumulatedMs }) => Boolean(limitMs) && accumulatedMs >= limitMs;
 export const studiedSeconds = ({ accumulatedMs }) => Math.floor(accumulatedMs / 1000);
 
 const freshRound = ({ mode, workMin }) => ({
@@ -30,17 +38,17 @@ const freshRound = ({ mode, workMin }) => ({
   lengthMs: mode === 'pomodoro' ? workMin * MINUTE : null,
 });
 
-export function start(timer, { id, now, mode, subjectId, workMin = POMODORO.workMin, breakMin = POMODORO.breakMin }) {
+export function start(timer, { now, limitMin, workMin = POMODORO.workMin, breakMin = POMODORO.breakMin, ...session }) {
   if (timer.status !== 'idle') return timer;
-  const run = { id, mode, subjectId, workMin, breakMin, sessionStart: now, startedAt: now, accumulatedMs: 0, cycle: 0 };
-  return { ...run, ...freshRound(run) };
+  const run = { ...session, workMin, breakMin, sessionStart: now, startedAt: now, accumulatedMs: 0, cycle: 0 };
+  return { ...run, ...freshRound(run), ...(limitMin && run.mode === 'direct' && { limitMs: limitMin * MINUTE }) };
 }
 
 const roundLeft = ({ lengthMs, phaseMs }) => (lengthMs === null ? Infinity : Math.max(0, lengthMs - phaseMs));
 
 function pass(timer, ms) {
   if (timer.status === 'break') return { ...timer, phaseMs: timer.phaseMs + ms };
-  if (timer.status !== 'running') return timer;
+  if (timer.status === 'paused') return { ...timer, pausedMs: (timer.pausedMs ?? 0) + ms };
   const left = roundLeft(timer);
   if (ms < left) return { ...timer, accumulatedMs: timer.accumulatedMs + ms, phaseMs: timer.phaseMs + ms };
 
@@ -63,7 +71,7 @@ export function catchUp(timer, now, seenAt = -Infinity) {
   };
 }
 
-export const pause = (timer) => (timer.status === 'running' ? { ...timer, status: 'paused' } : timer);
+export const pause = (timer) => (timer.status === 'running' ? { ...timer, status: 'paused', pausedMs: 0 } : timer);
 export const resume = (timer) => (timer.status === 'paused' ? { ...timer, status: 'running' } : timer);
 
 /** Ends a break, early or late. */
@@ -73,10 +81,12 @@ export const nextRound = (timer) => (timer.status === 'break' ? { ...timer, ...f
 export const keptStudying = (timer) =>
   timer.status === 'break' ? nextRound({ ...timer, accumulatedMs: timer.accumulatedMs + timer.phaseMs }) : timer;
 
-export const addFiveMinutes = (timer) =>
-  isUnderWay(timer) && timer.lengthMs !== null
-    ? { ...timer, lengthMs: Math.max(timer.lengthMs, timer.phaseMs) + EXTRA_MS }
-    : timer;
+/** Lengthens the round, the break or the time limit. */
+export function addFiveMinutes(timer) {
+  if (!isUnderWay(timer)) return timer;
+  if (timer.limitMs) return { ...timer, limitMs: Math.max(timer.limitMs, timer.accumulatedMs) + EXTRA_MS };
+  return timer.lengthMs === null ? timer : { ...timer, lengthMs: Math.max(timer.lengthMs, timer.phaseMs) + EXTRA_MS };
+}
 
 /** The minutes count as study, and belong to the first round if that is still going. */
 export function startedEarlier(timer, minutes) {
@@ -98,13 +108,43 @@ export function unstop({ stoppedIn, ...timer }, now) {
   return resume(nextRound({ ...timer, status: stoppedIn, startedAt: now }));
 }
 
-/** The seconds on the timer's face: study so far, or what is left of the round or break. */
-export const faceSeconds = (timer) =>
-  timer.lengthMs === null ? studiedSeconds(timer) : Math.ceil(roundLeft(timer) / 1000);
+/**
+ * The `{startAt, durationSec, pausedSec}` of a stopped timer's session. It ends at Stop, unless that came long after the
+ * studying did.
+ */
+export function sessionTimes(timer) {
+  const restMs = { break: timer.phaseMs, paused: timer.pausedMs }[timer.stoppedIn] ?? 0;
+  const end = timer.startedAt - (restMs > LONGEST_CLOSING_REST_MS ? restMs : 0);
+  const pausedSec = Math.min(MAX_PAUSED_SEC, Math.floor((end - timer.sessionStart - timer.accumulatedMs) / 1000));
+  return {
+    startAt: toInstant(timer.sessionStart),
+    durationSec: Math.min(studiedSeconds(timer), MAX_SESSION_SEC),
+    ...(pausedSec > 0 && { pausedSec }),
+  };
+}
 
-/** When the round ends, the break ends and three hours of study have passed. A time that will not come is null. */
+/** Whether it ran for so long that nobody may have been there. A Pomodoro waits for a tap after each round. */
+export const seemsForgotten = ({ mode, accumulatedMs, limitMs = 0 }) =>
+  accumulatedMs > MAX_SESSION_SEC * 1000 ||
+  (mode !== 'pomodoro' && accumulatedMs > Math.max(FORGOTTEN_AFTER_MS, limitMs + LONGEST_CLOSING_REST_MS));
+
+const limitLeft = ({ limitMs = 0, accumulatedMs }) => limitMs - accumulatedMs;
+
+/** The seconds on the timer's face: what is left of the round, the break or the limit, or else the study so far. */
+export function faceSeconds(timer) {
+  if (timer.lengthMs !== null) return Math.ceil(roundLeft(timer) / 1000);
+  return limitLeft(timer) > 0 ? Math.ceil(limitLeft(timer) / 1000) : studiedSeconds(timer);
+}
+
+/** How much of the round, the break or the limit has passed, from 0 to 1. Null when there is none. */
+export function shareDone({ lengthMs, phaseMs, limitMs, accumulatedMs }) {
+  if (lengthMs) return Math.min(1, phaseMs / lengthMs);
+  return limitMs ? Math.min(1, accumulatedMs / limitMs) : null;
+}
+
+/** When the round, the break and the limit end, and three hours of study have passed. A time that will not come is null. */
 export function alertTimes(timer) {
-  const times = { roundEnd: null, breakEnd: null, longRun: null };
+  const times = { roundEnd: null, breakEnd: null, timeUp: null, longRun: null };
   const after = (ms) => (ms > 0 && ms < Infinity ? timer.startedAt + ms : null);
   if (timer.status === 'break') return { ...times, breakEnd: after(roundLeft(timer)) };
   if (timer.status !== 'running') return times;
@@ -114,6 +154,7 @@ export function alertTimes(timer) {
   return {
     roundEnd: after(left),
     breakEnd: left < Infinity ? after(left + pass(timer, left).lengthMs) : null,
+    timeUp: after(limitLeft(timer)),
     longRun: untilLong <= left ? after(untilLong) : null,
   };
 }

@@ -19,22 +19,22 @@ function play(mode, ...steps) {
 const minutesOf = (state) => studiedSeconds(state) / 60;
 const faceOf = (state) => digitsOf(faceSeconds(state));
 
-test('S1: forty minutes with no tick read 40:00', () => {
+test('forty minutes with no tick read 40:00', () => {
   assert.equal(faceOf(play('direct', 40)), '40:00');
   assert.equal(faceOf(play('campfire', 61.5)), '1:01:30');
 });
 
-test('S3: a second Start changes nothing', () => {
+test('a second Start changes nothing', () => {
   const running = play('direct', 1);
   assert.equal(timer.start(running, { id: 'other', now: MINUTE, mode: 'pomodoro' }), running);
 });
 
-test('S5: a round that ends while the app sleeps leaves 25 min of study and the rest of the break', () => {
+test('a round that ends while the app sleeps leaves 25 min of study and the rest of the break', () => {
   const state = play('pomodoro', 29);
   assert.deepEqual([state.status, minutesOf(state), faceOf(state)], ['break', 25, '01:00']);
 });
 
-test('S6: breaks and the wait for a tap are not study', () => {
+test('breaks and the wait for a tap are not study', () => {
   assert.equal(minutesOf(play('pomodoro', 25, 5, timer.nextRound, 10, timer.stop, 60)), 35);
   assert.ok(timer.isBreakOver(play('pomodoro', 200)));
   assert.equal(minutesOf(play('pomodoro', 200)), 25);
@@ -83,10 +83,20 @@ test('setting the clock back keeps the time seen so far, and counting goes on fr
 });
 
 test('alerts come at the end of the round and of the break, and after three hours of study', () => {
-  assert.deepEqual(alertTimes(play('pomodoro', 10)), { roundEnd: 25 * MINUTE, breakEnd: 30 * MINUTE, longRun: null });
-  assert.deepEqual(alertTimes(play('pomodoro', 26)), { roundEnd: null, breakEnd: 30 * MINUTE, longRun: null });
+  assert.deepEqual(alertTimes(play('pomodoro', 10)), {
+    roundEnd: 25 * MINUTE,
+    breakEnd: 30 * MINUTE,
+    timeUp: null,
+    longRun: null,
+  });
+  assert.deepEqual(alertTimes(play('pomodoro', 26)), {
+    roundEnd: null,
+    breakEnd: 30 * MINUTE,
+    timeUp: null,
+    longRun: null,
+  });
   assert.equal(alertTimes(play('direct', 60, timer.pause, 20, timer.resume)).longRun, 200 * MINUTE);
-  assert.deepEqual(Object.values(alertTimes(play('pomodoro', 10, timer.pause))), [null, null, null]);
+  assert.deepEqual(Object.values(alertTimes(play('pomodoro', 10, timer.pause))), [null, null, null, null]);
 });
 
 test('study time never shrinks or outruns the clock, and does not depend on how often the timer is looked at', () => {
@@ -108,4 +118,33 @@ test('study time never shrinks or outruns the clock, and does not depend on how 
     }),
     { seed: 1 },
   );
+});
+
+test('a session ends at Stop, breaks included, unless Stop came long after the studying', () => {
+  const minutes = (...steps) => {
+    const { durationSec, pausedSec = 0 } = timer.sessionTimes(play(...steps, timer.stop, 90));
+    return [durationSec / 60, pausedSec / 60];
+  };
+  const round = [30, timer.nextRound];
+  assert.deepEqual(minutes('pomodoro', ...round, ...round, ...round, 34), [100, 24]);
+  assert.deepEqual(minutes('pomodoro', ...round, 600), [50, 5]);
+  assert.deepEqual(minutes('direct', 10, timer.pause, 5, timer.resume, 10, timer.pause, 480), [20, 5]);
+  assert.deepEqual(minutes('direct', 10), [10, 0]);
+});
+
+test('a timer that ran for hours without a tap seems forgotten', () => {
+  const forgotten = (...steps) => timer.seemsForgotten(play(...steps));
+  assert.deepEqual(
+    [forgotten('direct', 570), forgotten('campfire', 180), forgotten('pomodoro', 570)],
+    [true, false, false],
+  );
+});
+
+test('a time limit counts down, waits through a pause, alerts, and then counts on', () => {
+  const limited = (_, now) => timer.start(IDLE, { id: 'run', now, mode: 'direct', limitMin: 60 });
+  const state = play('direct', limited, 15, timer.pause, 10, timer.resume);
+  assert.deepEqual([faceOf(state), timer.shareDone(state), alertTimes(state).timeUp], ['45:00', 0.25, 70 * MINUTE]);
+  const over = play('direct', limited, 62);
+  assert.deepEqual([timer.isOverLimit(over), faceOf(over), alertTimes(over).timeUp], [true, '1:02:00', null]);
+  assert.equal(faceOf(timer.addFiveMinutes(over)), '05:00');
 });

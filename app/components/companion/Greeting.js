@@ -8,8 +8,8 @@ import { go, RADIUS, Tap, Text, useLayout, useT } from '../../ui';
 import { Companion } from './Companion';
 import { useCompanionName } from './useCompanionName';
 
-/** The companion's hello on Home, `glad` just after a save. It reads sessions and never the journal, so it needs no PIN. */
-export function Greeting({ glad }) {
+/** The companion's hello on Home. It reads sessions and never the journal, so it needs no PIN. */
+export function Greeting() {
   const t = useT();
   const { cramped } = useLayout();
   const name = useCompanionName();
@@ -29,7 +29,12 @@ export function Greeting({ glad }) {
 
   return (
     <Tap onPress={() => go('/companion')} style={[styles.greeting, !cramped && styles.across]}>
-      <Companion pose={glad ? 'glad' : pose} size={92} />
+      <View style={styles.companion}>
+        <Companion pose={pose} size={80} />
+        <Text bold center variant="footnote" tone="secondary">
+          {name}
+        </Text>
+      </View>
       <View style={[styles.words, !cramped && styles.beside]}>
         <Text variant="title">{user ? t('companion.helloUser', { hello, user }) : hello}</Text>
         <Text variant="callout" tone="secondary">
@@ -43,6 +48,7 @@ export function Greeting({ glad }) {
 const styles = StyleSheet.create({
   greeting: { gap: 12, borderRadius: RADIUS.card },
   across: { flexDirection: 'row', alignItems: 'center' },
+  companion: { alignSelf: 'flex-start', alignItems: 'center', maxWidth: '45%' },
   words: { gap: 2 },
   beside: { flex: 1 },
 });

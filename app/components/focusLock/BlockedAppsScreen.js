@@ -1,4 +1,4 @@
-import { holdsTerms, searchKey, searchTerms } from '#domain/text.js';
+import { hasTerms, searchKey, searchTerms } from '#domain/text.js';
 import xor from 'lodash/xor.js';
 import { useState } from 'react';
 import {
@@ -23,7 +23,7 @@ export function BlockedAppsScreen() {
   const { data: apps = [], isPending, isError, refetch } = useLaunchableApps();
   const [query, setQuery] = useState('');
   const terms = searchTerms(query);
-  const found = blockedPackages ? apps.filter(({ label }) => holdsTerms(searchKey(label), terms)) : [];
+  const found = blockedPackages ? apps.filter(({ label }) => hasTerms(searchKey(label), terms)) : [];
 
   const header = (
     <Stack style={{ marginBottom: 12 }}>

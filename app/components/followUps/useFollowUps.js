@@ -1,15 +1,19 @@
-import { openFollowUps } from '#domain/followUps.js';
+import { listFollowUps } from '#domain/followUps.js';
 import { useMemo } from 'react';
 import { useRecords } from '../../stores/records';
 import { useJournalLocked } from '../privacy';
 
-/** The open follow-ups, of one `subject` or of all. Those from the journal are left out while it is locked. */
-export function useFollowUps({ subject, limit } = {}) {
-  const sessions = useRecords('session');
+/**
+ * The open follow-ups, or the `done` ones: all of them, or those in some `sessions` or in the `wanted` ones. Those from
+ * the journal are left out while it is locked.
+ */
+export function useFollowUps({ sessions: some, wanted, done, limit } = {}) {
+  const all = useRecords('session');
   const followUps = useRecords('followUp');
-  const withJournal = !useJournalLocked();
+  const sessions = some ?? all;
+  const withJournal = !useJournalLocked() && !some && !wanted;
   return useMemo(
-    () => openFollowUps({ sessions, followUps, subject, withJournal, limit }),
-    [sessions, followUps, subject, withJournal, limit],
+    () => listFollowUps({ sessions, followUps, wanted, withJournal, done, limit }),
+    [sessions, followUps, wanted, withJournal, done, limit],
   );
 }

@@ -1,4 +1,4 @@
-import { endOf } from '#domain/sessions/range.js';
+import { justStudied } from '#domain/sessions/recent.js';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../stores/records';
 import {
@@ -16,18 +16,20 @@ import {
   useColors,
   useT,
 } from '../../ui';
+import { useShelf } from '../books';
 import { Greeting } from '../companion';
 import { FollowUpRow, useFollowUps } from '../followUps';
 import { AfterSessionMood } from '../mood';
 import { ActivePlans } from '../plans';
 import { SessionRow } from '../sessions';
+import { Finished, ReadingNow } from '../shelf';
 import { SubjectSetUp } from '../subjects';
 import { SyncStatus } from '../sync';
-import { useStartTimer } from '../timer';
+import { startTimer } from '../timer';
+import { Shortcuts } from './Shortcuts';
 import { Today } from './Today';
 
 const SHOWN = 3;
-const JUST_NOW_MS = 10 * 60_000;
 
 function SearchBar() {
   const t = useT();
@@ -42,15 +44,15 @@ function SearchBar() {
 
 function FollowUps() {
   const t = useT();
-  const start = useStartTimer();
-  const followUps = useFollowUps({ limit: SHOWN + 1 });
-  if (!followUps.length) return null;
+  const followUps = useFollowUps({ limit: SHOWN });
+  const someTicked = useRecords('followUp').some(({ data }) => data.done && !data.fromJournal);
+  if (!followUps.length && !someTicked) return null;
   return (
     <Section title={t('followUps.title')}>
-      {followUps.slice(0, SHOWN).map((followUp) => (
-        <FollowUpRow key={followUp.key} followUp={followUp} onStart={start} />
+      {followUps.map((followUp) => (
+        <FollowUpRow key={followUp.key} followUp={followUp} onStart={startTimer} />
       ))}
-      {followUps.length > SHOWN && <Row tone="primary" title={t('followUps.all')} to="/follow-ups" />}
+      <Row tone="primary" title={t('followUps.all')} to="/follow-ups" />
     </Section>
   );
 }
@@ -69,15 +71,10 @@ function RecentSessions() {
   );
 }
 
-/** The id of a session that ended in the last few minutes. */
-function useJustStudied() {
-  const latest = useRecords('session').at(-1);
-  return latest && Math.abs(Date.now() - endOf(latest)) < JUST_NOW_MS ? latest.id : null;
-}
-
 export function HomeScreen() {
   const t = useT();
-  const justStudied = useJustStudied();
+  const session = justStudied(useRecords('session'), Date.now());
+  const book = useShelf((shelf) => shelf.of(session));
   return (
     <Screen
       wide
@@ -88,10 +85,12 @@ export function HomeScreen() {
       <Columns
         left={
           <>
-            <Greeting glad={Boolean(justStudied)} />
+            {book?.state === 'finished' ? <Finished book={book} /> : <Greeting />}
             <SubjectSetUp />
             <Today />
-            {justStudied && <AfterSessionMood sessionId={justStudied} />}
+            {session && <AfterSessionMood sessionId={session.id} />}
+            <Shortcuts />
+            <ReadingNow />
           </>
         }
         right={
@@ -99,11 +98,6 @@ export function HomeScreen() {
             <ActivePlans />
             <FollowUps />
             <RecentSessions />
-            <Section title={t('home.more')}>
-              <Row icon="flag-outline" title={t('home.plans')} to="/plans" />
-              <Row icon="albums-outline" title={t('home.vocabulary')} to="/vocabulary" />
-              <Row icon="moon-outline" title={t('home.review')} to="/review" />
-            </Section>
           </>
         }
       />

@@ -3,6 +3,7 @@ import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
 import { useRecords } from '../../stores/records';
 import { Card, Inline, Stack, Text, useFormat, useT, useToday } from '../../ui';
 import { StartPanel } from '../timer';
+import { GoalLine } from './Goal';
 
 /** Today's minutes and Start. */
 export function Today() {
@@ -27,6 +28,7 @@ export function Today() {
           {timeIn({ from: today, to: today })}
         </Text>
       </Stack>
+      <GoalLine />
       <StartPanel />
     </Card>
   );

@@ -6,4 +6,5 @@ export default [
     search: 'followUps',
     load: () => require('./FollowUpsScreen').FollowUpsScreen,
   },
+  { path: '/goal', title: 'goal.title', search: 'goal', load: () => require('./Goal').GoalScreen },
 ];

@@ -2,13 +2,12 @@ import { activePlans } from '#domain/plans/progress.js';
 import { useRecords } from '../../stores/records';
 import { Icon, Section, useT, useToday } from '../../ui';
 import { useSubjects } from '../subjects';
-import { useStartTimer } from '../timer';
+import { startTimer } from '../timer';
 import { PlanRow } from './PlanRow';
 
 /** For Home: a tap on a plan starts its subject's timer. With no active plan it draws nothing. */
 export function ActivePlans() {
   const t = useT();
-  const start = useStartTimer();
   const subjects = useSubjects();
   const plans = activePlans(useRecords('plan'), useToday());
   if (!plans.length) return null;
@@ -20,7 +19,7 @@ export function ActivePlans() {
           plan={plan}
           note={t('plans.tapToStart')}
           right={<Icon name="play-circle" size={30} />}
-          onPress={() => start({ subjectId: subjects.of(plan.data.subjectId).id })}
+          onPress={() => startTimer({ subjectId: subjects.of(plan.data.subjectId).id })}
         />
       ))}
     </Section>

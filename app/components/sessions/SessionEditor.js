@@ -1,29 +1,33 @@
-import { changedFields } from '#domain/sessions/form.js';
+import { totalSeconds } from '#domain/sessions/range.js';
 import { useState } from 'react';
 import { draft } from '../../stores/drafts';
 import { records } from '../../stores/records';
-import { Button, FormFooter, Page, toast, trySaving, useT } from '../../ui';
+import { Button, FormFooter, Page, Row, Section, toast, trySaving, useFormat, useT } from '../../ui';
+import { coverOf, useShelf } from '../books';
 import { KeptTexts, RejectedMark } from '../sync';
 import { SessionFields } from './SessionFields';
-import { TitleSummary } from './TitleSummary';
 import { useSessionForm } from './useSessionForm';
 
 const draftOf = ({ id }) => `session/${id}`;
 
+function BookLink({ session }) {
+  const t = useT();
+  const format = useFormat();
+  const book = useShelf().of(session);
+  if (!book) return null;
+  const { id, title, sessions } = book;
+  const detail = `${format.duration(totalSeconds(sessions))} · ${t('sessions.count', { count: sessions.length })}`;
+  return (
+    <Section>
+      <Row left={coverOf(book, 28)} title={title} titleLines={2} detail={detail} to={`/books/${id}`} />
+    </Section>
+  );
+}
+
 function Editor({ opened, session, onDone }) {
   const t = useT();
   const { id } = opened;
-  const form = useSessionForm({
-    id,
-    original: opened.data,
-    draft: draftOf(opened),
-    async onSave(data) {
-      // If another device deleted it meanwhile, saving brings the whole of it back.
-      const fields = records.get(id) ? changedFields(data, opened.data) : { ...opened.data, ...data };
-      if (Object.keys(fields).length) await records.save({ type: 'session', id, data: fields, opened });
-      onDone();
-    },
-  });
+  const form = useSessionForm({ id, opened, draft: draftOf(opened), onSaved: onDone });
 
   async function remove() {
     toast(t('sessions.deleted'), { undo: await records.remove(id) });
@@ -35,7 +39,7 @@ function Editor({ opened, session, onDone }) {
     <Page footer={<FormFooter form={form} onDiscard={onDone} />}>
       <RejectedMark record={session} />
       <KeptTexts sourceId={id} onRestore={form.set} />
-      {session.data.content ? <TitleSummary session={session} /> : null}
+      <BookLink session={session} />
       <SessionFields form={form} />
       <Button destructive icon="trash-outline" label={t('sessions.delete')} onPress={() => trySaving(remove)} />
     </Page>

@@ -1,41 +1,22 @@
-import { clockOf, dayOf } from '#domain/dates.js';
-import { MODES, SESSION_LIMITS } from '#domain/records/session.js';
-import { recentTitles } from '#domain/sessions/recent.js';
-import { nameKey } from '#domain/text.js';
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { isTitleOf } from '#domain/books/shelf.js';
+import { SESSION_LIMITS } from '#domain/records/session.js';
+import { shownFromPage } from '#domain/sessions/form.js';
+import { isIn, recentContents, usualBook } from '#domain/sessions/recent.js';
+import { useMemo } from 'react';
 import { records } from '../../stores/records';
-import {
-  Chip,
-  DateField,
-  Field,
-  Inline,
-  Labelled,
-  Row,
-  Section,
-  Segments,
-  Stack,
-  TimeField,
-  useFormat,
-  useLayout,
-  useT,
-  useToday,
-} from '../../ui';
-import { SubjectPicker, useSubjects } from '../subjects';
+import { Chip, Field, Inline, Labelled, Segments, Stack, useT } from '../../ui';
+import { BookPicker, currentShelf, useShelf } from '../books';
+import { currentSubjects, SubjectPicker } from '../subjects';
 import { DurationField } from './DurationField';
+import { FieldPair } from './FieldPair';
+import { WhenFields } from './WhenFields';
 
 const DEPTHS = [1, 2, 3, 4, 5];
+const CONTENTS_OFFERED = 4;
 
-function Pair({ children }) {
-  const { cramped } = useLayout();
-  return cramped ? (
-    <Stack gap={20}>{children(null)}</Stack>
-  ) : (
-    <Inline gap={12} style={styles.pair}>
-      {children(styles.half)}
-    </Inline>
-  );
-}
+/** The id of the book that a new session in a subject starts with, or null. */
+export const usualBookId = (subjectId) =>
+  usualBook(records.list('session'), currentShelf(), currentSubjects().of(subjectId))?.id ?? null;
 
 function DepthPicker({ value, onChange }) {
   const t = useT();
@@ -48,119 +29,120 @@ function DepthPicker({ value, onChange }) {
   );
 }
 
-function WhenFields({ form }) {
+/** The duration and the pages. With a book, the page that it was left at is filled in. */
+function AmountFields({ form }) {
   const t = useT();
-  const today = useToday();
-  const start = { day: dayOf(form.data.startAt), clock: clockOf(form.data.startAt) };
-  const part = (name) => ({ value: start[name], onChange: (value) => form.set({ ...start, [name]: value }) });
-  const modes = MODES.map((mode) => ({ value: mode, label: t(`timer.modes.${mode}`) }));
+  const { book, values } = form;
+  const words = (name) => t(`books.units.${book?.unit ?? 'pages'}.${name}`);
+  const number = { placeholder: t('sessions.optional'), inputMode: 'numeric', onSubmit: form.submit };
+  const duration = <DurationField label={t('sessions.duration')} onSubmit={form.submit} {...form.field('duration')} />;
+  const from = book && (
+    <Field
+      selectTextOnFocus
+      label={words('from')}
+      {...number}
+      {...form.field('fromPage')}
+      value={shownFromPage(values, book, form.data.startAt)}
+    />
+  );
   return (
     <>
-      <Labelled error={form.errors.clock}>
-        <Pair>
-          {(style) => (
-            <>
-              <DateField label={t('sessions.date')} max={today} style={style} {...part('day')} />
-              <TimeField label={t('sessions.startTime')} style={style} {...part('clock')} />
-            </>
-          )}
-        </Pair>
-      </Labelled>
-      <Labelled label={t('timer.mode')}>
-        <Segments label={t('timer.mode')} options={modes} {...form.field('mode')} />
-      </Labelled>
-    </>
-  );
-}
-
-/** The fields of `useSessionForm`. For a `timed` session the start and mode are known, so they wait behind one row. */
-export function SessionFields({ form, timed }) {
-  const t = useT();
-  const format = useFormat();
-  const subjects = useSubjects();
-  const [showsWhen, setShowsWhen] = useState(false);
-  const { subjectId, content } = form.values;
-  const { startAt } = form.data;
-  const titles = useMemo(
-    () => (subjectId ? recentTitles(records.list('session'), subjects.of(subjectId), 4) : []),
-    [subjectId, subjects],
-  );
-  const lastPage = titles.find((title) => nameKey(title.content) === nameKey(content))?.page;
-  const offered = titles.filter((title) => title.content && title.content !== content);
-
-  return (
-    <>
-      <SubjectPicker {...form.field('subjectId')} />
-      {!timed && <WhenFields form={form} />}
-      <Pair>
-        {(style) => (
-          <>
-            <DurationField
-              label={t('sessions.duration')}
-              style={style}
-              onSubmit={form.submit}
-              {...form.field('duration')}
-            />
-            <Field
-              label={t('sessions.upToPage')}
-              placeholder={t('sessions.optional')}
-              hint={timed && lastPage && t('sessions.lastPage', { page: lastPage })}
-              inputMode="numeric"
-              style={style}
-              onSubmit={form.submit}
-              {...form.field('page')}
-            />
-          </>
-        )}
-      </Pair>
-      <DepthPicker {...form.field('depth')} />
-      <Stack gap={8}>
-        <Field
-          label={t('sessions.content')}
-          placeholder={t('sessions.contentHint')}
-          lines={1}
-          limit={SESSION_LIMITS.content}
-          {...form.field('content')}
-        />
-        {offered.length > 0 && (
-          <Inline wrap role="group" aria-label={t('sessions.recentContent')}>
-            {offered.map((title) => (
+      <FieldPair>
+        {from || duration}
+        <Field label={words('to')} {...number} {...form.field('page')} />
+      </FieldPair>
+      {book && (
+        <FieldPair>
+          {duration}
+          {form.isNew && book.state !== 'finished' && (
+            <Labelled label={t('books.lastSitting')}>
               <Chip
-                key={title.content}
-                lines={1}
-                icon="time-outline"
-                label={title.content}
-                onPress={() => form.set({ content: title.content })}
+                icon={form.finishes ? 'checkmark-circle' : 'ellipse-outline'}
+                label={t('books.moveTo.finished')}
+                checked={form.finishes}
+                onPress={() => form.set({ finished: !form.finishes })}
               />
-            ))}
-          </Inline>
-        )}
-      </Stack>
-      <Field
-        label={t('sessions.notes')}
-        placeholder={t('sessions.notesHint')}
-        lines={2}
-        limit={SESSION_LIMITS.notes}
-        {...form.field('notes')}
-      />
-      {timed &&
-        (showsWhen || form.errors.clock ? (
-          <WhenFields form={form} />
-        ) : (
-          <Section>
-            <Row
-              chevron
-              title={t('sessions.started')}
-              value={`${format.day(dayOf(startAt))} ${format.time(startAt)}`}
-              onPress={() => setShowsWhen(true)}
-            />
-          </Section>
-        ))}
+            </Labelled>
+          )}
+        </FieldPair>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start' },
-  half: { flex: 1 },
-});
+/** The content, with what was last written there for this book, or for this subject without one. */
+function ContentField({ form }) {
+  const t = useT();
+  const shelf = useShelf();
+  const { book } = form;
+  const { subjectId, content } = form.values;
+  const recent = useMemo(() => {
+    if (book) return recentContents(book.sessions, ({ data }) => !isTitleOf(book, data.content), CONTENTS_OFFERED);
+    const inSubject = isIn(currentSubjects().of(subjectId));
+    return recentContents(
+      records.list('session'),
+      (session) => inSubject(session) && !shelf.of(session),
+      CONTENTS_OFFERED,
+    );
+  }, [shelf, book, subjectId]);
+  const offered = recent.filter((text) => text !== content);
+
+  return (
+    <Stack gap={8}>
+      <Field
+        label={t('sessions.content')}
+        placeholder={t(book ? 'sessions.contentInBook' : 'sessions.contentHint')}
+        lines={1}
+        limit={SESSION_LIMITS.content}
+        {...form.field('content')}
+      />
+      {offered.length > 0 && (
+        <Inline wrap role="group" aria-label={t('sessions.recentContent')}>
+          {offered.map((text) => (
+            <Chip key={text} lines={1} icon="time-outline" label={text} onPress={() => form.set({ content: text })} />
+          ))}
+        </Inline>
+      )}
+    </Stack>
+  );
+}
+
+/** The fields of `useSessionForm`. */
+export function SessionFields({ form }) {
+  const t = useT();
+  const { subjectId, bookId, content } = form.values;
+
+  function pickBook(id) {
+    if (id === bookId) return;
+    // The form hides a content that only repeats the book's title. Without the book it is all that the session says.
+    const shownAgain = !id && !content && form.original.content;
+    form.set({ bookId: id, fromPage: null, finished: null, ...(shownAgain && { content: shownAgain }) });
+  }
+
+  function pickSubject(id) {
+    if (form.isNew && id !== subjectId) pickBook(usualBookId(id));
+    form.set({ subjectId: id });
+  }
+
+  return (
+    <>
+      <SubjectPicker {...form.field('subjectId')} onChange={pickSubject} />
+      {subjectId ? <BookPicker subjectId={subjectId} value={bookId} onChange={pickBook} /> : null}
+      {!form.timed && <WhenFields form={form} />}
+      <AmountFields form={form} />
+      <DepthPicker {...form.field('depth')} />
+      <ContentField form={form} />
+      {['thoughts', 'notes'].map((name) => (
+        <Field
+          key={name}
+          label={t(`sessions.${name}`)}
+          placeholder={t(`sessions.${name}Hint`)}
+          lines={2}
+          limit={SESSION_LIMITS[name]}
+          {...form.field(name)}
+        />
+      ))}
+      {form.timed && <WhenFields form={form} />}
+    </>
+  );
+}

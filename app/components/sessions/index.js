@@ -1,4 +1,4 @@
 export { DurationField } from './DurationField';
-export { SessionFields } from './SessionFields';
+export { SessionFields, usualBookId } from './SessionFields';
 export { SessionRow } from './SessionRow';
 export { useSessionForm } from './useSessionForm';

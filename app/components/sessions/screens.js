@@ -17,10 +17,4 @@ export default [
     records: { id: 'session' },
     load: () => require('./SessionScreen').SessionScreen,
   },
-  {
-    path: '/sessions/:id/title',
-    title: 'sessions.timeSpent',
-    records: { id: 'session' },
-    load: () => require('./TitleScreen').TitleScreen,
-  },
 ];

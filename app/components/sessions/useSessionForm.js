@@ -1,28 +1,52 @@
+import { changesAfterSession, recordIfNeeded } from '#domain/books/changes.js';
+import { lengthOf } from '#domain/books/progress.js';
 import { dayOf } from '#domain/dates.js';
 import { session } from '#domain/records/session.js';
-import { DURATION_LIMITS, endsInFuture, findOverlap, toFormValues, toSessionData } from '#domain/sessions/form.js';
+import {
+  changedFields,
+  DURATION_LIMITS,
+  endsInFuture,
+  findOverlap,
+  toFormValues,
+  toSessionData,
+} from '#domain/sessions/form.js';
 import { endOf } from '#domain/sessions/range.js';
+import { useState } from 'react';
 import { records } from '../../stores/records';
 import { confirm, useForm, useFormat, useT } from '../../ui';
+import { currentShelf, useShelf } from '../books';
 import { currentSubjects, useSubjectName } from '../subjects';
 
 const { fields } = session.schema;
 
-/** The one form behind Quick Record, adding by hand and editing. `original` is the data that it starts from. */
-export function useSessionForm({ id, original, draft, onSave }) {
+/**
+ * The one form behind Quick Record (`timed`), adding by hand and editing (the record that was `opened`). `original` is
+ * the data that it starts from. `mayBeSaved(data)` can ask a last question.
+ */
+export function useSessionForm({ id, opened, original = opened.data, timed, draft, mayBeSaved, onSaved }) {
   const t = useT();
   const format = useFormat();
   const nameOf = useSubjectName();
-  const toData = (values) => toSessionData(values, original, Date.now());
+  const shelf = useShelf();
+  const [initialValues] = useState(() =>
+    toFormValues(original, opened ? shelf.of(opened) : shelf.get(original.bookId)),
+  );
+  const toData = (values) => toSessionData(values, original, { now: Date.now(), shelf: currentShelf(), timed });
+
+  const endOfBook = ({ bookId }) => bookId && lengthOf(currentShelf().get(bookId));
+  const finishes = (values) =>
+    values.finished ?? (Boolean(values.page) && toData(values).page === endOfBook(toData(values)));
 
   function validate(values) {
     const data = toData(values);
+    const length = endOfBook(data);
     return {
       ...(!data.subjectId && { subjectId: t('sessions.errors.subject') }),
       ...(!fields.durationSec.isValidSync(data.durationSec) && {
         duration: t('sessions.errors.duration', DURATION_LIMITS),
       }),
       ...(endsInFuture(data, original, Date.now()) && { clock: t('sessions.errors.future') }),
+      ...(length && data.page > length && data.page !== original.page && { page: t('books.pastTheEnd', { length }) }),
     };
   }
 
@@ -37,18 +61,32 @@ export function useSessionForm({ id, original, draft, onSave }) {
     return confirm({ title: t('sessions.overlap.title'), message, action: t('sessions.overlap.save') });
   }
 
+  function changesFor(data, values) {
+    const book = currentShelf().get(data.bookId);
+    if (!opened)
+      return [{ type: 'session', id, data }, ...(book ? changesAfterSession(book, data, finishes(values)) : [])];
+    // If another device deleted it meanwhile, saving brings the whole of it back.
+    const changed = records.get(id) ? changedFields(data, toData(initialValues)) : { ...original, ...data };
+    if (!Object.keys(changed).length) return [];
+    return [{ type: 'session', id, data: changed, opened }, ...(book ? recordIfNeeded(book, data) : [])];
+  }
+
   const form = useForm({
-    initialValues: toFormValues(original),
+    initialValues,
     schema: session.schema,
     toData,
     validate,
     draft,
-    async onSubmit(data) {
+    async onSubmit(data, { values }) {
+      if (mayBeSaved && !(await mayBeSaved(data))) return false;
       const other = findOverlap(records.list('session'), { id, data });
       if (other && !(await acceptsOverlap(other))) return false;
-      return onSave(data);
+      const changes = changesFor(data, values);
+      if (changes.length) await records.save(changes);
+      await onSaved();
     },
   });
 
-  return { ...form, data: toData(form.values) };
+  const book = shelf.get(form.values.bookId);
+  return { ...form, data: toData(form.values), original, book, timed, isNew: !opened, finishes: finishes(form.values) };
 }

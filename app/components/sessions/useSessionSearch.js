@@ -1,6 +1,8 @@
 import { mentions } from '#domain/sessions/history.js';
 import { searchTerms } from '#domain/text.js';
 import { startTransition, useEffect, useState } from 'react';
+import { currentShelf } from '../books';
+import { currentSubjects } from '../subjects';
 
 const SLICE_MS = 12;
 const BATCH = 200;
@@ -16,11 +18,12 @@ export function useSessionSearch(sessions, query) {
   useEffect(() => {
     if (!searching) return startTransition(() => setFound(null));
     const terms = searchTerms(query);
+    const names = { subjects: currentSubjects(), shelf: currentShelf() };
     const matches = [];
     let index = 0;
     let timeout = setTimeout(function slice() {
       for (const until = performance.now() + SLICE_MS; index < sessions.length && performance.now() < until;) {
-        matches.push(...sessions.slice(index, (index += BATCH)).filter((session) => mentions(session, terms)));
+        matches.push(...sessions.slice(index, (index += BATCH)).filter((session) => mentions(session, terms, names)));
       }
       timeout = setTimeout(index < sessions.length ? slice : () => startTransition(() => setFound(matches)));
     });

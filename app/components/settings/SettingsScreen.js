@@ -18,6 +18,8 @@ export function SettingsScreen() {
             <ProfileSection />
             <Section title={t('settings.study')}>
               <Row icon="library-outline" title={t('settings.subjects')} to="/settings/subjects" />
+              <Row icon="calendar-outline" title={t('goal.title')} to="/goal" />
+              <Row icon="moon-outline" title={t('dayStart.title')} to="/settings/day-start" />
               <Row
                 icon="notifications-outline"
                 title={t('settings.notifications.title')}

@@ -18,6 +18,12 @@ export default [
     load: () => require('./LanguageScreen').LanguageScreen,
   },
   {
+    path: '/settings/day-start',
+    title: 'dayStart.title',
+    search: 'dayStart',
+    load: () => require('./DayStartScreen').DayStartScreen,
+  },
+  {
     path: '/settings/notifications',
     title: 'settings.notifications.title',
     search: 'notifications',

@@ -1,7 +1,6 @@
 import { SESSION_LIMITS, subject as subjectType } from '#domain/records/session.js';
 import { mergeChanges, SUBJECT_COLORS, subjectChanges } from '#domain/subjects.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { records } from '../../stores/records';
 import {
   Button,
@@ -9,44 +8,18 @@ import {
   Empty,
   Field,
   goBack,
-  Icon,
-  Inline,
-  Labelled,
   Row,
   Screen,
   Section,
   Sheet,
-  Tap,
   toast,
-  TOUCH,
   trySaving,
   useForm,
   useT,
 } from '../../ui';
+import { ColorPicker } from './ColorPicker';
 import { SubjectDot } from './SubjectDot';
 import { useSubjects } from './useSubjects';
-
-function ColorPicker({ value, onChange }) {
-  const t = useT();
-  return (
-    <Labelled label={t('subjects.color')}>
-      <Inline wrap role="radiogroup" aria-label={t('subjects.color')}>
-        {Object.entries(SUBJECT_COLORS).map(([name, color]) => (
-          <Tap
-            key={name}
-            role="radio"
-            label={t(`subjects.colors.${name}`)}
-            checked={color === value}
-            onPress={() => onChange(color)}
-            style={[styles.swatch, { backgroundColor: color }]}
-          >
-            {color === value && <Icon name="checkmark" tone="onButton" />}
-          </Tap>
-        ))}
-      </Inline>
-    </Labelled>
-  );
-}
 
 function SubjectForm({ subject, subjects }) {
   const t = useT();
@@ -62,16 +35,19 @@ function SubjectForm({ subject, subjects }) {
   async function merge(target) {
     setMerging(false);
     const names = { from: subject.name, into: target.name };
-    const question = { title: t('subjects.mergeQuestion', names), message: t('subjects.mergeNote', names) };
+    const message = t(target.archived ? 'subjects.mergeArchivedNote' : 'subjects.mergeNote', names);
+    const question = { title: t('subjects.mergeQuestion', names), message };
     if (!(await confirm({ ...question, action: t('subjects.mergeAction') }))) return false;
-    await saveWithUndo(mergeChanges(subject, target), t('subjects.merged', names));
+    await saveWithUndo(
+      mergeChanges(subject, target),
+      t(target.archived ? 'subjects.mergedArchived' : 'subjects.merged', names),
+    );
   }
 
   const form = useForm({
     initialValues: { name: subject.name, color: subject.color },
     schema: subjectType.schema,
     toData: ({ name, color }) => ({ name: name.trim(), color }),
-    draft: `subject/${subject.id}`,
     async onSubmit(fields) {
       // Two subjects with one name are one subject, so taking another's name is a merge.
       const namesake = subjects.named(fields.name);
@@ -91,7 +67,7 @@ function SubjectForm({ subject, subjects }) {
   return (
     <Screen footer={<Button label={t('common.save')} onPress={form.submit} />}>
       <Field label={t('subjects.name')} limit={SESSION_LIMITS.name} onSubmit={form.submit} {...form.field('name')} />
-      <ColorPicker {...form.field('color')} />
+      <ColorPicker colors={SUBJECT_COLORS} {...form.field('color')} />
       <Section note={t('subjects.archiveNote')}>
         <Row icon="time-outline" title={t('sessions.title')} to={`/sessions?subject=${subject.id}`} />
         {others.length > 0 && (
@@ -110,6 +86,7 @@ function SubjectForm({ subject, subjects }) {
               <Row
                 key={other.id}
                 title={other.name}
+                value={other.archived ? t('subjects.archived') : null}
                 left={<SubjectDot subject={other} />}
                 onPress={() => trySaving(() => merge(other))}
               />
@@ -133,7 +110,3 @@ export function SubjectScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  swatch: { width: TOUCH, height: TOUCH, borderRadius: TOUCH / 2, alignItems: 'center', justifyContent: 'center' },
-});

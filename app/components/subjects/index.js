@@ -1,3 +1,4 @@
+export { ColorPicker } from './ColorPicker';
 export { SubjectDot } from './SubjectDot';
 export { SubjectPicker } from './SubjectPicker';
 export { SubjectSetUp } from './SubjectSetUp';

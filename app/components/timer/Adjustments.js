@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimer } from '../../stores/timer';
 import { Button, ButtonRow, Chip, Inline, Sheet, useForm, useFormat, useT } from '../../ui';
-import { DurationField } from '../sessions';
+import { BookPicker } from '../books';
+import { DurationField, usualBookId } from '../sessions';
 import { SubjectDot, SubjectPicker, useSubjects } from '../subjects';
 import { act } from './actions';
 
@@ -29,7 +30,7 @@ function EarlierSheet({ onClose }) {
 }
 
 /** What can be changed while the timer runs. */
-export function Adjustments({ mode, subjectId }) {
+export function Adjustments({ timer: { mode, subjectId, limitMs }, book }) {
   const t = useT();
   const format = useFormat();
   const subject = useSubjects().of(subjectId);
@@ -37,10 +38,12 @@ export function Adjustments({ mode, subjectId }) {
   const close = () => setOpen(null);
   const minutesOnBreak = useTimer(({ status, phaseMs }) => (status === 'break' ? Math.floor(phaseMs / 60_000) : 0));
 
-  function pickSubject(id) {
+  function choose(fields) {
     close();
-    act((timer) => ({ ...timer, subjectId: id }));
+    act((timer) => ({ ...timer, ...fields }));
   }
+
+  const pickSubject = (id) => (id === subjectId ? close() : choose({ subjectId: id, bookId: usualBookId(id) }));
 
   return (
     <>
@@ -59,13 +62,18 @@ export function Adjustments({ mode, subjectId }) {
           right="chevron-down"
           onPress={() => setOpen('subject')}
         />
-        {mode === 'pomodoro' && <Chip repeats label={t('timer.addFive')} onPress={() => act(addFiveMinutes)} />}
+        {(mode === 'pomodoro' || Boolean(limitMs)) && (
+          <Chip repeats label={t('timer.addFive')} onPress={() => act(addFiveMinutes)} />
+        )}
         <Chip label={t('timer.earlier')} onPress={() => setOpen('earlier')} />
       </Inline>
       {open === 'earlier' && <EarlierSheet onClose={close} />}
       {open === 'subject' && (
         <Sheet title={t('timer.chooseSubject')} onClose={close}>
           <SubjectPicker value={subjectId} onChange={pickSubject} />
+          {subjectId ? (
+            <BookPicker subjectId={subjectId} value={book?.id} onChange={(bookId) => choose({ bookId })} />
+          ) : null}
           <Button kind="outlined" label={t('common.cancel')} onPress={close} />
         </Sheet>
       )}

@@ -1,10 +1,10 @@
-import { toInstant } from '#domain/dates.js';
 import { MAX_SESSION_SEC } from '#domain/records/session.js';
 import { DURATION_LIMITS } from '#domain/sessions/form.js';
 import { lastChoices } from '#domain/sessions/recent.js';
-import { studiedSeconds, unstop } from '#domain/timer/timer.js';
+import { seemsForgotten, sessionTimes, studiedSeconds, unstop } from '#domain/timer/timer.js';
 import { useIsFocused } from '@react-navigation/native';
 import omit from 'lodash/omit.js';
+import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import { haptics } from '../../device/haptics';
 import { useDeviceValue } from '../../stores/deviceValues';
@@ -14,19 +14,18 @@ import { storedTimer } from '../../stores/timer';
 import { Button, confirm, Empty, FormFooter, go, Notice, Screen, useFormat, useT } from '../../ui';
 import { SessionFields, useSessionForm } from '../sessions';
 import { currentSubjects } from '../subjects';
-import { act, clearTimer, RECORD_DRAFT } from './actions';
+import { act, bookIdOf, clearTimer, RECORD_DRAFT } from './actions';
 
 function sessionOf(run) {
   const { subjectId, depth } = lastChoices(records.list('session'), currentSubjects(), run.subjectId);
-  const durationSec = Math.min(studiedSeconds(run), MAX_SESSION_SEC);
-  return { subjectId, depth, mode: run.mode, startAt: toInstant(run.sessionStart), durationSec };
+  return { subjectId, depth, mode: run.mode, bookId: bookIdOf({ ...run, subjectId }), ...sessionTimes(run) };
 }
 
 function backToTimer() {
   const typed = draft(RECORD_DRAFT);
-  const { subjectId = storedTimer.get().subjectId } = typed.get() ?? {};
-  typed.set(omit(typed.get(), 'duration', 'subjectId'));
-  act((timer, now) => ({ ...unstop(timer, now), subjectId }));
+  const chosen = pick(typed.get(), 'subjectId', 'bookId');
+  typed.set(omit(typed.get(), 'duration', 'subjectId', 'bookId'));
+  act((timer, now) => ({ ...unstop(timer, now), ...chosen }));
   go('/timer', { replace: true });
 }
 
@@ -34,8 +33,11 @@ function QuickRecord({ run }) {
   const t = useT();
   const format = useFormat();
   const [original] = useState(() => sessionOf(run));
-  const capped = studiedSeconds(run) > MAX_SESSION_SEC;
-  const cap = { ran: format.duration(studiedSeconds(run)), max: DURATION_LIMITS.max };
+  const forgotten = seemsForgotten(run);
+  const howLong = t(studiedSeconds(run) > MAX_SESSION_SEC ? 'record.long.capped' : 'record.long.message', {
+    ran: format.duration(studiedSeconds(run)),
+    max: DURATION_LIMITS.max,
+  });
 
   function leave() {
     go('/', { replace: true });
@@ -43,20 +45,21 @@ function QuickRecord({ run }) {
   }
 
   const form = useSessionForm({
+    // The id is the timer's, so a second Save, here or in another tab, writes the same session.
     id: run.id,
     original,
+    timed: true,
     draft: RECORD_DRAFT,
-    async onSave(data) {
-      if (capped && data.durationSec === MAX_SESSION_SEC) {
-        const question = {
-          title: t('record.cap.question', cap),
-          action: t('record.cap.save'),
-          cancel: t('record.cap.correct'),
-        };
-        if (!(await confirm(question))) return false;
-      }
-      // The id is the timer's, so a second Save, here or in another tab, writes the same session.
-      await records.save({ type: 'session', id: run.id, data });
+    mayBeSaved: ({ durationSec }) =>
+      !forgotten ||
+      durationSec !== original.durationSec ||
+      confirm({
+        title: t('record.long.title'),
+        message: howLong,
+        action: t('record.long.save', { time: format.duration(durationSec) }),
+        cancel: t('record.long.correct'),
+      }),
+    async onSaved() {
       haptics.success();
       await leave();
     },
@@ -65,8 +68,8 @@ function QuickRecord({ run }) {
   const question = { title: t('record.discardQuestion'), message: t('record.discardNote') };
   return (
     <Screen footer={<FormFooter form={form} question={question} onDiscard={leave} />}>
-      {capped && <Notice tone="warning" title={t('record.cap.title')} message={t('record.cap.message', cap)} />}
-      <SessionFields timed form={form} />
+      {forgotten && <Notice tone="warning" title={t('record.long.title')} message={howLong} />}
+      <SessionFields form={form} />
       <Button kind="plain" icon="play-outline" label={t('record.resume')} onPress={backToTimer} />
     </Screen>
   );

@@ -1,34 +1,37 @@
-import { lastChoices } from '#domain/sessions/recent.js';
+import { lastChoices, usualBook } from '#domain/sessions/recent.js';
 import { useMemo } from 'react';
 import { useDeviceValue } from '../../stores/deviceValues';
 import { useRecords } from '../../stores/records';
 import { storedTimer, useTimer } from '../../stores/timer';
 import { Button, Chip, go, Inline, Stack, Text, useT } from '../../ui';
+import { useShelf } from '../books';
 import { SubjectDot, useSubjects } from '../subjects';
-import { useStartTimer } from './actions';
+import { startTimer } from './actions';
 import { Digits } from './Digits';
 import { phaseOf } from './phase';
 
 function Start() {
   const t = useT();
-  const start = useStartTimer();
+  const shelf = useShelf();
   const sessions = useRecords('session');
   const subjects = useSubjects();
   const { subjectId, mode } = useMemo(() => lastChoices(sessions, subjects), [sessions, subjects]);
   const subject = subjectId && subjects.of(subjectId);
-  const choices = [subject?.name, t(`timer.modes.${mode}`)].filter(Boolean).join(' · ');
+  const book = useMemo(() => subject && usualBook(sessions, shelf, subject), [sessions, shelf, subject]);
+  const choices = [book?.title ?? subject?.name, t(`timer.modes.${mode}`)].filter(Boolean).join(' · ');
   return (
     <Stack gap={10}>
       <Inline>
         <Chip
           label={choices}
+          lines={2}
           name={t('timer.change', { choices })}
           left={subject && <SubjectDot subject={subject} />}
           right="chevron-down"
           onPress={() => go('/timer')}
         />
       </Inline>
-      <Button large icon="play" label={t('timer.start')} onPress={start} />
+      <Button large icon="play" label={t('timer.start')} onPress={() => startTimer()} />
     </Stack>
   );
 }

@@ -1,24 +1,29 @@
-import { recentTitles } from '#domain/sessions/recent.js';
-import { useMemo } from 'react';
-import { useRecords } from '../../stores/records';
+import { isIn } from '#domain/sessions/recent.js';
+import { useCallback } from 'react';
 import { Row, Section, useT } from '../../ui';
+import { BookProgress, coverOf, useShelf } from '../books';
 import { FollowUpRow, useFollowUps } from '../followUps';
 import { useSubjects } from '../subjects';
 
-/** Where the reader stopped in a subject, and what they meant to follow up. */
-export function SubjectMemory({ subjectId }) {
+/** Where the reader stopped in the book, and what they meant to follow up. Other books' follow-ups are left out. */
+export function SubjectMemory({ subjectId, bookId }) {
   const t = useT();
-  const sessions = useRecords('session');
+  const shelf = useShelf();
   const subject = useSubjects().of(subjectId);
-  const [last] = useMemo(() => recentTitles(sessions, subject, 1), [sessions, subject]);
-  const followUps = useFollowUps({ subject, limit: 5 });
-  const page = last?.page && t('sessions.lastPage', { page: last.page });
+  const book = shelf.get(bookId);
+  const wanted = useCallback(
+    (session) => (shelf.of(session) ? shelf.of(session) === book : isIn(subject)(session)),
+    [shelf, book, subject],
+  );
+  const followUps = useFollowUps({ wanted, limit: 5 });
 
   return (
     <>
-      {last && (
-        <Section title={t('timer.lastTime')}>
-          <Row icon="bookmark-outline" title={last.content || page} detail={last.content && page} />
+      {book && (
+        <Section>
+          <Row title={book.title} titleLines={2} left={coverOf(book, 34)} to={`/books/${book.id}`}>
+            <BookProgress book={book} />
+          </Row>
         </Section>
       )}
       {followUps.length > 0 && (

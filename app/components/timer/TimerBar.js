@@ -7,7 +7,7 @@ import { Digits } from './Digits';
 import { phaseOf } from './phase';
 
 const SHOW_IT_THEMSELVES = ['/', '/timer', '/record'];
-const ICONS = { running: 'timer-outline', paused: 'pause', stopped: 'create-outline' };
+const ICONS = { running: 'timer-outline', timeUp: 'alarm-outline', paused: 'pause', stopped: 'create-outline' };
 
 /** The timer on every other screen, above the tabs or `upright` at the foot of a tablet's. */
 export function TimerBar({ upright }) {

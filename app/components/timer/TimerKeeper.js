@@ -32,11 +32,12 @@ function useAlert(id, { at, daily }) {
 
 function useAlerts(timer) {
   const t = useT();
-  const { roundEnd, breakEnd, longRun } = alertTimes(timer);
+  const { roundEnd, breakEnd, timeUp, longRun } = alertTimes(timer);
   const breakAlerts = useSetting('breakAlerts');
   useEffect(() => void prepareAlerts(t('timer.title')).catch(noop), [t]);
   useAlert('roundEnd', { at: breakAlerts && roundEnd });
   useAlert('breakEnd', { at: breakAlerts && breakEnd });
+  useAlert('timeUp', { at: timeUp });
   useAlert('longRun', { at: useSetting('longTimerAlert') && longRun });
   useAlert('daily', { daily: useSetting('dailyReminder') });
 }
@@ -45,7 +46,7 @@ function TabTitle() {
   const t = useT();
   const note = useTimer((timer) => {
     if (!isUnderWay(timer)) return '';
-    return timer.status === 'running' ? faceOf(timer) : `${faceOf(timer)} ${t(`timer.phases.${phaseOf(timer)}`)}`;
+    return phaseOf(timer) === 'running' ? faceOf(timer) : `${faceOf(timer)} ${t(`timer.phases.${phaseOf(timer)}`)}`;
   });
   useEffect(() => {
     showInTitle(note);
@@ -64,7 +65,7 @@ export function TimerKeeper() {
   useEffect(runClock, [stored]);
   useEffect(() => (counting ? keepAwake() : undefined), [counting]);
   useEffect(() => {
-    if (phase !== lastPhase.current && /break/i.test(phase)) haptics.success();
+    if (phase !== lastPhase.current && /break|timeUp/i.test(phase)) haptics.success();
     lastPhase.current = phase;
   }, [phase]);
   useAlerts(stored);

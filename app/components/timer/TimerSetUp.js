@@ -1,27 +1,41 @@
 import { MODES } from '#domain/records/session.js';
 import { parseMinutes } from '#domain/numbers.js';
 import { lastChoices } from '#domain/sessions/recent.js';
-import { pomodoroSchema } from '#domain/timer/schemas.js';
+import { limitSchema, pomodoroSchema } from '#domain/timer/schemas.js';
 import { POMODORO } from '#domain/timer/timer.js';
 import mapValues from 'lodash/mapValues.js';
 import { useState } from 'react';
 import { records } from '../../stores/records';
 import { pomodoroLengths } from '../../stores/timer';
-import { Button, Columns, Icon, PickList, Screen, useForm, useT } from '../../ui';
-import { DurationField } from '../sessions';
+import { Button, Columns, Icon, PickList, Screen, Section, SwitchRow, useForm, useT } from '../../ui';
+import { BookPicker } from '../books';
+import { DurationField, usualBookId } from '../sessions';
 import { currentSubjects, SubjectPicker } from '../subjects';
-import { useStartTimer } from './actions';
+import { startTimer } from './actions';
 import { SubjectMemory } from './SubjectMemory';
 
 const ICONS = { direct: 'stopwatch-outline', pomodoro: 'hourglass-outline', campfire: 'bonfire-outline' };
 
 export function TimerSetUp() {
   const t = useT();
-  const start = useStartTimer();
   const [last] = useState(() => lastChoices(records.list('session'), currentSubjects()));
   const [subjectId, setSubjectId] = useState(last.subjectId);
   const [mode, setMode] = useState(last.mode);
-  const begin = () => start({ subjectId, mode });
+  const [bookId, setBookId] = useState(() => usualBookId(last.subjectId));
+  const [limited, setLimited] = useState(false);
+  const begin = (options) => startTimer({ subjectId, bookId, mode, ...options });
+
+  function pickSubject(id) {
+    if (id !== subjectId) setBookId(usualBookId(id));
+    setSubjectId(id);
+  }
+
+  const limit = useForm({
+    initialValues: { limitMin: '60' },
+    schema: limitSchema,
+    toData: (values) => mapValues(values, parseMinutes),
+    onSubmit: begin,
+  });
 
   const lengths = useForm({
     initialValues: mapValues(pomodoroLengths.get(), String),
@@ -29,6 +43,7 @@ export function TimerSetUp() {
     toData: (values) => mapValues(values, parseMinutes),
     onSubmit: (minutes) => Promise.all([pomodoroLengths.set(minutes), begin()]),
   });
+  const form = { pomodoro: lengths, direct: limited && limit }[mode];
   const modes = MODES.map((value) => ({
     value,
     label: t(`timer.modes.${value}`),
@@ -39,9 +54,7 @@ export function TimerSetUp() {
   return (
     <Screen
       wide
-      footer={
-        <Button large icon="play" label={t('timer.start')} onPress={mode === 'pomodoro' ? lengths.submit : begin} />
-      }
+      footer={<Button large icon="play" label={t('timer.start')} onPress={form ? form.submit : () => begin()} />}
     >
       <Columns
         left={
@@ -51,12 +64,24 @@ export function TimerSetUp() {
               ['workMin', 'breakMin'].map((name) => (
                 <DurationField key={name} label={t(`timer.${name}`)} limits={POMODORO} {...lengths.field(name)} />
               ))}
+            {mode === 'direct' && (
+              <Section>
+                <SwitchRow
+                  title={t('timer.limit')}
+                  detail={t('timer.limitHint')}
+                  value={limited}
+                  onChange={setLimited}
+                />
+              </Section>
+            )}
+            {form === limit && <DurationField label={t('timer.limitMin')} {...limit.field('limitMin')} />}
           </>
         }
         right={
           <>
-            <SubjectPicker value={subjectId} onChange={setSubjectId} />
-            {subjectId ? <SubjectMemory subjectId={subjectId} /> : null}
+            <SubjectPicker value={subjectId} onChange={pickSubject} />
+            {subjectId ? <BookPicker subjectId={subjectId} value={bookId} onChange={setBookId} /> : null}
+            {subjectId ? <SubjectMemory subjectId={subjectId} bookId={bookId} /> : null}
           </>
         }
       />

@@ -10,6 +10,7 @@ import { records } from '../../stores/records';
 import { settings } from '../../stores/settings';
 import { changeTimer, pomodoroLengths, storedTimer, timerNow } from '../../stores/timer';
 import { confirm, go, toast, translate, trySaving } from '../../ui';
+import { usualBookId } from '../sessions';
 import { currentSubjects } from '../subjects';
 
 /** Notes jotted beside the timer are the start of Quick Record's draft. */
@@ -22,6 +23,9 @@ export function act(action) {
   haptics.tap();
   return trySaving(() => changeTimer(action));
 }
+
+/** A timer that was started without a word on its book is in its subject's usual one. */
+export const bookIdOf = ({ bookId, subjectId }) => (bookId === undefined ? usualBookId(subjectId) : bookId);
 
 export function clearTimer() {
   draft(RECORD_DRAFT).set(null);
@@ -42,15 +46,16 @@ async function checkAlerts(id) {
  * Starts the timer and shows it. What is left out repeats the last session; `minutes` makes one short Pomodoro round.
  * A timer that is under way, or a session that is not yet saved, is shown instead and never replaced.
  */
-function startTimer({ subjectId, mode, minutes } = {}) {
+export function startTimer({ subjectId, bookId, mode, minutes, limitMin } = {}) {
   const current = storedTimer.get();
   if (current.status === 'idle') {
     const last = lastChoices(records.list('session'), currentSubjects(), subjectId);
     const run = { ...pomodoroLengths.get(), id: newId(), subjectId: last.subjectId, mode: mode ?? last.mode };
+    run.bookId = bookIdOf({ bookId, subjectId: run.subjectId });
     if (minutes) Object.assign(run, { mode: 'pomodoro', workMin: minutes });
     draft(RECORD_DRAFT).set(null);
-    act((timer, now) => start(timer, { ...run, now }));
-    if (run.mode === 'pomodoro' && settings.get().breakAlerts) trySaving(() => checkAlerts(run.id));
+    act((timer, now) => start(timer, { ...run, limitMin, now }));
+    if (limitMin || (run.mode === 'pomodoro' && settings.get().breakAlerts)) trySaving(() => checkAlerts(run.id));
   } else if (Date.now() - current.sessionStart > 2000) {
     toast(translate(current.status === 'stopped' ? 'timer.saveFirst' : 'timer.alreadyRunning'));
   }
@@ -73,7 +78,12 @@ export async function stopTimer() {
     cancel: translate('timer.tooShort.keepGoing'),
     destructive: true,
   });
-  if (!discards) return;
+  if (!discards || timerNow().id !== timer.id) return;
+  // The timer ran on while the question was open. What has grown into a session is shown before it can be dropped.
+  if (studiedSeconds(timerNow()) >= MIN_SESSION_SEC) {
+    toast(translate('timer.tooShort.ranOn'));
+    return stopTimer();
+  }
   go('/', { replace: true });
   await clearTimer();
 }

@@ -8,7 +8,7 @@ jest.mock('react-native/Libraries/Utilities/Platform', () => {
 
 const tap = (role, name) => act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 
-test('S4: where exact alarms need their own switch, the first Pomodoro says that alerts may be late', async () => {
+test('where exact alarms need their own switch, the first Pomodoro says that alerts may be late', async () => {
   jest.useFakeTimers();
   await setUpDevice();
   await renderApp('/timer');

@@ -55,7 +55,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-test('S1: after 40 minutes locked it reads 40:00, and the screen is kept on only while it runs', async () => {
+test('after 40 minutes locked it reads 40:00, and the screen is kept on only while it runs', async () => {
   await startIn('Direct');
   await sleepUntil(40);
   expect(screen.getByText('40:00')).toBeTruthy();
@@ -64,7 +64,7 @@ test('S1: after 40 minutes locked it reads 40:00, and the screen is kept on only
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
-test('S2: killed at minute 10 and opened at 18, it is still running, and a clock set back does not shrink it', async () => {
+test('killed at minute 10 and opened at 18, it is still running, and a clock set back does not shrink it', async () => {
   await startIn('Campfire');
   await sleepUntil(10);
   await relaunch(18);
@@ -112,7 +112,7 @@ test('alerts stand when the app is closed, and go when the student signs out', a
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('daily');
 });
 
-test('S4: with notifications denied the student is told once, and the duration is right', async () => {
+test('with notifications denied the student is told once, and the duration is right', async () => {
   for (const ask of [Notifications.getPermissionsAsync, Notifications.requestPermissionsAsync]) {
     ask.mockResolvedValueOnce({ granted: false }).mockResolvedValueOnce({ granted: false });
   }
@@ -129,7 +129,7 @@ test('S4: with notifications denied the student is told once, and the duration i
   expect(screen.queryByText(/Alerts are off/)).toBeNull();
 });
 
-test('D5: with storage full Save says so, and the session and its notes wait for another try', async () => {
+test('with storage full Save says so, and the session and its notes wait for another try', async () => {
   await startIn('Direct');
   await sleepUntil(10);
   await press('Stop');

@@ -1,1 +1,2 @@
 export { addCorrectionCard, removeCorrectionCard } from './correctionCards';
+export { useCards } from './useCards';

@@ -2,14 +2,13 @@ import { toInstant } from '#domain/dates.js';
 import { derivedId } from '#domain/ids.js';
 import { records, useRecord } from '../../../stores/records';
 import { Button, go, Stack, Text, trySaving, useT } from '../../../ui';
-import { useStartTimer } from '../../timer';
+import { startTimer } from '../../timer';
 
 const STEP_MINUTES = 10;
 
 /** The one small step, and the two ways to take it. */
 export function Step({ reflection }) {
   const t = useT();
-  const start = useStartTimer();
   const { step, stepIsStudy } = reflection.data;
   const id = derivedId('step', reflection.id);
   const kept = useRecord(id);
@@ -31,7 +30,7 @@ export function Step({ reflection }) {
         <Button
           icon="play"
           label={t('journal.reflection.startTimer', { minutes: STEP_MINUTES })}
-          onPress={() => start({ minutes: STEP_MINUTES })}
+          onPress={() => startTimer({ minutes: STEP_MINUTES })}
         />
       )}
       <Button

@@ -1,0 +1,2 @@
+export { Finished } from './Finished';
+export { ReadingNow } from './ReadingNow';

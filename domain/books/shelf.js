@@ -1,0 +1,150 @@
+import groupBy from 'lodash/groupBy.js';
+import once from 'lodash/once.js';
+import sortBy from 'lodash/sortBy.js';
+import { derivedId } from '../ids.js';
+import { startOf } from '../sessions/range.js';
+import { nameKey } from '../text.js';
+
+/** A book whose state was never chosen is being read if it was opened this recently, and is otherwise set aside. */
+const STILL_READING_MS = 30 * 24 * 3_600_000;
+
+/** Each keeps a contrast of 4.5 against the white letters on a cover. */
+export const COVER_COLORS = {
+  blue: '#1F5FA8',
+  orange: '#B4530A',
+  green: '#2B6E45',
+  purple: '#74479C',
+  pink: '#B5304F',
+  teal: '#15707F',
+  indigo: '#41449B',
+  brown: '#7A5A3A',
+  olive: '#66691A',
+  grey: '#55555C',
+};
+const COLORS = Object.values(COVER_COLORS);
+
+/** The colour of a cover for which none was chosen. */
+export const colorFor = (title) =>
+  COLORS[[...title].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % COLORS.length];
+
+/** The same on every device, so that two which shelve one title offline make one book. */
+export const bookIdFor = (subjectId, title) => derivedId('book', subjectId, nameKey(title));
+
+const titleKeys = new WeakMap();
+
+function titleKeyOf(session) {
+  if (!titleKeys.has(session)) titleKeys.set(session, nameKey(session.data.content ?? ''));
+  return titleKeys.get(session);
+}
+
+/** For each subject, its books by title and the last one in which a page was noted. */
+function createCatalogue(subjects) {
+  const bySubject = new Map();
+  return (subjectId) => {
+    const { id } = subjects.of(subjectId);
+    if (!bySubject.has(id)) bySubject.set(id, { byTitle: new Map(), lastPaged: null });
+    return bySubject.get(id);
+  };
+}
+
+/** Records that agree in subject, title and author are one book, in which the later record's fields win. */
+function entriesOf(books, subjects) {
+  const keyOf = ({ data }) =>
+    `${subjects.of(data.subjectId).id}\n${nameKey(data.title)}\n${nameKey(data.author ?? '')}`;
+  return Object.values(groupBy(books, keyOf)).map((group) => {
+    const members = sortBy(group, 'updatedAt');
+    const data = Object.assign({}, ...members.map((member) => member.data));
+    const formerly = members.flatMap((member) => member.data.formerly ?? []);
+    return { records: group, data: { ...data, formerly }, editedAt: members.at(-1).updatedAt, sessions: [] };
+  });
+}
+
+/** The entry of a session that names no book record. A page typed alone carries on its subject's last book. */
+function entryByTitle(session, place) {
+  const key = titleKeyOf(session);
+  const { page } = session.data;
+  if (!key) return page >= place.lastPaged?.page ? place.lastPaged.entry : undefined;
+  if (!place.byTitle.has(key)) place.byTitle.set(key, { records: null, sessions: [] });
+  return place.byTitle.get(key);
+}
+
+/** One session about "Vectors" makes no book. A page number or a second sitting does. */
+const looksLikeBook = ({ sessions }) =>
+  sessions.length > 1 || Boolean(sessions[0].data.page || sessions[0].data.bookId);
+
+function toBook({ records, data, editedAt, sessions }, now) {
+  const [first, last] = [sessions[0], sessions.at(-1)];
+  const fields = data ?? { title: first.data.content.trim(), subjectId: first.data.subjectId };
+  // Hashing a thousand titles would hold up Home, which shows a few.
+  const id = once(() => records?.[0].id ?? bookIdFor(fields.subjectId, fields.title));
+  return {
+    author: '',
+    unit: 'pages',
+    length: null,
+    formerly: [],
+    state: !last || now - startOf(last) < STILL_READING_MS ? 'reading' : 'setAside',
+    ...fields,
+    color: COLORS.includes(fields.color) ? fields.color : colorFor(fields.title),
+    records: records ?? [],
+    sessions,
+    usedAt: last?.data.startAt ?? editedAt,
+    get id() {
+      return id();
+    },
+  };
+}
+
+/**
+ * The books that a student sees, from book records and from the titles in sessions. Nothing is rewritten to make a title
+ * a book, so every device finds the same ones, whichever version of the app wrote the sessions.
+ *
+ * A book is its record's fields with `id`, its `records` (none, until a title is first edited) and its `sessions`, the
+ * oldest first. `all` has the last used first. `named` also finds a book that was `removed`.
+ */
+export function indexShelf({ books, sessions, subjects, now = 0 }) {
+  const placeOf = createCatalogue(subjects);
+  const entries = entriesOf(books, subjects);
+  const byId = new Map(entries.flatMap((entry) => entry.records.map(({ id }) => [id, entry])));
+  const list = (entry, { subjectId, title }) => placeOf(subjectId).byTitle.set(nameKey(title), entry);
+  for (const entry of entries) entry.data.formerly.forEach((name) => list(entry, name));
+  for (const entry of entries) list(entry, entry.data);
+
+  const entryOf = new Map();
+  for (const session of sessions) {
+    const { bookId, subjectId, page } = session.data;
+    if (bookId === null) continue;
+    const place = placeOf(subjectId);
+    const entry = byId.get(bookId) ?? entryByTitle(session, place);
+    if (!entry) continue;
+    if (entry.sessions.push(session) === 1 && !entry.records) entries.push(entry);
+    if (page) place.lastPaged = { entry, page };
+    entryOf.set(session, entry);
+  }
+
+  const shelved = entries.filter((entry) => entry.records || looksLikeBook(entry));
+  for (const entry of shelved) entry.book = toBook(entry, now);
+  const all = shelved
+    .map(({ book }) => book)
+    .filter(({ removed }) => !removed)
+    .sort((a, b) => (a.usedAt < b.usedAt) - (a.usedAt > b.usedAt));
+  const unlessRemoved = (book) => (book?.removed ? undefined : book);
+
+  return {
+    all,
+    get: (id) => (id ? unlessRemoved(byId.get(id)?.book ?? all.find((book) => book.id === id)) : undefined),
+    of: (session) => unlessRemoved(entryOf.get(session)?.book),
+    hasRecord: (id) => byId.has(id),
+    named: (subjectId, title) => placeOf(subjectId).byTitle.get(nameKey(title))?.book,
+  };
+}
+
+/** Whether a session's content says no more than the title that its book has, or once had. */
+export const isTitleOf = (book, content = '') =>
+  [book, ...book.formerly].some(({ title }) => nameKey(title) === nameKey(content));
+
+/** The books of a subject that can be picked for a session: those being read, and then the others. */
+export const booksIn = (shelf, subject) =>
+  sortBy(
+    shelf.all.filter(({ subjectId }) => subject.ids.includes(subjectId)),
+    ({ state }) => state !== 'reading',
+  );
