@@ -5,7 +5,10 @@ import { button, expect, pull, push, record, session, shown, subject, test } fro
 
 const math = subject('Math');
 
-test('Home shows the due cards, the companion’s name and a book on a phone’s first screen', async ({ page, student }) => {
+test('Home shows the due cards, the companion’s name and a book on a phone’s first screen', async ({
+  page,
+  student,
+}) => {
   const deck = record('deck', { name: 'Words', language: 'en' });
   await push(student, [
     math,
@@ -20,9 +23,18 @@ test('Home shows the due cards, the companion’s name and a book on a phone’s
   }
 });
 
-test('with a day that starts at 4:00, Sunday 22:00 to 01:00 is one evening, on another device too', async ({ page, student, openDevice }) => {
+test('with a day that starts at 4:00, Sunday 22:00 to 01:00 is one evening, on another device too', async ({
+  page,
+  student,
+  openDevice,
+}) => {
   const plan = { title: 'Finals', subjectId: math.id, weeklyTargetMin: 200, endDate: '2026-04-01', status: 'active' };
-  await push(student, [math, record('plan', plan), session(math, '2026-03-01T22:00Z', 60), session(math, '2026-03-02T00:20Z', 40)]);
+  await push(student, [
+    math,
+    record('plan', plan),
+    session(math, '2026-03-01T22:00Z', 60),
+    session(math, '2026-03-02T00:20Z', 40),
+  ]);
   await openAt(page, '2026-03-02T01:30:00Z', '/');
   await expect(page.getByTestId('today-total')).toHaveText('40 min');
   await page.getByRole('tab', { name: 'Stats' }).click();

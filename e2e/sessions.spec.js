@@ -117,7 +117,7 @@ test.describe('with some history', () => {
     };
     await expect.poll(stored).toEqual(edited);
 
-    await button(page, /Matrices/).click();
+    await button(page, /Matrices Reading/).click();
     await button(page, 'Delete session').click();
     await expect.poll(stored).toBeUndefined();
     await button(page, 'Undo').click();

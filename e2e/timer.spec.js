@@ -7,7 +7,6 @@ const notes = (page) => page.getByRole('textbox', { name: 'Follow-up notes' });
 const radio = (page, name) => page.getByRole('radio', { name });
 const today = (page) => page.getByTestId('today-total');
 
-
 async function startIn(page, mode, time = '2026-03-04T10:00:00Z') {
   const wait = await openAt(page, time);
   await radio(page, mode).click();

@@ -4,7 +4,9 @@ import { button, expect, pull, push, record, shown, subject, TABLET, test } from
 
 const duration = (page) => page.getByRole('textbox', { name: 'Duration (min)' });
 
-test.beforeEach(({ student }) => push(student, [subject('Math'), record('companion', { name: 'Pip' }, derivedId('companion'))]));
+test.beforeEach(({ student }) =>
+  push(student, [subject('Math'), record('companion', { name: 'Pip' }, derivedId('companion'))]),
+);
 
 async function setUp(page, mode, time) {
   await page.goto('/timer');

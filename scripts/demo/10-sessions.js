@@ -105,7 +105,10 @@ function readThrough({ pace, color, state = 'reading', ...book }, sessions, { su
     if (pace)
       Object.assign(data, { bookId: id, fromPage: page, page: (page += Math.round((pace * data.durationSec) / 60)) });
   }
-  const finish = state === 'finished' && { length: page || null, finishedOn: dayOf(sessions.at(-1)?.data.startAt ?? now) };
+  const finish = state === 'finished' && {
+    length: page || null,
+    finishedOn: dayOf(sessions.at(-1)?.data.startAt ?? now),
+  };
   return color
     ? [{ type: 'book', id, data: { ...book, subjectId, state, color: COVER_COLORS[color], ...finish } }]
     : [];
