@@ -8,11 +8,6 @@ import { LONGEST_DRAIN_MS } from './drain.js';
 export async function openServer(config) {
   const db = await openDatabase(config, { serving: true });
   const app = buildServer({ config, db }).addHook('onClose', () => db.destroy());
-<<<<<<< Updated upstream
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => app.close());
-  printProgress(app.models);
-  app.models.loadInBackground();
-=======
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.on(signal, () => {
       // Whatever has not ended by then, such as a connection to a frozen database, never will.
@@ -20,7 +15,8 @@ export async function openServer(config) {
       app.close();
     });
   }
->>>>>>> Stashed changes
+  printProgress(app.models);
+  app.models.loadInBackground();
   return app;
 }
 
