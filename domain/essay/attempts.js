@@ -17,6 +17,12 @@ export function indexAttempts(grades) {
   return attemptsOf;
 }
 
+/** Whether two grades' data came from the same grader, without which their scores cannot be compared. */
+export const isSameGrader = (one, other) =>
+  one.engine === other.engine &&
+  one.grader === other.grader &&
+  (one.meaningChecked === false) === (other.meaningChecked === false);
+
 /** The change in the score, and in each trait that both attempts have, from one grade's data to another's. */
 export const scoreChanges = (from, to) => ({
   score: to.score - from.score,

@@ -68,7 +68,7 @@ test('a kind of error returns when different essays have it and it was not dismi
     id === grades[2].id ? { [essay.indexOf('at')]: 'dismissed' } : {},
   );
   assert.deepEqual(
-    [of, kinds.map(({ kind, essays, example }) => [kind, essays, example.quote])],
+    [of, kinds.map(({ kind, essays, errors }) => [kind, essays, errors[0].correction.quote])],
     [2, [['agreement', 2, 'He go']]],
   );
 });
