@@ -18,7 +18,7 @@ async function grade(page, essay) {
   await expect(score(page)).toBeVisible({ timeout: 25_000 });
 }
 
-test('E1: after two emoji, only "has" is marked', async ({ page }) => {
+test('after two emoji, only "has" is marked', async ({ page }) => {
   await grade(page, ESSAY);
   await expect(page.getByTestId('marked-essay').getByTestId('flagged')).toHaveText(['has']);
   await expect(page.getByTestId('sentence')).toHaveCount(1);
@@ -26,17 +26,58 @@ test('E1: after two emoji, only "has" is marked', async ({ page }) => {
   await expect(shown(page, /^For study support and self-reflection only/)).toBeVisible();
 });
 
-test('E2: the same essay graded twice gets the same grade, and is charged once', async ({ page, student }) => {
+test('the same essay graded twice gets the same grade, and is charged once', async ({ page, student }) => {
+  await page.setViewportSize(TABLET);
   await grade(page, ESSAY);
   const first = await score(page).textContent();
   await expect(shown(page, '3 credits left')).toBeVisible();
-  await Promise.all([page.waitForResponse('**/ai/essay'), button(page, 'Grade · 2 credits').click()]);
+  await Promise.all([page.waitForResponse('**/ai/essay'), button(page, 'Regrade · free').click()]);
   await expect(score(page)).toHaveText(first);
   expect((await student.get('/ai/quota')).body.creditsLeft).toBe(3);
   expect(await pull(student, 'essayGrade')).toHaveLength(1);
 });
 
-test('acceptance 8: a timeout offers "Try again", and keeps the essay and the credits', async ({ page, student }) => {
+test('Grade is on screen under a long essay, and the result opens on its score, step, text and Revise', async ({
+  page,
+  student,
+}) => {
+  await page.goto('/tools/essay');
+  await editor(page).fill(ESSAY.repeat(20));
+  await expect(button(page, 'Grade · 2 credits')).toBeInViewport({ ratio: 1 });
+
+  const graded = gradeRecord(1, {
+    essay: ESSAY,
+    edits: [['has', 'have']],
+    nextSteps: ['Support your second reason with an example from your own life.'],
+    cefr: { level: 'B1', from: 'A2', to: 'B2' },
+    sampleAnswer: 'A fine answer.',
+  });
+  await push(student, [graded]);
+  await page.goto(`/tools/essay/history/${graded.id}`);
+  const flagged = page.getByTestId('marked-essay').getByTestId('flagged');
+  for (const part of [score(page), shown(page, /^Support your second/), flagged, button(page, 'Revise and regrade')])
+    await expect(part).toBeInViewport({ ratio: 1 });
+});
+
+test('a student who leaves while it grades comes back to find it grading, and then gets the result', async ({
+  page,
+}) => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/ai/essay', (route) => released.then(() => route.continue()));
+  await page.goto('/tools/essay');
+  await editor(page).fill(ESSAY);
+  await button(page, 'Grade · 2 credits').click();
+  await button(page, 'Back').click();
+  await button(page, /^Essay grading/).click();
+  await expect(button(page, 'Grading…')).toBeVisible();
+  release();
+  await expect(score(page)).toBeVisible({ timeout: 25_000 });
+  await button(page, 'Back').click();
+  await expect(button(page, 'See the result')).toBeVisible();
+});
+
+test('a timeout offers "Try again", and keeps the essay and the credits', async ({ page, student }) => {
   await page.route('**/ai/essay', (route) => route.fulfill({ status: 504, json: { error: { code: 'timeout' } } }), {
     times: 1,
   });
@@ -50,7 +91,7 @@ test('acceptance 8: a timeout offers "Try again", and keeps the essay and the cr
   expect((await student.get('/ai/quota')).body.creditsLeft).toBe(3);
 });
 
-test('J4: a prompt from the bank and a half-written essay survive a kill', async ({ page }) => {
+test('a prompt from the bank and a half-written essay survive a kill', async ({ page }) => {
   await page.goto('/tools/essay');
   await button(page, 'Choose a prompt').click();
   await tab(page, 'School').click();
@@ -59,17 +100,62 @@ test('J4: a prompt from the bank and a half-written essay survive a kill', async
   await page.reload();
   await expect(editor(page)).toHaveValue('I like autumn');
   await expect(page.getByRole('textbox', { name: /Prompt/ })).toHaveValue(/Which season/);
-  await expect(shown(page, '3 words · 13 characters')).toBeVisible();
-  await expect(shown(page, '47 words to go')).toBeVisible();
+  await expect(shown(page, '3 words · 47 words to go')).toBeVisible();
 });
 
-test('a pasted essay in Japanese is refused for free', async ({ page }) => {
+test('a Japanese essay is told before it is sent, and counted in characters', async ({ page }) => {
   await page.goto('/tools/essay');
-  await page.evaluate(() => navigator.clipboard.writeText('私は秋が好きです。涼しくて、本がたくさん読めるからです。'));
+  await page.evaluate(() => navigator.clipboard.writeText('私は秋が好きです。'));
   await button(page, 'Paste').click();
+  await expect(page.getByRole('alert')).toContainText('English only');
+  await expect(shown(page, '9 characters')).toBeVisible();
+  await expect(button(page, 'Grade · 2 credits')).toBeDisabled();
+});
+
+test('the exam clock runs on through a restart, and locks nothing when time is up', async ({ page }) => {
+  const start = Date.now() - 3_600_000;
+  const minutesOn = (minutes) => page.clock.setFixedTime(start + minutes * 60_000);
+  await minutesOn(0);
+  await page.goto('/tools/essay');
+  await button(page, 'Exam clock').click();
+  await page.getByRole('radio', { name: '10 min' }).click();
+  await button(page, 'Start 10 min').click();
+  await minutesOn(4);
+  await page.reload();
+  await expect(page.getByRole('timer')).toHaveText('06:00 left');
+  await minutesOn(12);
+  await expect(shown(page, 'Time is up')).toBeVisible();
+  await editor(page).fill(ESSAY);
   await button(page, 'Grade · 2 credits').click();
-  await expect(page.getByRole('alert')).toContainText('English');
-  await expect(shown(page, '5 credits left')).toBeVisible();
+  await expect(score(page)).toBeVisible({ timeout: 25_000 });
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Written in 12 min')).toBeVisible();
+});
+
+test("returning errors become a drill of the student's own sentences, which asks the missed one first next time", async ({
+  page,
+  student,
+}) => {
+  const edits = [['has', 'have', 'agreement']];
+  await push(student, [
+    gradeRecord(1, { essay: 'I has a pen.', edits }),
+    gradeRecord(2, { essay: 'We has tablets.', edits }),
+  ]);
+  await page.goto('/tools/essay/history');
+  await tab(page, 'Progress').click();
+  await button(page, /^Practice your returning errors/).click();
+  const [sentence, answer] = [page.getByTestId('drill-sentence'), page.getByRole('textbox', { name: 'Correct “has”' })];
+  await expect(sentence).toHaveText('We has tablets.');
+  await answer.fill('had');
+  await button(page, 'Check').click();
+  await expect(shown(page, 'Not the correction you were given')).toBeVisible();
+  await answer.fill('have');
+  await answer.press('Enter');
+  await button(page, 'Next').click();
+  await button(page, 'Show answer').click();
+  await button(page, 'Finish').click();
+  await button(page, 'Another round').click();
+  await expect(sentence).toHaveText('I has a pen.');
 });
 
 test('accept, dismiss, copy, revise and regrade, then compare the attempts', async ({ page, student }) => {

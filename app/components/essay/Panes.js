@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER, useColors } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../ui';
 
 /** Two halves of a tablet's screen, each of which scrolls by itself. */
 export function Panes({ left, right }) {
@@ -12,13 +12,8 @@ export function Panes({ left, right }) {
   );
 }
 
-export const Pane = (props) => (
-  <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...props} />
-);
-
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   left: { flex: 5, borderRightWidth: StyleSheet.hairlineWidth },
   right: { flex: 6 },
-  content: { width: '100%', maxWidth: 720, alignSelf: 'center', padding: GUTTER, paddingBottom: 28, gap: 20 },
 });

@@ -68,7 +68,7 @@ export async function revise({ id, data }) {
   if (!answer) return;
   const alsoAccepted = answer === 'accept' ? undecided : [];
   const essay = applyCorrections(data.essay, [...withChoice(corrections, choicesOf(id), 'accepted'), ...alsoAccepted]);
-  if (!(await fillDraft({ ...taskFields(data), essay, gradeId: id }))) return;
+  if (!(await fillDraft({ ...taskFields(data), essay, gradeId: id, clock: null }))) return;
   go(EDITOR);
   if (alsoAccepted.length) await choose(id, alsoAccepted, 'accepted');
 }

@@ -4,11 +4,11 @@ import { records } from '../../stores/records';
 import { confirm, translate } from '../../ui';
 
 const NAME = 'essay';
-const current = () => draft(NAME).get() ?? EMPTY_DRAFT;
+export const currentDraft = () => draft(NAME).get() ?? EMPTY_DRAFT;
 
 export const useEssayDraft = () => useDraft(NAME, EMPTY_DRAFT)[0];
 
-export const editDraft = (fields) => draft(NAME).set({ ...current(), ...fields });
+export const editDraft = (fields) => draft(NAME).set({ ...currentDraft(), ...fields });
 
 /**
  * Puts text in the editor on the student's behalf, asking first if that would overwrite their own. Resolves to whether
@@ -16,7 +16,7 @@ export const editDraft = (fields) => draft(NAME).set({ ...current(), ...fields }
  */
 export async function fillDraft(fields) {
   const agreed =
-    !losesText(current(), fields, records.list('essayGrade')) ||
+    !losesText(currentDraft(), fields, records.list('essayGrade')) ||
     (await confirm({
       title: translate('essay.replace.title'),
       message: translate('essay' in fields ? 'essay.replace.essay' : 'essay.replace.prompt'),
@@ -24,6 +24,6 @@ export async function fillDraft(fields) {
       cancel: translate('essay.replace.keep'),
       destructive: true,
     }));
-  if (agreed) editDraft({ ...fields, fills: (current().fills ?? 0) + 1 });
+  if (agreed) editDraft({ ...fields, fills: (currentDraft().fills ?? 0) + 1 });
   return agreed;
 }

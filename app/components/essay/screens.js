@@ -11,6 +11,12 @@ export default [
     load: () => require('./editor/PromptsScreen').PromptsScreen,
   },
   {
+    path: '/tools/essay/drill',
+    title: 'essay.drill.title',
+    search: 'essayDrill',
+    load: () => require('./drill/DrillScreen').DrillScreen,
+  },
+  {
     path: '/tools/essay/history',
     title: 'essay.history.title',
     search: 'essayHistory',

@@ -1,15 +1,12 @@
-import { isGradedBy, requestOf, taskFields } from '#domain/essay/draft.js';
-import { ESSAY_LIMIT, essayRequest, PROMPT_LIMIT } from '#domain/essay/grading.js';
+import { taskFields } from '#domain/essay/draft.js';
+import { ESSAY_LIMIT, PROMPT_LIMIT } from '#domain/essay/grading.js';
 import { SAMPLE } from '#domain/essay/sample.js';
 import { costOf } from '#domain/quota.js';
-import { useEffect, useEffectEvent } from 'react';
-import { Keyboard } from 'react-native';
 import { readClipboard } from '../../../device/clipboard';
-import { Button, ButtonRow, Field, Notice, Stack, Text, toast, useT } from '../../../ui';
-import { AiButton, QuotaBanner } from '../../ai';
+import { Button, ButtonRow, Field, Notice, Stack, toast, useT } from '../../../ui';
+import { QuotaBanner } from '../../ai';
 import { editDraft, fillDraft } from '../draft';
 import { useAttempts } from '../useAttempts';
-import { Counts } from './Counts';
 import { TaskOptions } from './TaskOptions';
 
 function Starters() {
@@ -21,7 +18,7 @@ function Starters() {
   }
   return (
     <ButtonRow>
-      <Button icon="clipboard-outline" label={t('essay.paste')} onPress={paste} />
+      <Button kind="outlined" icon="clipboard-outline" label={t('essay.paste')} onPress={paste} />
       <Button
         kind="outlined"
         label={t('essay.sample')}
@@ -31,30 +28,20 @@ function Starters() {
   );
 }
 
-/** The prompt, the essay and the Grade button. `shown` is the result on the screen, which this text may revise. */
-export function Editor({ draft, shown, task, onGrade }) {
+/** The prompt and the essay. `shown` is the grade of this text, or of the attempt that it revises. */
+export function Editor({ draft, wordRange, shown, isGraded }) {
   const t = useT();
   const { attemptsAt } = useAttempts();
-  const request = requestOf(draft, shown);
-  const isBlank = !draft.essay.trim();
-  const isGraded = shown && isGradedBy(shown.data, request);
-  const isRevision = request.previousId && !isGraded && !isBlank;
-
-  // A refusal is about the text that was sent, so it goes when the text changes.
-  const forgetProblem = useEffectEvent(() => task.problem && task.reset());
-  useEffect(() => void forgetProblem(), [draft.essay]);
-
-  function grade() {
-    Keyboard.dismiss();
-    onGrade(request);
-  }
 
   return (
     <Stack>
-      {isRevision && (
+      {shown && (
         <Notice
-          icon="git-compare-outline"
-          message={t('essay.revising', { number: attemptsAt(shown.id).length + 1, score: shown.data.score })}
+          icon={isGraded ? 'checkmark-circle-outline' : 'git-compare-outline'}
+          message={t(isGraded ? 'essay.graded' : 'essay.revising', {
+            number: attemptsAt(shown.id).length + 1,
+            score: shown.data.score,
+          })}
         />
       )}
       <Field
@@ -65,7 +52,7 @@ export function Editor({ draft, shown, task, onGrade }) {
         value={draft.prompt}
         onChange={(prompt) => editDraft({ prompt })}
       />
-      <TaskOptions draft={draft} wordRange={request.wordRange} />
+      <TaskOptions draft={draft} wordRange={wordRange} />
       {/* The keyboard's own corrections would be graded in place of the student's spelling. */}
       <Field
         label={t('essay.essay')}
@@ -77,24 +64,7 @@ export function Editor({ draft, shown, task, onGrade }) {
         value={draft.essay}
         onChange={(essay) => editDraft({ essay })}
       />
-      <Counts essay={draft.essay} wordRange={request.wordRange} />
-      {isBlank && !task.busy ? (
-        <Starters />
-      ) : (
-        <AiButton
-          task={task}
-          kind={isGraded ? 'outlined' : 'filled'}
-          label={t(isRevision ? 'essay.regrade' : 'essay.grade')}
-          busyLabel={t('essay.grading')}
-          disabled={!essayRequest.isValidSync(request, { strict: true })}
-          onPress={grade}
-        />
-      )}
-      {isGraded && (
-        <Text variant="footnote" tone="secondary">
-          {t('essay.alreadyGraded')}
-        </Text>
-      )}
+      {!draft.essay.trim() && <Starters />}
       <QuotaBanner cost={costOf('essay')} />
     </Stack>
   );

@@ -1,16 +1,16 @@
-import { EMPTY_DRAFT } from '#domain/essay/draft.js';
+import { EMPTY_DRAFT, gradeOfDraft, isGradedBy, requestOf } from '#domain/essay/draft.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { useRecord } from '../../../stores/records';
-import { go, GUTTER, IconButton, Screen, useLayout, useT } from '../../../ui';
-import { useAiTask } from '../../ai';
-import { editDraft, fillDraft, useEssayDraft } from '../draft';
-import { HISTORY } from '../links';
-import { Pane, Panes } from '../Panes';
-import { Grade } from '../result/Grade';
+import { useCallback, useEffect, useRef } from 'react';
+import { useRecord, useRecords } from '../../../stores/records';
+import { go, IconButton, Page, Screen, useLayout, useT } from '../../../ui';
+import { fillDraft, useEssayDraft } from '../draft';
+import { gradeLink, HISTORY } from '../links';
+import { Panes } from '../Panes';
+import { Grade, ReviseButton } from '../result/Grade';
 import { Editor } from './Editor';
+import { GradeBar } from './GradeBar';
 import { RecentGrades } from './RecentGrades';
+import { useGrading } from './useGrading';
 
 const LAYOUT_MS = 80;
 
@@ -25,25 +25,24 @@ function useOnRise(count, effect) {
   });
 }
 
+/** Shows the offer of more credits, which is under the essay, when a grade is refused for want of them. */
+function useScrollToOffer(task, scroller) {
+  const refused = task.problem?.code === 'quota_exhausted';
+  useEffect(() => void (refused && scroller.current?.scrollToEnd()), [refused, scroller]);
+}
+
+/** The editor. A tablet shows the result beside it, and a phone opens the result's own screen. */
 export function EssayScreen() {
   const t = useT();
   const { wide } = useLayout();
   const draft = useEssayDraft();
-  const shown = useRecord(draft.gradeId);
-  const task = useAiTask('essay');
-  const [arrivals, setArrivals] = useState(0);
+  const shown = gradeOfDraft(draft, useRecords('essayGrade'), useRecord(draft.gradeId));
+  const request = requestOf(draft, shown);
+  const isGraded = Boolean(shown) && isGradedBy(shown.data, request);
+  const { task, grade } = useGrading(useCallback((id) => !wide && go(gradeLink(id)), [wide]));
   const scroller = useRef(null);
-  const editorHeight = useRef(0);
-
   useOnRise(draft.fills, () => scroller.current?.scrollTo({ y: 0 }));
-  useOnRise(arrivals, () => !wide && scroller.current?.scrollTo({ y: editorHeight.current + GUTTER }));
-
-  async function grade(request) {
-    const answer = await task.run(request);
-    if (!answer?.record) return;
-    editDraft({ gradeId: answer.record.id });
-    setArrivals((count) => count + 1);
-  }
+  useScrollToOffer(task, scroller);
 
   const action = (
     <>
@@ -56,17 +55,33 @@ export function EssayScreen() {
       <IconButton icon="time-outline" label={t('essay.history.title')} onPress={() => go(HISTORY)} />
     </>
   );
-  const editor = <Editor draft={draft} shown={shown} task={task} onGrade={grade} />;
-  const result = shown ? <Grade key={shown.id} grade={shown} /> : <RecentGrades />;
-
-  return wide ? (
-    <Screen action={action} scroll={false}>
-      <Panes left={<Pane ref={scroller}>{editor}</Pane>} right={<Pane key={shown?.id}>{result}</Pane>} />
-    </Screen>
+  const bar = (
+    <GradeBar
+      {...{ request, isGraded, task }}
+      clock={draft.clock}
+      onGrade={grade}
+      onSeeResult={wide ? undefined : () => go(gradeLink(shown.id))}
+    />
+  );
+  const editor = (
+    <Page footer={bar} scrollRef={scroller}>
+      <Editor draft={draft} wordRange={request.wordRange} shown={shown} isGraded={isGraded} />
+      {!wide && !draft.essay.trim() && <RecentGrades />}
+    </Page>
+  );
+  const result = shown ? (
+    <Page key={shown.id} footer={<ReviseButton grade={shown} kind={isGraded ? 'filled' : 'outlined'} />}>
+      <Grade grade={shown} />
+    </Page>
   ) : (
-    <Screen action={action} scrollRef={scroller}>
-      <View onLayout={({ nativeEvent }) => (editorHeight.current = nativeEvent.layout.height)}>{editor}</View>
-      {result}
+    <Page>
+      <RecentGrades />
+    </Page>
+  );
+
+  return (
+    <Screen action={action} scroll={false}>
+      {wide ? <Panes left={editor} right={result} /> : editor}
     </Screen>
   );
 }

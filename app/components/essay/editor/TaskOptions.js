@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ButtonRow, Chip, Field, go, Inline, Labelled, useT } from '../../../ui';
 import { editDraft } from '../draft';
 import { PROMPTS } from '../links';
+import { ClockChip } from './ExamClock';
 import { isValidRange } from './Counts';
 
 export function rangeWords({ min, max }, t) {
@@ -10,7 +11,7 @@ export function rangeWords({ min, max }, t) {
   return min ? t('essay.range.atLeast', { min }) : t('essay.range.atMost', { max });
 }
 
-/** The way to the bank of prompts, and the word range, whose fields open when asked for or when they are wrong. */
+/** The bank of prompts, the exam clock and the word range, whose fields open when asked for or when they are wrong. */
 export function TaskOptions({ draft, wordRange }) {
   const t = useT();
   const [opened, setOpened] = useState(false);
@@ -36,6 +37,7 @@ export function TaskOptions({ draft, wordRange }) {
           aria-expanded={open}
           onPress={() => setOpened(!open)}
         />
+        <ClockChip draft={draft} />
       </Inline>
       {open && (
         <Labelled hint={t('essay.range.hint')} error={!valid && t('essay.range.invalid', { max: WORD_RANGE_LIMIT })}>

@@ -1,4 +1,5 @@
 import { dayOf } from '#domain/dates.js';
+import { isSameGrader } from '#domain/essay/attempts.js';
 import { StyleSheet } from 'react-native';
 import { GUTTER, Icon, Stack, Tap, Text, useColors, useFormat, useLayout, useT } from '../../../ui';
 import { ScoreChange } from '../marks';
@@ -32,7 +33,9 @@ export function GradeRow({ grade, attempts, active, onOpen }) {
         <Text tabular variant="title">
           {score}
         </Text>
-        {previous && <ScoreChange variant="footnote" change={score - previous.data.score} />}
+        {previous && isSameGrader(previous.data, grade.data) && (
+          <ScoreChange variant="footnote" change={score - previous.data.score} />
+        )}
       </Stack>
       {!cramped && <Icon name="chevron-forward" size={16} tone="secondary" />}
     </Tap>

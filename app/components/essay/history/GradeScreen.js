@@ -1,11 +1,14 @@
 import { dayOf } from '#domain/dates.js';
+import { isInAnotherScript } from '#domain/essay/draft.js';
 import { countWords } from '#domain/essay/grading.js';
 import { useRecord } from '../../../stores/records';
 import { Button, Empty, go, goBack, IconButton, Screen, Text, useFormat, useT } from '../../../ui';
 import { removeGrade } from '../actions';
-import { HISTORY } from '../links';
-import { Grade } from '../result/Grade';
+import { gradeLink, HISTORY } from '../links';
+import { Grade, ReviseButton } from '../result/Grade';
 import { useAttempts } from '../useAttempts';
+
+const openInPlace = (id) => go(gradeLink(id), { replace: true });
 
 export function DeleteButton({ grade, onDeleted }) {
   const t = useT();
@@ -21,7 +24,7 @@ export function GradedOn({ grade }) {
   const facts = [
     `${format.day(dayOf(createdAt))} ${format.time(createdAt)}`,
     attempts.length > 1 && t('essay.attempt', { number: attempts.indexOf(grade) + 1 }),
-    t('essay.words', { count: countWords(essay) }),
+    !isInAnotherScript(essay) && t('essay.words', { count: countWords(essay) }),
   ];
   return (
     <Text variant="footnote" tone="secondary" style={{ marginBottom: -12 }}>
@@ -43,9 +46,9 @@ export function GradeScreen({ route }) {
     );
   }
   return (
-    <Screen action={<DeleteButton grade={grade} onDeleted={goBack} />}>
+    <Screen action={<DeleteButton grade={grade} onDeleted={goBack} />} footer={<ReviseButton grade={grade} />}>
       <GradedOn grade={grade} />
-      <Grade grade={grade} />
+      <Grade grade={grade} onOpen={openInPlace} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecord, useRecords } from '../../../stores/records';
-import { go, GUTTER, Screen, Segments, useLayout, useT } from '../../../ui';
+import { go, GUTTER, Page, Screen, Segments, useLayout, useT } from '../../../ui';
 import { gradeLink } from '../links';
-import { Pane, Panes } from '../Panes';
-import { Grade } from '../result/Grade';
+import { Panes } from '../Panes';
+import { Grade, ReviseButton } from '../result/Grade';
 import { GradeList } from './GradeList';
 import { DeleteButton, GradedOn } from './GradeScreen';
 import { Progress } from './Progress';
@@ -39,10 +39,10 @@ export function HistoryScreen() {
   if (!beside) return <Screen scroll={false}>{views}</Screen>;
 
   const detail = (
-    <Pane key={beside.id}>
+    <Page key={beside.id} footer={<ReviseButton grade={beside} />}>
       <GradedOn grade={beside} />
-      <Grade grade={beside} />
-    </Pane>
+      <Grade grade={beside} onOpen={setPickedId} />
+    </Page>
   );
   return (
     <Screen scroll={false} action={<DeleteButton grade={beside} />}>

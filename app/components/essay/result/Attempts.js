@@ -1,4 +1,4 @@
-import { scoreChanges } from '#domain/essay/attempts.js';
+import { isSameGrader, scoreChanges } from '#domain/essay/attempts.js';
 import { useState } from 'react';
 import { Card, Labelled, Row, Section, Segments, useT } from '../../../ui';
 import { ScoreChange } from '../marks';
@@ -8,7 +8,9 @@ const ChangeRow = ({ title, from, to, change }) => (
   <Row
     title={title}
     value={`${from} → ${to}`}
-    right={<ScoreChange change={change} style={{ minWidth: 40, flexShrink: 0, textAlign: 'right' }} />}
+    right={
+      change !== null && <ScoreChange change={change} style={{ minWidth: 40, flexShrink: 0, textAlign: 'right' }} />
+    }
   />
 );
 
@@ -21,6 +23,7 @@ export function Attempts({ grade, previous, attempts }) {
   const from = attempts.find(({ id }) => id === picked.from) ?? first;
   const to = attempts.find(({ id }) => id === picked.to) ?? second;
   const changes = scoreChanges(from.data, to.data);
+  const comparable = isSameGrader(from.data, to.data);
 
   const picker = (side, value) => (
     <Labelled label={t(`essay.compare.${side}`)}>
@@ -37,15 +40,23 @@ export function Attempts({ grade, previous, attempts }) {
     <>
       {attempts.length > 2 && picker('from', from.id)}
       {attempts.length > 2 && picker('to', to.id)}
-      <Section title={t('essay.compare.title', { from: attempts.indexOf(from) + 1, to: attempts.indexOf(to) + 1 })}>
-        <ChangeRow title={t('essay.score')} from={from.data.score} to={to.data.score} change={changes.score} />
+      <Section
+        title={t('essay.compare.title', { from: attempts.indexOf(from) + 1, to: attempts.indexOf(to) + 1 })}
+        note={!comparable && t('essay.otherGrader')}
+      >
+        <ChangeRow
+          title={t('essay.score')}
+          from={from.data.score}
+          to={to.data.score}
+          change={comparable ? changes.score : null}
+        />
         {Object.entries(changes.traits).map(([key, change]) => (
           <ChangeRow
             key={key}
             title={t(`essay.traits.${key}`)}
             from={from.data.traits[key].score}
             to={to.data.traits[key].score}
-            change={change}
+            change={comparable ? change : null}
           />
         ))}
       </Section>

@@ -67,6 +67,11 @@ export const CorrectionRow = memo(function CorrectionRow({ grade, correction, ch
           <Text variant="callout" tone="secondary">
             {correction.reason}
           </Text>
+          {correction.late && (
+            <Text variant="footnote" tone="secondary">
+              {t('essay.closeReading.tag')}
+            </Text>
+          )}
         </Stack>
         <Icon name="chevron-forward" size={16} tone="secondary" />
       </Tap>

@@ -2,6 +2,8 @@ import { correctedSentences, withChoice } from '#domain/essay/corrections.js';
 import { useMemo, useState } from 'react';
 import { Button, Card, Inline, Notice, Text, TOUCH, useT } from '../../../ui';
 import { choose } from '../actions';
+import { DrillOffer } from '../drill/DrillOffer';
+import { CloseReading } from './CloseReading';
 import { CorrectionRow } from './CorrectionRow';
 import { CorrectionSheet } from './CorrectionSheet';
 import { MarkedText } from './MarkedText';
@@ -29,7 +31,7 @@ function Tally({ grade, corrections, choices }) {
 }
 
 /** The essay with its marks, then a card for each sentence that has one. */
-export function Corrections({ grade, corrections, choices }) {
+export function Corrections({ grade, corrections, choices, progress }) {
   const t = useT();
   const { essay, prompt } = grade.data;
   const [opened, setOpened] = useState(null);
@@ -39,17 +41,23 @@ export function Corrections({ grade, corrections, choices }) {
   return (
     <>
       <Card testID="marked-essay">
+        <CloseReading {...{ grade, corrections, progress }} />
         {prompt ? (
           <Text variant="footnote" tone="secondary">
             {prompt}
           </Text>
         ) : null}
         <MarkedText {...marked} part={{ corrections }} />
+        {progress && (
+          <Text variant="footnote" tone="secondary">
+            {t('essay.closeReading.pending')}
+          </Text>
+        )}
       </Card>
       {corrections.length ? (
         <Tally {...{ grade, corrections, choices }} />
       ) : (
-        <Notice tone="good" title={t('essay.corrections.none')} message={t('essay.corrections.noneWhy')} />
+        !progress && <Notice tone="good" title={t('essay.corrections.none')} message={t('essay.corrections.noneWhy')} />
       )}
       {sentences.map((sentence) => (
         <Card key={sentence.start} testID="sentence" style={{ gap: 8 }}>
@@ -64,6 +72,7 @@ export function Corrections({ grade, corrections, choices }) {
           ))}
         </Card>
       ))}
+      <DrillOffer corrections={withChoice(corrections, choices, 'accepted', undefined)} />
       {opened && (
         <CorrectionSheet {...{ grade, corrections, choices }} correction={opened} onClose={() => setOpened(null)} />
       )}

@@ -1,8 +1,12 @@
-import { scoreChanges } from '#domain/essay/attempts.js';
-import { TRAITS } from '#domain/essay/grading.js';
+import { isSameGrader, scoreChanges } from '#domain/essay/attempts.js';
+import { bandOf, TRAITS } from '#domain/essay/grading.js';
 import { StyleSheet } from 'react-native';
 import { Card, GUTTER, Icon, Inline, Progress, Row, Section, Stack, Text, useT } from '../../../ui';
+import { RadarChart } from '../../../ui/charts';
 import { ScoreChange } from '../marks';
+
+// Turned by one place, so that the shortest names stand at the radar's sides, where a phone has the least room.
+const AXES = [TRAITS.at(-1), ...TRAITS.slice(0, -1)];
 
 function Trait({ name, score, comment, change }) {
   return (
@@ -24,17 +28,19 @@ function Trait({ name, score, comment, change }) {
 
 export function Feedback({ grade, previous }) {
   const t = useT();
-  const { comments, strengths = [], nextSteps = [], traits } = grade.data;
-  const changes = previous ? scoreChanges(previous.data, grade.data).traits : {};
+  const { score, comments, strengths = [], nextSteps = [], traits } = grade.data;
+  const changes =
+    previous && isSameGrader(previous.data, grade.data) ? scoreChanges(previous.data, grade.data).traits : {};
   const scored = TRAITS.filter((key) => traits?.[key]);
 
   return (
     <>
-      {comments ? (
-        <Card>
-          <Text>{comments}</Text>
-        </Card>
-      ) : null}
+      <Card>
+        {comments ? <Text>{comments}</Text> : null}
+        <Text variant="footnote" tone="secondary">
+          {t(`essay.bands.${bandOf(score)}.meaning`)}
+        </Text>
+      </Card>
       {strengths.length > 0 && (
         <Section title={t('essay.wentWell')}>
           {strengths.map((words, index) => (
@@ -59,6 +65,16 @@ export function Feedback({ grade, previous }) {
       )}
       {scored.length > 0 && (
         <Section title={t('essay.traitsTitle')} note={t('essay.notAverage')}>
+          {scored.length === TRAITS.length && (
+            <Stack style={styles.trait}>
+              <RadarChart
+                label={t('essay.traitsTitle')}
+                axes={AXES.map((key) => ({ label: t(`essay.traits.${key}`), value: traits[key].score }))}
+                max={100}
+                legend={false}
+              />
+            </Stack>
+          )}
           {scored.map((key) => (
             <Trait key={key} name={t(`essay.traits.${key}`)} {...traits[key]} change={changes[key]} />
           ))}

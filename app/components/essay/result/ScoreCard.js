@@ -1,12 +1,11 @@
-import { bandOf, BANDS, TRAITS } from '#domain/essay/grading.js';
+import { isSameGrader } from '#domain/essay/attempts.js';
+import { bandOf, BANDS } from '#domain/essay/grading.js';
 import { StyleSheet, View } from 'react-native';
-import { Card, Inline, Stack, Text, useColors, useT } from '../../../ui';
-import { RadarChart } from '../../../ui/charts';
+import { GUTTER, Inline, Section, Stack, Text, useColors, useT } from '../../../ui';
 import { ScoreChange, signed } from '../marks';
+import { PromptGuide } from './PromptGuide';
 
 const TOP_SCORE = 100;
-// Turned by one place, so that the shortest names stand at the radar's sides, where a phone has the least room.
-const AXES = [TRAITS.at(-1), ...TRAITS.slice(0, -1)];
 const SPANS = BANDS.map(({ from }, index) => ({ from, width: (BANDS[index - 1]?.from ?? TOP_SCORE) - from })).reverse();
 
 /** The five bands, each as wide as its scores, filled as far as this one. */
@@ -25,42 +24,60 @@ function BandScale({ score }) {
   );
 }
 
-export function ScoreCard({ grade, previous }) {
+function SinceLast({ grade, previous }) {
   const t = useT();
-  const { score, traits } = grade.data;
-  const band = bandOf(score);
-  const change = previous && score - previous.data.score;
-  const axes = AXES.filter((key) => traits?.[key]).map((key) => ({
-    label: t(`essay.traits.${key}`),
-    value: traits[key].score,
-  }));
-
-  return (
-    <Card>
-      <Inline wrap spread>
-        <Text heading tabular variant="large" aria-label={t('essay.scoreOf', { score })} aria-live="polite">
-          {score}
-          <Text variant="callout" tone="secondary">{` / ${TOP_SCORE}`}</Text>
-        </Text>
-        <Text variant="title">{t(`essay.bands.${band}.name`)}</Text>
-      </Inline>
-      <BandScale score={score} />
-      <Stack gap={4}>
-        {previous && (
-          <ScoreChange variant="callout" change={change}>
-            {t('essay.sinceLast', { change: signed(change) })}
-          </ScoreChange>
-        )}
-        <Text variant="callout">{t(`essay.bands.${band}.meaning`)}</Text>
-      </Stack>
-      {axes.length === TRAITS.length && (
-        <RadarChart label={t('essay.traitsTitle')} axes={axes} max={TOP_SCORE} legend={false} />
-      )}
-      <Text variant="footnote" tone="secondary">
-        {t('essay.practiceScore')}
-      </Text>
-    </Card>
+  const change = grade.data.score - previous.data.score;
+  return isSameGrader(previous.data, grade.data) ? (
+    <ScoreChange variant="callout" change={change}>
+      {t('essay.sinceLast', { change: signed(change) })}
+    </ScoreChange>
+  ) : (
+    <Text variant="callout" tone="secondary">
+      {t('essay.otherGrader')}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ band: { height: 8, borderRadius: 4, overflow: 'hidden' } });
+/** What a result opens with: the score, the level, and the one step that would help most. */
+export function ScoreCard({ grade, previous }) {
+  const t = useT();
+  const { score, cefr, nextSteps: [nextStep] = [], checklist, sampleAnswer } = grade.data;
+
+  return (
+    <Section>
+      <Stack gap={8} style={styles.part}>
+        <Inline wrap spread>
+          <Text heading tabular variant="large" aria-label={t('essay.scoreOf', { score })} aria-live="polite">
+            {score}
+            <Text variant="callout" tone="secondary">{` / ${TOP_SCORE}`}</Text>
+          </Text>
+          <Text variant="title">{t(`essay.bands.${bandOf(score)}.name`)}</Text>
+        </Inline>
+        <BandScale score={score} />
+        <Stack gap={2}>
+          {previous && <SinceLast grade={grade} previous={previous} />}
+          {cefr && (
+            <Text variant="callout">{t(cefr.from === cefr.to ? 'essay.cefr.level' : 'essay.cefr.range', cefr)}</Text>
+          )}
+          <Text variant="footnote" tone="secondary">
+            {t(cefr ? 'essay.cefr.rough' : 'essay.practiceScore')}
+          </Text>
+        </Stack>
+      </Stack>
+      {nextStep ? (
+        <Stack gap={2} style={styles.part}>
+          <Text heading bold variant="footnote" tone="secondary">
+            {t('essay.nextStep')}
+          </Text>
+          <Text>{nextStep}</Text>
+        </Stack>
+      ) : null}
+      {Boolean(checklist?.length || sampleAnswer) && <PromptGuide grade={grade} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { paddingHorizontal: GUTTER, paddingVertical: 12 },
+  band: { height: 8, borderRadius: 4, overflow: 'hidden' },
+});
