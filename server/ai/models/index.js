@@ -16,6 +16,7 @@ const CLIENTS = {
   fluency: ({ call }) => ({
     read: (text, { signal, ...options } = {}) => call('read', [text, options], signal),
     score: (variants, { signal, ...options } = {}) => call('score', [variants, options], signal),
+    stateAfter: (text, { signal } = {}) => call('stateAfter', [text], signal),
   }),
   large: ({ call, isBusy }) => ({
     isBusy,

@@ -1,10 +1,12 @@
 import chunk from 'lodash/chunk.js';
+import once from 'lodash/once.js';
 import { askAfter, prefixKeeper, surprisalsIn, totalSurprisals } from './surprisal.js';
 
 const CONTEXT = 2048;
 const MOST_IN_PREFIX = 512;
 const MOST_IN_TEXT = CONTEXT - MOST_IN_PREFIX - 8;
 const BATCH = 128;
+const MOST_IN_STATE = 250;
 
 /** Where each token lies in `text`. The tokens that share a character, as in Japanese or an emoji, share its span. */
 function spansOf(model, text, tokens) {
@@ -27,6 +29,7 @@ export async function fluency(model, threads) {
   const context = await model.createContext({ contextSize: CONTEXT, batchSize: BATCH, threads });
   const sequence = context.getSequence();
   const keep = prefixKeeper(sequence);
+  const stateContext = once(() => model.createEmbeddingContext({ contextSize: 256, batchSize: 256, threads }));
   const [documentStart] = model.tokenize('<|endoftext|>', true);
 
   /** Reads all but the last token of a prefix, and gives that one: reading it yields the odds of what follows. */
@@ -65,6 +68,12 @@ export async function fluency(model, threads) {
     async score(variants, { prefix = '' }) {
       const lists = variants.map((variant) => model.tokenize(variant).slice(0, MOST_IN_TEXT));
       return totalSurprisals(sequence, await startAfter(model.tokenize(prefix)), lists);
+    },
+
+    /** The model's last layer once it has read `text`, or the end of a long one: what it expects next, as numbers. */
+    async stateAfter(text) {
+      const { vector } = await (await stateContext()).getEmbeddingFor(model.tokenize(text).slice(-MOST_IN_STATE));
+      return Float32Array.from(vector);
     },
   };
 }
