@@ -19,27 +19,38 @@ export const SUBJECT_COLORS = {
 
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 
-function asOne(members) {
-  const { name, color } = maxBy(members, 'updatedAt')?.data ?? members[0].data;
+/** The record at the end of a chain of merges. Where two devices merged in opposite directions, the lower id is. */
+function targetOf(record, byId) {
+  const chain = [];
+  let next = record;
+  for (; next && !chain.includes(next); next = byId.get(next.data.mergedInto)) chain.push(next);
+  return next ? minBy(chain.slice(chain.indexOf(next)), 'id') : chain.at(-1);
+}
+
+function asOne(members, targets) {
+  const { name, color } = (maxBy(targets, 'updatedAt') ?? targets[0]).data;
   const ids = members.map(({ id }) => id).sort();
   return {
     id: ids[0],
     ids,
+    members,
     name: name.trim(),
     color: HEX_COLOR.test(color) ? color : SUBJECT_COLORS.grey,
-    archived: members.every(({ data }) => data.archived),
+    archived: targets.every(({ data }) => data.archived),
   };
 }
 
 /**
- * The subjects that a student sees. Records with the same name are one subject, `{id, ids, name, color, archived}`,
- * which is also how merging works: no session is ever rewritten.
+ * The subjects that a student sees. Records with the same name, and those merged into them, are the `members` of one
+ * subject, `{id, ids, members, name, color, archived}`. No session is ever rewritten.
  *
  * `of(subjectId)` always answers, with an empty name for a subject whose record has not arrived.
  */
 export function indexSubjects(records) {
-  const groups = groupBy(records, ({ data }) => nameKey(data.name));
-  const byName = new Map(Object.entries(groups).map(([key, members]) => [key, asOne(members)]));
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const target = (record) => targetOf(record, recordsById);
+  const groups = Object.entries(groupBy(records, (record) => nameKey(target(record).data.name)));
+  const byName = new Map(groups.map(([key, members]) => [key, asOne(members, members.map(target))]));
   const all = [...byName.values()].sort((a, b) => a.name.localeCompare(b.name));
   const byId = new Map(all.flatMap((subject) => subject.ids.map((id) => [id, subject])));
   return {
@@ -55,7 +66,12 @@ export const freshColor = (subjects) =>
   minBy(Object.values(SUBJECT_COLORS), (color) => subjects.filter((subject) => subject.color === color).length);
 
 /** The changes that give every record of a subject these fields. */
-export const subjectChanges = ({ ids, name, color, archived }, fields) =>
-  ids.map((id) => ({ type: 'subject', id, data: { name, color, archived, ...fields } }));
+export const subjectChanges = ({ ids }, fields) => ids.map((id) => ({ type: 'subject', id, data: fields }));
 
-export const mergeChanges = (source, { name, color, archived }) => subjectChanges(source, { name, color, archived });
+/** The target's name is copied too, for apps that know a merge only by equal names. */
+export const mergeChanges = (source, { id, name, color, archived }) =>
+  subjectChanges(source, { mergedInto: id, name, color, archived });
+
+/** The changes that put a subject's records back as they were when it was read. */
+export const undoChanges = ({ members }) =>
+  members.map(({ id, data }) => ({ type: 'subject', id, data: { mergedInto: null, archived: false, ...data } }));

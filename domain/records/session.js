@@ -8,10 +8,13 @@ export const MAX_PAUSED_SEC = 24 * 3600;
 export const SESSION_LIMITS = { name: 30, content: 500, notes: 1000, thoughts: 2000, page: 9_999_999 };
 
 export const subject = {
+  keptFields: ['name'],
   schema: object({
     name: requiredText(SESSION_LIMITS.name),
     color: text(30),
     archived: boolean(),
+    // The subject that it is now part of, whatever that is renamed to.
+    mergedInto: id().nullable(),
   }),
 };
 

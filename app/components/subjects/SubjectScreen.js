@@ -1,5 +1,5 @@
 import { SESSION_LIMITS, subject as subjectType } from '#domain/records/session.js';
-import { mergeChanges, SUBJECT_COLORS, subjectChanges } from '#domain/subjects.js';
+import { mergeChanges, SUBJECT_COLORS, subjectChanges, undoChanges } from '#domain/subjects.js';
 import { useState } from 'react';
 import { records } from '../../stores/records';
 import {
@@ -28,7 +28,7 @@ function SubjectForm({ subject, subjects }) {
 
   async function saveWithUndo(changes, message) {
     await records.save(changes);
-    toast(message, { undo: () => records.save(subjectChanges(subject)) });
+    toast(message, { undo: () => records.save(undoChanges(subject)) });
     goBack();
   }
 
