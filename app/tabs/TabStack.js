@@ -1,9 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useDayStart } from '../stores/dayStart';
-import { useT } from '../ui';
+import { useRecordsLoaded } from '../stores/records';
+import { Loading, useT } from '../ui';
 import { FaultBoundary } from '../ui/FaultBoundary';
-import { RouteInfo } from '../ui/Screen';
+import { RouteInfo, Screen } from '../ui/Screen';
 
 const Stack = createStackNavigator();
 
@@ -16,14 +17,20 @@ const identity = (path) => {
   return ({ params }) => names.map((name) => params?.[name]).join('/') || undefined;
 };
 
-function Routed({ info, load, ...props }) {
-  const Screen = load();
+const Waiting = () => (
+  <Screen>
+    <Loading />
+  </Screen>
+);
+
+function Routed({ info, load, early, ...props }) {
+  const Shown = useRecordsLoaded() || early ? load() : Waiting;
   // A screen starts afresh when days begin at another hour, as every total that it remembers is then stale.
   const dayStart = useDayStart();
   return (
     <RouteInfo value={info}>
       <FaultBoundary>
-        <Screen key={dayStart} {...props} />
+        <Shown key={dayStart} {...props} />
       </FaultBoundary>
     </RouteInfo>
   );
@@ -34,13 +41,13 @@ export function TabStack({ tab, tabs }) {
   const t = useT();
   const screens = useMemo(
     () =>
-      [tab.screens[0], ...tabs.flatMap((each) => each.screens.slice(1))].map(({ path, title, load }, index) => {
+      [tab.screens[0], ...tabs.flatMap((each) => each.screens.slice(1))].map(({ path, title, load, early }, index) => {
         const info = { title, root: index === 0, tabs: tabs.length > 1 };
         return {
           path,
           title,
           getId: identity(path),
-          draw: (props) => <Routed info={info} load={load} {...props} />,
+          draw: (props) => <Routed info={info} load={load} early={early} {...props} />,
         };
       }),
     [tab, tabs],

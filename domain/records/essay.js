@@ -7,6 +7,7 @@ export { essayGrade } from './essayGrade.js';
 
 /** Which of a grade's corrections the student accepted or dismissed. `choices` is keyed by a correction's `start`. */
 export const essayChoices = {
+  keyedFields: ['choices'],
   schema: object({
     sourceId: id().required(),
     choices: object()

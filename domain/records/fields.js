@@ -15,10 +15,10 @@ export function isInstant(value) {
   return dayOfMonth > 0 && (dayOfMonth <= 28 || new Date(value).getUTCDate() === dayOfMonth);
 }
 
-const checked = (name, message, holds, params) =>
+const checked = (name, message, isValid, params) =>
   string()
     .typeError('${path} must be text')
-    .test({ name, message, params, test: (value) => value == null || holds(value) });
+    .test({ name, message, params, test: (value) => value == null || isValid(value) });
 
 export const id = () => checked('id', '${path} must be a UUID', isId);
 export const instant = () => checked('instant', '${path} must be an ISO 8601 time in UTC', isInstant);

@@ -14,7 +14,10 @@ import { followUp, session, subject } from './session.js';
  * Every type of record, `{type, id, updatedAt, deleted?, data}`. Each says:
  * - `schema`: the yup schema of its `data`, for forms and the server alike;
  * - `orderBy`: the field of `data` that its list is sorted by, ascending;
- * - `keptFields`: the fields whose text is kept when an edit loses to another device's.
+ * - `keptFields`: the fields that a student types, whose text is kept if it loses to someone who had not seen it;
+ * - `underPin`: whether those kept texts are shown only behind the journal's PIN;
+ * - `together`: lists of fields that only make sense together, and so are merged as one;
+ * - `keyedFields`: the fields that hold an object whose keys are merged one by one.
  *
  * A record with `data.sourceId` was made from that record, and is deleted with it.
  */

@@ -11,6 +11,8 @@ const CLOCK = /^([01]\d|2[0-3]):[0-5]\d$/;
 export const mood = {
   orderBy: 'createdAt',
   keptFields: ['text'],
+  together: [['date', 'clock']],
+  underPin: true,
   schema: object({
     createdAt: instant().required(),
     // The date and `HH:mm` on the writer's own clock, so that they read the same in any time zone.
@@ -26,4 +28,4 @@ export const mood = {
   }).test('textOrMood', 'an entry needs text or a mood', (entry) => Boolean(entry?.mood || entry?.text?.trim?.())),
 };
 
-export const companion = { schema: object({ name: requiredText(COMPANION_NAME_LIMIT) }) };
+export const companion = { keptFields: ['name'], schema: object({ name: requiredText(COMPANION_NAME_LIMIT) }) };

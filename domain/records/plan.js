@@ -5,6 +5,7 @@ export const PLAN_TITLE_LIMIT = 100;
 
 export const plan = {
   orderBy: 'endDate',
+  keptFields: ['title'],
   schema: object({
     title: requiredText(PLAN_TITLE_LIMIT),
     subjectId: id().required(),

@@ -7,6 +7,7 @@ export const REVIEW_LIMIT = 2000;
 export const review = {
   orderBy: 'date',
   keptFields: ['wentWell', 'improve'],
+  underPin: true,
   schema: object({
     date: day().required(),
     wentWell: text(REVIEW_LIMIT),

@@ -13,8 +13,8 @@ const RESERVED_KEYS = ['__proto__', 'prototype'];
 
 const quickCheckOf = memoize((type) => quickCheck(RECORD_TYPES[type].schema));
 
-function check(holds, path, message, type = 'record') {
-  if (!holds) throw new ValidationError(message, undefined, path, type);
+function check(isValid, path, message, type = 'record') {
+  if (!isValid) throw new ValidationError(message, undefined, path, type);
 }
 
 /** Unknown fields are kept, so they too must be safe to copy, to turn into JSON and to send. */
@@ -44,6 +44,16 @@ export function validateRecord(record) {
   } catch (error) {
     // yup runs a test of the whole object before it checks the fields, so that test can meet anything in them.
     check(!(error instanceof TypeError), 'data', 'data has a field of the wrong type');
+    throw error;
+  }
+}
+
+export function isValidRecord(record) {
+  try {
+    validateRecord(record);
+    return true;
+  } catch (error) {
+    if (error instanceof ValidationError) return false;
     throw error;
   }
 }

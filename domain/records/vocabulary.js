@@ -7,11 +7,17 @@ export const MIN_EASE = 1.3;
 export const MAX_INTERVAL_DAYS = 36500;
 
 export const deck = {
+  keptFields: ['name'],
   schema: object({ name: requiredText(DECK_LIMITS.name), language: requiredText(DECK_LIMITS.language) }),
 };
 
 export const card = {
   orderBy: 'dueAt',
+  keptFields: ['term', 'reading', 'meaning', 'examples', 'collocations'],
+  together: [
+    ['ease', 'intervalDays', 'dueAt'],
+    ['deckId', 'sourceId'],
+  ],
   schema: object({
     deckId: id().required(),
     /** The deck again, so that a card edited offline does not outlive a deck deleted elsewhere. */

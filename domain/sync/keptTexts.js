@@ -1,43 +1,49 @@
+import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import { derivedId } from '../ids.js';
 import { RECORD_TYPES } from '../records/index.js';
+import { marksOf, stampOf } from './history.js';
+import { isSame, partOf } from './parts.js';
+import { latest } from './stamps.js';
 
-const keptFieldsOf = (record) => (record && !record.deleted ? RECORD_TYPES[record.type]?.keptFields : undefined);
-
-/** Names the version of a record's text. Undefined for a record with no text to keep. */
-function textVersion(record) {
-  const fields = keptFieldsOf(record);
-  return fields && derivedId(...fields.map((field) => record.data[field] ?? ''));
-}
-
-/**
- * The version of the text that an edit started from: the one `opened`, if the edit replaces text that came since.
- * `opened` is null for a form that was opened before the record existed, as a day's review can be.
- */
-export function baseOf(edit, stored, opened = stored) {
-  const replacesUnseen = (name) => ![opened?.data[name], edit.data[name]].includes(stored.data[name]);
-  return textVersion(keptFieldsOf(stored)?.some(replacesUnseen) ? opened : stored);
-}
-
-/** Whether a change and the stored version are texts from two devices. It needs no `data`. */
-export const mayCollide = (change, stored) =>
-  Boolean(change.device && change.device !== stored.device && keptFieldsOf(change) && keptFieldsOf(stored));
-
-/**
- * The record that keeps the losing text when a change meets another device's version. There is none if the winner's
- * author had seen that text, or if a losing change had left the text alone.
- */
-export function keptTextOf(change, stored, changeWins) {
-  const [winner, loser] = changeWins ? [change, stored] : [stored, change];
-  const version = textVersion(loser);
-  if (version === winner.base || version === change.base) return undefined;
-  const lost = keptFieldsOf(loser).filter((name) => loser.data[name]?.trim() && loser.data[name] !== winner.data[name]);
-  if (!lost.length) return undefined;
+/** The record that keeps these fields of a version. */
+export function keptTextOf(version, fields) {
+  const { type, id, updatedAt, data } = version;
+  const { schema, keptFields } = RECORD_TYPES[type];
   return {
     type: 'keptText',
     // A change that is sent twice must not be offered back twice.
-    id: derivedId('keptText', loser.id, loser.updatedAt, version),
-    updatedAt: winner.updatedAt,
-    data: { sourceId: loser.id, createdAt: loser.updatedAt, fields: pick(loser.data, lost) },
+    id: derivedId('keptText', id, ...marksOf(version, fields)),
+    updatedAt,
+    data: {
+      sourceId: id,
+      sourceType: type,
+      createdAt: latest(...fields.map((field) => stampOf(version, partOf(type, field)))),
+      fields: pick(data, fields),
+      rest: omit(pick(data, Object.keys(schema.fields)), keptFields),
+    },
   };
 }
+
+/** A kept text has nothing to offer once its record holds the same text. */
+export const isOnOffer = ({ data }, source) =>
+  !source || Object.entries(data.fields).some(([field, text]) => !isSame(text, source.data[field]));
+
+/** When the type of its source is not known, a kept text may be from the journal. */
+export function isUnderPin({ data }, source) {
+  const type = RECORD_TYPES[source?.type ?? data.sourceType];
+  return !type || Boolean(type.underPin);
+}
+
+/** The save that puts a kept text into its record. It has not seen the text that is there, which is kept in turn. */
+export function swapEdit({ data }, source) {
+  const opened = { ...source, data: omit(source.data, Object.keys(data.fields)) };
+  return { type: source.type, id: source.id, data: data.fields, opened };
+}
+
+/** The save that makes a deleted record again from its kept text. It is invalid if a required text was not kept. */
+export const revivalEdit = ({ data }) => ({
+  type: data.sourceType,
+  id: data.sourceId,
+  data: { ...data.rest, ...data.fields },
+});

@@ -7,7 +7,11 @@ export const LIMITS = {
   pushBytes: 8 * KB * KB,
   pushValues: 500_000,
   liveRecords: 500_000,
+  accountBytes: 512 * KB * KB,
 };
+
+/** What each record or tombstone counts toward `accountBytes` beside its contents: about what its keys take. */
+export const ROW_BYTES = 200;
 
 const encoder = new TextEncoder();
 

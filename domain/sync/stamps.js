@@ -2,6 +2,11 @@ import { toInstant } from '../dates.js';
 
 const TOLERANCE_MS = 60_000;
 
+/** Either stamp may be undefined, which is earlier than any. */
+export const isLater = (a, b) => a !== b && a !== undefined && (b === undefined || Date.parse(a) > Date.parse(b));
+
+export const latest = (...stamps) => stamps.reduce((a, b) => (isLater(b, a) ? b : a));
+
 export const justAfter = (stamp) => toInstant(Date.parse(stamp) + 1);
 
 /**

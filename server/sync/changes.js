@@ -1,6 +1,7 @@
 import { ValidationError } from 'yup';
 import { isId } from '#domain/records/fields.js';
 import { validateRecord } from '#domain/records/validate.js';
+import { cappedHistory, isHistory } from '#domain/sync/history.js';
 import { LIMITS } from '#domain/sync/limits.js';
 import { clampStamp } from '#domain/sync/stamps.js';
 import { ApiError } from '../errors.js';
@@ -18,6 +19,7 @@ function faultOf(change) {
     // yup's own message for a wrong type goes on to print the whole value.
     return error.message.split(', but the final value')[0];
   }
+  if (change.history != null && !isHistory(change.history)) return 'history must be as the app writes it';
   const misnamed = ['device', 'base'].find((name) => change[name] != null && !isId(change[name]));
   return misnamed && `${misnamed} must be a UUID`;
 }
@@ -36,7 +38,8 @@ export function readChanges(changes, now) {
     }
     const updatedAt = clampStamp(change.updatedAt, now);
     read.clamped ||= updatedAt !== change.updatedAt;
-    read.versions.push(toVersion({ ...change, updatedAt }));
+    const history = change.history ? cappedHistory(change.history, updatedAt) : undefined;
+    read.versions.push({ ...toVersion({ ...change, updatedAt, history }), base: change.base });
   }
   return read;
 }

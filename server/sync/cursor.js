@@ -1,4 +1,5 @@
 import { ApiError } from '../errors.js';
+import { isKnownCommit } from './commits.js';
 
 // A cursor is `position.seq.mark`: how far a device has pulled, and the last commit that it has heard of. The mark is
 // random, because a database restored from a backup counts through the same numbers again.
@@ -18,18 +19,7 @@ export function parseCursor(text) {
   return { position: Number(position), seq: Number(seq), mark };
 }
 
-async function isKnown(db, userId, { seq, mark }, head) {
-  if (seq === 0 || (seq === head.seq && mark === head.mark)) return true;
-  const commit = await db
-    .selectFrom('sync_commits')
-    .select('mark')
-    .where('user_id', '=', userId)
-    .where('seq', '=', seq)
-    .executeTakeFirst();
-  return commit?.mark === mark;
-}
-
 /** Where a device stands. With `reset`, this database never had the commit that it names, and it must start over. */
 export async function locate(db, userId, cursor, head) {
-  return (await isKnown(db, userId, cursor, head)) ? { position: cursor.position } : { position: 0, reset: true };
+  return (await isKnownCommit(db, userId, cursor, head)) ? { position: cursor.position } : { position: 0, reset: true };
 }

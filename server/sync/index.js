@@ -2,7 +2,7 @@ import { toInstant } from '#domain/dates.js';
 import { validateRecord } from '#domain/records/validate.js';
 import { justAfter } from '#domain/sync/stamps.js';
 import { openLedger } from './ledger.js';
-import { accountFull } from './refusals.js';
+import { deleteOrphans } from './orphans.js';
 import { readRecord, toVersion } from './rows.js';
 
 export { readRecord };
@@ -17,12 +17,14 @@ export async function writeRecord(trx, userId, { type, id, data }, now) {
   validateRecord(record);
   const version = toVersion(record);
   const ledger = await openLedger(trx, userId);
-  await ledger.load([id]);
-  if (!ledger.get(id)) {
-    if (!ledger.hasRoomFor(version)) throw accountFull();
+  await ledger.forEach([version], (_version, stored) => {
+    if (stored) return;
+    const refusal = ledger.refusalOf(version);
+    if (refusal) throw refusal;
     ledger.put(version);
-    await ledger.commit();
-  }
+  });
+  await deleteOrphans(trx, userId, ledger);
+  await ledger.commit();
   return readRecord(trx, userId, id);
 }
 
@@ -37,7 +39,6 @@ export async function amendRecord(trx, userId, id, fields) {
     data: JSON.parse(JSON.stringify({ ...data, ...fields })),
   };
   validateRecord(record);
-  await ledger.load([id]);
-  ledger.put(toVersion(record));
+  await ledger.forEach([toVersion(record)], ledger.put);
   await ledger.commit();
 }

@@ -1,54 +1,73 @@
-import { keptTextOf, mayCollide } from '#domain/sync/keptTexts.js';
+import { keptTextOf } from '#domain/sync/keptTexts.js';
+import { addsTo, mergeVersions } from '#domain/sync/merge.js';
 import { compareVersions } from '#domain/sync/stamps.js';
 import { readChanges } from './changes.js';
 import { locate, toCursor } from './cursor.js';
 import { openLedger } from './ledger.js';
-import { accountFull } from './refusals.js';
+import { deleteOrphans } from './orphans.js';
 import { toVersion } from './rows.js';
+import { bringsText, withHistory } from './wholeRecords.js';
 
-async function keepLosingText(ledger, change, stored, changeWins) {
-  const kept = mayCollide(change, stored) && keptTextOf(change, await ledger.withData(stored), changeWins);
-  if (!kept) return false;
-  await ledger.load([kept.id]);
-  if (!ledger.get(kept.id)) ledger.put(toVersion(kept));
-  return true;
+/** The `version` to store, the `kept` texts, and whether they are `news` to the sender. */
+function combine(change, stored) {
+  if (!stored) return { version: change, kept: [] };
+  const sent = withHistory(change, stored);
+  const { merged, lost } = mergeVersions(sent, stored);
+  const kept = [
+    [sent, bringsText(change, stored) ? lost[0] : []],
+    [stored, lost[1]],
+  ].flatMap(([loser, fields]) => (fields.length ? toVersion(keptTextOf(loser, fields)) : []));
+
+  const version = toVersion(merged);
+  // The sender may have passed over the stored version while its own edit was waiting.
+  const news = addsTo(version, sent);
+  // `device` names who is known to have seen all of the version.
+  version.device = news ? (addsTo(version, stored) ? null : stored.device) : change.device;
+  return { version, kept, news: news || kept.length > 0 };
 }
 
 /** Merges one change. Gives a `reason` to reject it, or `news` when the sender now has something to pull. */
-async function merge(ledger, change) {
-  const stored = ledger.get(change.id);
+async function merge(ledger, change, stored) {
   if (stored && stored.type !== change.type) return { reason: 'id belongs to a record of another type' };
-  const order = stored ? compareVersions(change, stored) : 1;
-  if (order === 0) return {};
-  if (order > 0 && !ledger.hasRoomFor(change)) return { reason: accountFull().message, full: true };
+  if (stored && compareVersions(change, stored) === 0) return {};
+  const { version, kept, news } = combine(change, stored);
+  const refusal = ledger.refusalOf(version, kept);
+  if (refusal) return { reason: refusal.message, refusal };
 
-  const kept = stored && (await keepLosingText(ledger, change, stored, order > 0));
-  if (order > 0) ledger.put(change);
-  // The sender may have passed over the winner while its own edit was waiting.
-  else await ledger.repeat(change.id);
-  return { news: kept || order < 0 };
+  // Kept texts go first, so that a device which has the merged version has them too, should the server lose both.
+  for (const text of kept) if (!(await ledger.has(text.id))) ledger.put(text);
+  ledger.put(version);
+  return { news };
 }
 
-/** Stores a device's changes in one transaction. `full` says that some were new records past the account's limit. */
+/** Stores a device's changes in one transaction. `refusal` is the account's limit, if some were refused by it. */
 export async function push(db, userId, { changes, cursor, now }) {
   const { versions, rejected, clamped } = readChanges(changes, now);
   return db.transaction().execute(async (trx) => {
     const ledger = await openLedger(trx, userId);
     const { position, reset } = await locate(trx, userId, cursor, ledger.opened);
-    await ledger.load(versions.map(({ id }) => id));
 
     let news = clamped || position < ledger.opened.seq;
-    let full = false;
-    for (const version of versions) {
-      const outcome = await merge(ledger, version);
-      if (outcome.reason) rejected.push({ id: version.id, reason: outcome.reason });
+    let refusal;
+    const written = new Set();
+    await ledger.forEach(versions, async (change, stored) => {
+      const outcome = await merge(ledger, change, stored);
+      if (outcome.reason) rejected.push({ id: change.id, reason: outcome.reason });
+      if (bringsText(change, stored)) written.add(change.id);
       news ||= outcome.news;
-      full ||= outcome.full;
-    }
-    const { head, orphanIds } = await ledger.commit();
+      refusal ??= outcome.refusal;
+    });
+
+    const saysWhatItSaw = versions.some(({ history }) => history);
+    const orphans = await deleteOrphans(trx, userId, ledger, {
+      keepsTextOf: (id) => saysWhatItSaw || written.has(id),
+      dropsKeptTexts:
+        versions.every(({ history, device }) => !history && !device) && versions.some(({ deleted }) => deleted),
+    });
+    const head = await ledger.commit();
 
     // A device that had everything, and whose changes were stored as sent, need not pull them back.
-    const more = Boolean(news || reset || orphanIds.length);
-    return { rejected, cursor: toCursor(more ? position : head.seq, head), more, reset, full };
+    const more = Boolean(news || reset || orphans);
+    return { rejected, cursor: toCursor(more ? position : head.seq, head), more, reset, refusal };
   });
 }

@@ -14,3 +14,6 @@ export const recordTooLarge = (id) =>
 
 export const accountFull = () =>
   new ApiError(413, 'account_full', `An account holds at most ${count(LIMITS.liveRecords)} records.`);
+
+export const accountTooLarge = () =>
+  new ApiError(413, 'account_full', `An account holds at most ${LIMITS.accountBytes / 2 ** 20} MB.`);

@@ -1,23 +1,29 @@
 import { hash } from 'node:crypto';
 
-// A "version" is a record with its `device`, `base` and `digest`. One read for comparing has no `data`.
+// On the server a version also has its data as `json`, the `digest` that breaks a tie, and its size in `bytes`.
 
 export const recordsOf = (db, userId) => db.selectFrom('records').where('user_id', '=', userId);
 
-export const VERSION_COLUMNS = ['id', 'type', 'updated_at', 'deleted', 'device', 'base', 'digest'];
+/** A tombstone keeps no data of what it replaces. */
+export function toVersion({ type, id, updatedAt, deleted, data, device, history }) {
+  const content = deleted ? { deleted: true, data: {} } : { deleted: false, data };
+  const json = JSON.stringify(content.data);
+  const historyJson = history ? JSON.stringify(history) : null;
+  const digest = hash('sha256', json, 'base64url').slice(0, 22);
+  const bytes = Buffer.byteLength(json) + (historyJson?.length ?? 0);
+  return { type, id, updatedAt, device, history, ...content, json, historyJson, digest, bytes };
+}
 
-export const versionFromRow = ({ updated_at, deleted, ...rest }) => ({
+export const RECORD_COLUMNS = ['type', 'id', 'updated_at', 'deleted', 'data'];
+export const VERSION_COLUMNS = [...RECORD_COLUMNS, 'device', 'history', 'digest', 'bytes'];
+
+export const versionFromRow = ({ updated_at, deleted, data, history, ...rest }) => ({
   ...rest,
   updatedAt: updated_at,
   deleted: Boolean(deleted),
+  data: JSON.parse(data),
+  history: history ? JSON.parse(history) : undefined,
 });
-
-/** A tombstone keeps nothing of what it replaces. */
-export function toVersion({ type, id, updatedAt, deleted, data, device, base }) {
-  const content = deleted ? { deleted: true, data: {} } : { deleted: false, data, base };
-  const json = JSON.stringify(content.data);
-  return { type, id, updatedAt, device, ...content, json, digest: hash('sha256', json, 'base64url').slice(0, 22) };
-}
 
 export const rowFromVersion = (version, userId, seq) => ({
   user_id: userId,
@@ -28,17 +34,17 @@ export const rowFromVersion = (version, userId, seq) => ({
   deleted: Number(version.deleted),
   source_id: version.data.sourceId ?? null,
   device: version.device ?? null,
-  base: version.base ?? null,
+  history: version.historyJson,
   digest: version.digest,
-  bytes: Buffer.byteLength(version.json),
+  bytes: version.bytes,
   data: version.json,
 });
 
-export const RECORD_COLUMNS = ['type', 'id', 'updated_at', 'deleted', 'data'];
-
 /** A row as the API's JSON, without parsing its data. The type, id and stamp were checked, and need no escapes. */
-export const recordJson = (row) =>
-  `{"type":"${row.type}","id":"${row.id}","updatedAt":"${row.updated_at}",${row.deleted ? '"deleted":true,' : ''}"data":${row.data}}`;
+export function recordJson({ type, id, updated_at, deleted, data, history }) {
+  const optional = `${deleted ? '"deleted":true,' : ''}${history ? `"history":${history},` : ''}`;
+  return `{"type":"${type}","id":"${id}","updatedAt":"${updated_at}",${optional}"data":${data}}`;
+}
 
 /** One record or tombstone, or undefined. */
 export async function readRecord(db, userId, id) {

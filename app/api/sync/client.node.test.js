@@ -21,7 +21,7 @@ test('a session saved offline survives a restart and reaches a second device', a
   assert.equal(one.store.table.waiting.size, 0);
 });
 
-test('D2: an offline edit at 10:00 does not revive a record deleted at 10:05', async () => {
+test('an offline edit at 10:00 does not revive a record deleted at 10:05', async () => {
   const { account, one, two } = await twoDevices();
   const record = await one.store.save(entry());
   await syncInTurn(one, two);
@@ -32,11 +32,11 @@ test('D2: an offline edit at 10:00 does not revive a record deleted at 10:05', a
   await two.sync();
   account.wait(60);
   await syncInTurn(one, two);
-  assert.deepEqual([one.store.all(), two.store.all()], [[], []]);
+  assert.deepEqual([one.store.list('mood'), two.store.list('mood')], [[], []]);
   assert.ok(one.store.knows(record.id));
 });
 
-test('D3: a device that thinks it is 2050 loses to an edit made a minute later', async () => {
+test('a device that thinks it is 2050 loses to an edit made a minute later', async () => {
   const { account, one, two } = await twoDevices({ skew: () => Date.parse('2050-01-01') - NOON });
   const record = await one.store.save(session());
   await syncInTurn(one, two);

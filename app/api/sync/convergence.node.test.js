@@ -1,19 +1,35 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import times from 'lodash/times.js';
 import { derivedId } from '#domain/ids.js';
-import { entry, LineDropped, MINUTE, newAccount, step, syncInTurn } from './testing/world.js';
+import { isOnOffer, swapEdit } from '#domain/sync/keptTexts.js';
+import { card, deck, entry, LineDropped, MINUTE, newAccount, session, step, syncInTurn } from './testing/world.js';
 
-const ENTRY_IDS = times(3, (index) => derivedId('entry', index));
+const DECK = deck({}, { id: derivedId('deck') });
+
+/** The records that the devices fight over, with their fields of text, and one that is a number. */
+const SLOTS = [
+  { record: entry({ text: '' }), texts: ['text'], number: 'mood' },
+  { record: session({ content: '' }), texts: ['content', 'notes'], number: 'depth' },
+  { record: card(DECK), texts: ['meaning', 'reading'], number: 'intervalDays' },
+  { record: DECK, texts: ['name'], number: 'extra' },
+].map((slot, index) => ({
+  ...slot,
+  record: { ...slot.record, id: slot.record === DECK ? DECK.id : derivedId(index) },
+}));
+
 const YEAR = 525_600 * MINUTE;
 
 const who = fc.nat(3);
-const which = fc.constantFrom(...ENTRY_IDS);
+const which = fc.nat(SLOTS.length - 1);
 const action = (name, fields, weight) => ({ weight, arbitrary: fc.record({ name: fc.constant(name), ...fields }) });
 const actions = fc.array(
   fc.oneof(
-    action('edit', { who, which }, 8),
+    action('type', { who, which, field: fc.nat(1) }, 8),
+    action('setNumber', { who, which, number: fc.integer({ min: 1, max: 5 }) }, 3),
+    action('openForm', { who, which }, 2),
+    action('saveForm', { who, field: fc.nat(1) }, 2),
+    action('useKeptText', { who }, 1),
     action('derive', { who, which }, 2),
     action('remove', { who, which }, 2),
     action('undo', { who }, 1),
@@ -43,18 +59,56 @@ async function openWorld() {
     const reply = await send();
     if (name === 'push') {
       assert.deepEqual(reply.rejected, []);
-      acknowledged.push(...changes);
+      // With no room to store its stamps, a device may send an edit again with others.
+      if (devices.every(({ disk }) => disk.writesLeft === Infinity)) acknowledged.push(...changes);
     }
     return reply;
   }
   devices.forEach((device) => (device.around = reliable));
-  return { account, skews, devices, reliable, acknowledged, undos: [], written: 0 };
+  return { account, skews, devices, reliable, acknowledged, undos: [], forms: [], written: [], replaced: new Set() };
+}
+
+const textsIn = (data) => Object.values(data.fields ?? data).filter((value) => /^Text \d+$/.test(value));
+
+/** Saves new text over what the student has in front of them: the stored record, or a form that was `opened` earlier. */
+function type(world, store, { record, texts }, field, opened) {
+  const name = texts[field % texts.length];
+  const shown = opened ?? store.get(record.id) ?? record;
+  const text = `Text ${world.written.length}`;
+  world.written.push(text);
+  world.replaced.add(shown.data[name]);
+  return store.save({ ...record, data: { ...shown.data, [name]: text }, opened });
 }
 
 const ACTIONS = {
-  edit: (world, { store }, { which: id }) => store.save(entry({ text: `Text ${world.written++}` }, { id })),
-  derive: (_world, { store }, { which: sourceId }) => store.get(sourceId) && store.save(step({ sourceId })),
-  remove: async (world, { store }, action) => (world.undos[action.who] = await store.remove(action.which)),
+  type: (world, { store }, { which, field }) => type(world, store, SLOTS[which], field),
+  setNumber(_world, { store }, { which, number }) {
+    const { record, number: name } = SLOTS[which];
+    return store.get(record.id) && store.save({ ...record, data: { [name]: number } });
+  },
+  openForm(world, { store }, action) {
+    world.forms[action.who] = { slot: SLOTS[action.which], opened: store.get(SLOTS[action.which].record.id) };
+  },
+  saveForm(world, { store }, action) {
+    const { slot, opened } = world.forms[action.who] ?? {};
+    return opened && type(world, store, slot, action.field, opened);
+  },
+  async useKeptText(_world, { store }) {
+    const [kept] = store.list('keptText');
+    const source = store.get(kept?.data.sourceId);
+    if (!source || !isOnOffer(kept, source)) return;
+    await store.save(swapEdit(kept, source));
+    await store.remove(kept.id);
+  },
+  derive(_world, { store }, { which }) {
+    const sourceId = SLOTS[which].record.id;
+    return store.get(sourceId) && store.save(step({ sourceId }));
+  },
+  async remove(world, { store }, action) {
+    const before = store.all();
+    world.undos[action.who] = await store.remove(SLOTS[action.which].record.id);
+    for (const { id, data } of before) if (!store.get(id)) textsIn(data).forEach((text) => world.replaced.add(text));
+  },
   undo: (world, _device, action) => world.undos[action.who]?.(),
   sync: (_world, device) => device.sync(),
   syncAllAtOnce: (world) => Promise.all(world.devices.map((device) => device.sync())),
@@ -85,54 +139,63 @@ const ACTIONS = {
   },
 };
 
-function checkNothingLost(world, final) {
+function checkWrites(world, final) {
   const byId = new Map(final.map((record) => [record.id, record]));
   for (const change of world.acknowledged) {
     const now = byId.get(change.id);
     assert.ok(now && now.updatedAt >= change.updatedAt, `${change.id} went back before an acknowledged write`);
     assert.ok(Date.parse(now.updatedAt) <= world.account.now() + MINUTE, 'a stamp is in the future');
   }
-  for (const { data } of final) assert.ok(!byId.get(data.sourceId)?.deleted, 'a record outlived its source');
+  for (const { type, data } of final) {
+    assert.ok(type === 'keptText' || !byId.get(data.sourceId)?.deleted, 'a record outlived its source');
+  }
 }
 
-async function run(plan, check, watch = () => {}) {
+function checkTexts(world, final) {
+  const left = new Set(final.flatMap(({ data }) => textsIn(data)));
+  const gone = world.written.filter((text) => !left.has(text) && !world.replaced.has(text));
+  assert.deepEqual(gone, [], 'text is gone that nobody had seen and replaced or deleted');
+}
+
+/** Carries out a plan, syncs until all agree, and gives the world and what the server then holds. */
+async function run(plan) {
   const world = await openWorld();
   for (const action of plan) {
-    await watch(world, action);
-    await ACTIONS[action.name](world, world.devices[action.who], action);
+    const device = world.devices[action.who];
+    // A tab has caught up with the other before the student acts on what it shows.
+    await device?.store.table.commit(() => undefined);
+    await ACTIONS[action.name](world, device, action);
   }
   await syncInTurn(...world.devices, ...world.devices);
   const final = await world.account.onServer();
   for (const device of world.devices) assert.deepEqual((await device.restart()).contents(), final);
-  check(world, final);
+  return { world, final };
 }
 
 const SETTINGS = { seed: Number(process.env.SEED ?? 20260302), numRuns: Number(process.env.RUNS ?? 30) };
 
-test('three devices converge and lose no acknowledged write, whatever fails', () =>
-  fc.assert(
-    fc.asyncProperty(actions, (plan) => run(plan, checkNothingLost)),
-    SETTINGS,
-  ));
+test('whatever fails, three devices agree, and every text is shown, kept, or removed by someone who had seen it', () => {
+  const property = fc.asyncProperty(actions, async (plan) => {
+    const { world, final } = await run(plan);
+    checkWrites(world, final);
+    checkTexts(world, final);
+  });
+  return fc.assert(property, SETTINGS);
+});
 
-test('with no delete or restore, every text is in the end shown, kept, or replaced by someone who had seen it', () => {
-  const withoutLosses = actions.map((plan) => plan.filter(({ name }) => !['remove', 'restore'].includes(name)));
-  const property = fc.asyncProperty(withoutLosses, (plan) => {
-    const replaced = new Set();
-    return run(
-      plan,
-      (world, final) => {
-        const left = new Set(final.map(({ data }) => data.fields?.text ?? data.text));
-        const lost = times(world.written, (index) => `Text ${index}`).filter(
-          (text) => !left.has(text) && !replaced.has(text),
-        );
-        assert.deepEqual(lost, []);
-      },
-      async (world, action) => {
-        if (action.name !== 'edit') return;
-        const { table, get } = world.devices[action.who].store;
-        await table.commit(() => void replaced.add(get(action.which)?.data.text));
-      },
+test('a student who works on one device is never offered a kept text, whatever the others send again', () => {
+  const isTyping = ({ name }) => ['type', 'setNumber', 'remove', 'undo'].includes(name);
+  const onOneDevice = actions.map((plan) =>
+    plan
+      .filter(({ name }) => !['saveForm', 'syncAndFillDisk'].includes(name))
+      // The card is left out, as one that is saved into a deleted deck is rightly kept.
+      .map((action) => (isTyping(action) ? { ...action, who: 0, which: action.which % 2 } : action)),
+  );
+  const property = fc.asyncProperty(onOneDevice, async (plan) => {
+    const { final } = await run(plan);
+    assert.deepEqual(
+      final.filter(({ type }) => type === 'keptText'),
+      [],
     );
   });
   return fc.assert(property, SETTINGS);

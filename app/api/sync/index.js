@@ -1,6 +1,8 @@
+import { isAxiosError } from 'axios';
 import { AppState } from 'react-native';
 import { onReconnect } from '../../device/network';
-import { newId } from '../../device/newId';
+import { logError } from '../../stores/errorLog';
+import { StorageError } from '../../stores/records/table';
 import { errorCode, http } from '../http';
 import { createSyncClient } from './client';
 import { syncRequests } from './requests';
@@ -9,24 +11,34 @@ import { updateSyncStatus } from './status';
 
 export { syncStatus, useSyncStatus } from './status';
 
+const failureOf = (error) => (error instanceof StorageError ? 'storage_full' : errorCode(error));
+
 /** Keeps an account's table in sync: now, on each edit, on reconnecting and on return to the app. */
 export function startSync(table, accountKey) {
   const cancel = new AbortController();
   const requests = syncRequests(http, { accountKey, signal: cancel.signal });
-  const sync = createSyncClient({ table, requests, now: () => Date.now(), newId });
+  const sync = createSyncClient({ table, requests, now: () => Date.now() });
 
-  const counts = () => ({
-    waiting: table.waiting.size,
-    rejected: table.rejected.size,
-    hasPulled: Boolean(table.state().cursor),
-  });
+  function counts() {
+    const { cursor, progress, damageUntold } = table.state();
+    const hasPulled = Boolean(cursor) && progress === undefined;
+    return {
+      waiting: table.waiting.size,
+      rejected: table.rejected.size,
+      hasPulled,
+      incomplete: !hasPulled,
+      progress: progress ?? null,
+      damaged: Boolean(damageUntold),
+    };
+  }
   function onChange() {
     updateSyncStatus(counts());
     if (table.waiting.size) schedule.soon();
   }
 
   const schedule = scheduleSync(sync, ({ running, error }) => {
-    updateSyncStatus({ ...counts(), running, ...(!running && { failure: error ? errorCode(error) : null }) });
+    updateSyncStatus({ ...counts(), running, ...(!running && { failure: error ? failureOf(error) : null }) });
+    if (error && !isAxiosError(error)) logError(error, 'sync');
     // An edit can land in the instant between a run's last look at the queue and its end.
     if (!running && !error) onChange();
   });
@@ -34,6 +46,7 @@ export function startSync(table, accountKey) {
   const stopOnReconnect = onReconnect(schedule.now);
   const onReturn = AppState.addEventListener('change', (state) => state === 'active' && schedule.now());
   schedule.now();
+  table.ready().then(() => cancel.signal.aborted || updateSyncStatus(counts()));
 
   return {
     now: schedule.now,

@@ -1,21 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { change, entry, LineDropped, losePushReplies, newAccount, session, syncInTurn } from './testing/world.js';
-
-const keptOn = (device) => device.store.list('keptText').map(({ data }) => data.fields);
-
-/** Two devices share a record, and then each edits it offline, the second a minute later. */
-async function editedOnBoth(record, first, second) {
-  const account = await newAccount();
-  const [one, two] = [await account.device(), await account.device()];
-  await one.store.save(record);
-  await syncInTurn(one, two);
-  account.wait(1);
-  await change(one, record, first);
-  account.wait(1);
-  await change(two, record, second);
-  return { account, one, two };
-}
+import {
+  change,
+  editedOnBoth,
+  entry,
+  keptOn,
+  LineDropped,
+  losePushReplies,
+  newAccount,
+  session,
+  syncInTurn,
+} from './testing/world.js';
 
 for (const order of [
   ['one', 'two'],
@@ -38,10 +33,13 @@ for (const order of [
   });
 }
 
-test('notes are kept when a later edit of the depth alone would undo them', async () => {
+test('a later edit of the depth alone leaves the notes', async () => {
   const { one, two } = await editedOnBoth(session(), { notes: 'Ask about 7' }, { depth: 1 });
   await syncInTurn(one, two);
-  assert.deepEqual(keptOn(two), [{ notes: 'Ask about 7' }]);
+  assert.deepEqual(
+    [two.store.list('session')[0].data, keptOn(two)],
+    [session({ notes: 'Ask about 7', depth: 1 }).data, []],
+  );
 });
 
 test('edits that follow each other keep nothing', async () => {
@@ -80,18 +78,19 @@ test('a form that leaves alone the text that arrived meanwhile keeps nothing', a
   assert.deepEqual([one.store.get(opened.id).data.notes, keptOn(one)], ['From the tablet', []]);
 });
 
-test('one record made on two devices, as a day’s review is, keeps the losing text', async () => {
+test('one record made on two devices, as a day’s review is, has what each wrote, and keeps the losing text', async () => {
   const account = await newAccount();
   const [one, two] = [await account.device(), await account.device()];
   const review = { type: 'review', id: entry().id };
-  await change(one, review, { date: '2026-03-02', wentWell: 'Algebra' });
+  await change(one, review, { date: '2026-03-02', wentWell: 'Algebra', improve: 'Focus' });
   account.wait(1);
-  await change(two, review, { date: '2026-03-02', improve: 'Sleep' });
+  await change(two, review, { date: '2026-03-02', wentWell: '', improve: 'Sleep' });
   await syncInTurn(one, two);
-  assert.deepEqual(keptOn(two), [{ wentWell: 'Algebra' }]);
+  assert.deepEqual(two.store.get(review.id).data, { date: '2026-03-02', wentWell: 'Algebra', improve: 'Sleep' });
+  assert.deepEqual(keptOn(two), [{ improve: 'Focus' }]);
 });
 
-test('a kept text is offered once however often its change is sent, and goes with its record', async () => {
+test('a kept text is offered once however often its change is sent, and goes when a device that has it deletes its record', async () => {
   const record = entry();
   const { one, two } = await editedOnBoth(record, { text: 'Lost' }, { text: 'Won' });
   await two.sync();
@@ -100,6 +99,7 @@ test('a kept text is offered once however often its change is sent, and goes wit
   one.around = (_name, send) => send();
   await one.sync();
   assert.equal(keptOn(one).length, 1);
+  await two.sync();
   await two.store.remove(record.id);
   await syncInTurn(two, one);
   assert.deepEqual(one.store.all(), []);

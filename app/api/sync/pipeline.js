@@ -1,5 +1,5 @@
 // Lets a request leave, and the screen draw, before the thread is busy again.
-const breathe = () => new Promise((resolve) => setTimeout(resolve));
+const nextTask = () => new Promise((resolve) => setTimeout(resolve));
 
 /**
  * Runs a chain of requests, storing each answer while the next is on its way. `following(answer)` starts the next
@@ -11,7 +11,7 @@ export async function pipeline(first, following, store) {
     const current = answer;
     const request = following(current);
     if (!request) return (await store(current)) ? current : undefined;
-    const [next, stored] = await Promise.all([request, breathe().then(() => store(current))]);
+    const [next, stored] = await Promise.all([request, nextTask().then(() => store(current))]);
     answer = stored && next;
   }
   return undefined;

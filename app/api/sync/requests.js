@@ -11,7 +11,7 @@ function checked(reply, list) {
 /** The two calls of sync, over an axios instance. `options` go into each request. */
 export const syncRequests = (http, options) => ({
   async pull(since) {
-    const { data } = await http.get('/sync', { ...options, params: { since } });
+    const { data } = await http.get('/sync', { ...options, params: { since, history: 1 } });
     return checked(data, 'changes');
   },
 

@@ -2,7 +2,16 @@ import { createListeners } from '#domain/listeners.js';
 import isEqual from 'lodash/isEqual.js';
 import { useSyncExternalStore } from 'react';
 
-const CLOSED = { running: false, failure: null, waiting: 0, rejected: 0, hasPulled: false };
+const CLOSED = {
+  running: false,
+  failure: null,
+  waiting: 0,
+  rejected: 0,
+  hasPulled: false,
+  incomplete: false,
+  progress: null,
+  damaged: false,
+};
 const listeners = createListeners();
 let status = CLOSED;
 
@@ -14,8 +23,11 @@ export function updateSyncStatus(fields = CLOSED) {
 }
 
 /**
- * `running`; the last run's `failure`, as an error code; how many records are `waiting` or were `rejected`; and
- * `hasPulled`, which is false until this device has heard what the account holds.
+ * - `running`, and the last run's `failure`, as an error code;
+ * - how many records are `waiting` or were `rejected`;
+ * - `hasPulled`: this device has heard all that the account holds. It is `incomplete` while it syncs and has not;
+ * - `progress`: from 0 to 1 during a pull of many pages, and otherwise null;
+ * - `damaged`: part of the store could not be read, and the student has not yet dismissed the notice.
  */
 export const syncStatus = () => status;
 

@@ -1,1 +1,3 @@
-export default [{ path: '/help', title: 'help.title', search: 'help', load: () => require('./HelpScreen').HelpScreen }];
+export default [
+  { path: '/help', title: 'help.title', early: true, search: 'help', load: () => require('./HelpScreen').HelpScreen },
+];

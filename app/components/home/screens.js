@@ -1,5 +1,5 @@
 export default [
-  { path: '/', title: 'tabs.home', load: () => require('./HomeScreen').HomeScreen },
+  { path: '/', title: 'tabs.home', early: true, load: () => require('./HomeScreen').HomeScreen },
   {
     path: '/follow-ups',
     title: 'followUps.title',

@@ -2,7 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { updateSyncStatus } from '../../api/sync/status';
 import { newId } from '../../device/newId';
-import { records } from '../../stores/records';
+import { openRecords, records } from '../../stores/records';
+import { memoryStorage } from '../../stores/records/testing/memoryStorage';
 import { setUpDevice } from '../../testing';
 import { UiProvider } from '../../ui/UiProvider';
 import { KeptTexts, RejectedMark, SyncStatus } from './index';
@@ -63,7 +64,8 @@ test('a rejected record is marked, gives its reason, and can be sent again', asy
     updatedAt: createdAt,
     rejected: 'An account holds at most 500,000 records.',
   };
-  await records.receive([refused]);
+  const table = await openRecords(memoryStorage());
+  await table.commit(() => ({ rows: [{ record: refused, unsent: {} }] }));
   updateSyncStatus({ waiting: 0, failure: null, rejected: 1 });
   show(
     <>

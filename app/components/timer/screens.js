@@ -1,4 +1,10 @@
 export default [
-  { path: '/timer', title: 'timer.title', search: 'timer', load: () => require('./TimerScreen').TimerScreen },
+  {
+    path: '/timer',
+    title: 'timer.title',
+    early: true,
+    search: 'timer',
+    load: () => require('./TimerScreen').TimerScreen,
+  },
   { path: '/record', title: 'record.title', load: () => require('./QuickRecordScreen').QuickRecordScreen },
 ];

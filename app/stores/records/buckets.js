@@ -6,16 +6,27 @@ import attempt from 'lodash/attempt.js';
 
 const BUCKET_LENGTH = 48_000;
 const HEAD = 'head';
+// Quotes inside a string are escaped, so no text that a student typed can look like this.
+const ROW_START = /(?=\{"record":\{")/;
 
 const isHead = (head) => Array.isArray(head?.buckets) && Array.isArray(head.setAside) && head.next > 0 && head.state;
-const isBucket = (rows) => Array.isArray(rows) && rows.every((row) => row?.record?.id && row.record.data);
-const serialsOn = async (disk) => (await disk.keys()).filter((key) => key !== HEAD).map(Number);
+const isRow = (row) => Boolean(row?.record?.id && row.record.data);
+const serialsOn = async (disk) => (await disk.keys()).map(Number).filter(Number.isInteger);
 
-async function readHead(disk) {
+export async function readHead(disk) {
   const head = attempt(JSON.parse, (await disk.get([HEAD]))[0]);
   if (isHead(head)) return head;
   const buckets = (await serialsOn(disk)).sort((a, b) => a - b);
   return { buckets, setAside: [], next: (buckets.at(-1) ?? 0) + 1, state: buckets.length ? { damaged: true } : {} };
+}
+
+/** A bucket's rows. Of one that is not `whole`, it gives each row that can be read by itself. */
+function unpack(text) {
+  const rows = attempt(JSON.parse, text);
+  if (Array.isArray(rows) && rows.every(isRow)) return { rows, whole: true };
+  const pieces = typeof text === 'string' ? text.split(ROW_START) : [];
+  const read = pieces.map((piece) => attempt(JSON.parse, piece.slice(0, piece.lastIndexOf('}') + 1)));
+  return { rows: read.filter(isRow), whole: false };
 }
 
 function pack(rows, firstSerial) {
@@ -38,7 +49,8 @@ function pack(rows, firstSerial) {
 export function createBuckets() {
   const contents = new Map();
   const homes = new Map();
-  let head;
+  const broken = new Set();
+  let head = { state: {} };
 
   function adopt(nextHead, buckets) {
     head = nextHead;
@@ -51,24 +63,30 @@ export function createBuckets() {
   }
 
   return {
-    /** What sync remembers beside the rows. `damaged` is set when rows may be missing. */
+    /**
+     * What sync remembers beside the rows. When rows may be missing, `damaged` is set until sync has started over,
+     * and `damageUntold` until the student has been told.
+     */
     state: () => head.state,
 
-    /** The rows not seen yet: all at first, then what other tabs wrote. An unreadable bucket is set aside. */
-    async readNew(disk) {
+    head: () => head,
+
+    isAllRead: () => head.buckets.every((serial) => contents.has(serial)),
+
+    /** The rows of up to `limit` buckets not read yet: any at first, then those that other tabs wrote. */
+    async readNew(disk, limit = Infinity) {
       const stored = await readHead(disk);
-      const unseen = stored.buckets.filter((serial) => !contents.has(serial));
-      const texts = unseen.length ? await disk.get(unseen.map(String)) : [];
-      const read = unseen.map((serial, index) => ({ serial, rows: attempt(JSON.parse, texts[index]) }));
-      const bad = read.filter(({ rows }) => !isBucket(rows)).map(({ serial }) => serial);
-      if (bad.length) {
-        stored.buckets = stored.buckets.filter((serial) => !bad.includes(serial));
-        stored.setAside.push(...bad);
-        stored.state.damaged = true;
-      }
-      const good = read.filter(({ serial }) => !bad.includes(serial));
-      adopt(stored, good);
-      return good.flatMap(({ rows }) => rows);
+      const unread = stored.buckets.filter((serial) => !contents.has(serial)).slice(0, limit);
+      const texts = unread.length ? await disk.get(unread.map(String)) : [];
+      const read = unread.map((serial, index) => ({ serial, ...unpack(texts[index]) }));
+      for (const { serial, whole } of read) if (!whole) broken.add(serial);
+
+      // A broken bucket is set aside, which means that it is never removed.
+      const newlyBroken = stored.buckets.filter((serial) => broken.has(serial) && !stored.setAside.includes(serial));
+      stored.setAside.push(...newlyBroken);
+      if (newlyBroken.length) Object.assign(stored.state, { damaged: true, damageUntold: true });
+      adopt(stored, read);
+      return read.flatMap(({ rows }) => rows);
     },
 
     /** Removes what an interrupted write left behind. */
@@ -99,7 +117,8 @@ export function createBuckets() {
       };
       if (added.length) await disk.set(added.map(({ serial, texts }) => [String(serial), `[${texts.join(',')}]`]));
       await disk.set([[HEAD, JSON.stringify(nextHead)]]);
-      if (replaced.size) await disk.remove([...replaced].map(String));
+      const spent = [...replaced].filter((serial) => !head.setAside.includes(serial));
+      if (spent.length) await disk.remove(spent.map(String));
       return () => adopt(nextHead, added);
     },
   };

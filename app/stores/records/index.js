@@ -1,7 +1,9 @@
 import { createListeners } from '#domain/listeners.js';
 import { useSyncExternalStore } from 'react';
 import { newId } from '../../device/newId';
-import { openRecordStore } from './store';
+import { readPreview } from './preview';
+import { createRecordStore } from './store';
+import { createTable } from './table';
 
 const NONE = Object.freeze([]);
 const refuse = () => Promise.reject(new Error('No account is open.'));
@@ -13,6 +15,8 @@ const CLOSED = {
   save: refuse,
   remove: refuse,
   receive: refuse,
+  rejected: () => NONE,
+  resendRejected: refuse,
 };
 
 const listeners = createListeners();
@@ -29,26 +33,66 @@ export const records = {
   all: () => store.all(),
   /**
    * Validates and stores `{type, id?, data, opened?}`, or a list of them, in one write. `data` is merged over what is
-   * stored. A form passes the record that it `opened`, so that text which arrived meanwhile is offered back.
+   * stored. A form passes the record that it `opened`: fields that it left alone are then not written back, and text
+   * that arrived meanwhile is kept.
    */
   save: (edits) => store.save(edits),
   /** Deletes one id or several, and what was made from them. Resolves to an async `undo()`. */
-  remove: (ids) => store.remove(ids),
+  remove: (ids, { opened } = {}) => store.remove(ids, { opened }),
   /** Takes records that the server wrote. */
   receive: (written) => store.receive(written),
+  /** The records and tombstones that the server refused. */
+  rejected: () => store.rejected(),
+  resendRejected: () => store.resendRejected(),
   subscribe: listeners.subscribe,
 };
 
 export const useRecords = (type) => useSyncExternalStore(listeners.subscribe, () => store.list(type));
 export const useRecord = (id) => useSyncExternalStore(listeners.subscribe, () => store.get(id));
 
-/** Makes `records` read and write this storage. Resolves to its table, which is what sync works on. */
+/** False while a large store shows only its preview. It throws if the rest could not be read. */
+export function useRecordsLoaded() {
+  const { isPreview, failure } = useSyncExternalStore(listeners.subscribe, () => store);
+  if (failure) throw failure;
+  return !isPreview;
+}
+
+function notLoaded() {
+  throw new Error('The records are still loading.');
+}
+
+function show(next) {
+  store = next;
+  listeners.tell();
+}
+
+/**
+ * Makes `records` read and write this storage. Resolves to its table, which is what sync works on, as soon as there is
+ * something to show: a large store's preview, or else all of it.
+ */
 export async function openRecords(storage) {
   await closeRecords();
-  store = await openRecordStore({ storage, now: () => Date.now(), newId });
-  store.table.subscribe(listeners.tell);
-  listeners.tell();
-  return store.table;
+  let preview;
+  await storage.transact(async (disk) => {
+    preview = await readPreview(disk);
+  });
+  const table = createTable(storage);
+  const whole = createRecordStore(table, { now: () => Date.now(), newId });
+  table.subscribe(listeners.tell);
+
+  if (preview) {
+    const early = { ...whole, ...preview, all: notLoaded, isPreview: true };
+    show(early);
+    table.load().then(
+      () => store === early && show(whole),
+      (failure) => store === early && show({ ...early, failure }),
+    );
+  } else {
+    await table.load();
+    show(whole);
+    table.refreshPreview();
+  }
+  return table;
 }
 
 export async function closeRecords() {

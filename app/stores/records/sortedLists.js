@@ -20,6 +20,17 @@ function placeOf(list, record, order) {
   return low;
 }
 
+/** Few comparisons when `added` is much the shorter, as it is while a large store loads. */
+function mergeSorted(list, added, order) {
+  const merged = [];
+  let next = 0;
+  for (const record of added) {
+    for (const place = placeOf(list, record, order); next < place; next++) merged.push(list[next]);
+    merged.push(record);
+  }
+  return merged.concat(list.slice(next));
+}
+
 /** The live records of each type, in order. A list is sorted when first asked for, and replaced when it changes. */
 export function createSortedLists() {
   const types = new Map();
@@ -27,6 +38,23 @@ export function createSortedLists() {
   function entryOf(type) {
     if (!types.has(type)) types.set(type, { list: [], order: orderOf(type), removed: new Set(), added: new Set() });
     return types.get(type);
+  }
+
+  function of(type) {
+    const entry = entryOf(type);
+    const { removed, added, order } = entry;
+    if (removed.size + added.size > FEW) {
+      const staying = removed.size ? entry.list.filter((record) => !removed.has(record)) : entry.list;
+      entry.list = mergeSorted(staying, [...added].sort(order), order);
+    } else if (removed.size + added.size > 0) {
+      const list = entry.list.slice();
+      for (const record of removed) list.splice(placeOf(list, record, order), 1);
+      for (const record of added) list.splice(placeOf(list, record, order), 0, record);
+      entry.list = list;
+    } else return entry.list;
+    removed.clear();
+    added.clear();
+    return entry.list;
   }
 
   return {
@@ -38,21 +66,8 @@ export function createSortedLists() {
       }
       if (!after.deleted) entryOf(after.type).added.add(after);
     },
-
-    of(type) {
-      const entry = entryOf(type);
-      const { removed, added, order } = entry;
-      if (removed.size + added.size > FEW) {
-        entry.list = [...entry.list.filter((record) => !removed.has(record)), ...added].sort(order);
-      } else if (removed.size + added.size > 0) {
-        const list = entry.list.slice();
-        for (const record of removed) list.splice(placeOf(list, record, order), 1);
-        for (const record of added) list.splice(placeOf(list, record, order), 0, record);
-        entry.list = list;
-      } else return entry.list;
-      removed.clear();
-      added.clear();
-      return entry.list;
-    },
+    of,
+    /** Does now the sorting that the next `of` would have to do. */
+    sortAll: () => types.forEach((_entry, type) => of(type)),
   };
 }

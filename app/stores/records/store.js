@@ -1,33 +1,38 @@
 import { toInstant } from '#domain/dates.js';
 import { validateRecord } from '#domain/records/validate.js';
-import { editedRow, resentRow, tombstoneOf } from '#domain/sync/rows.js';
+import { applyEdit, keptBefore } from '#domain/sync/edits.js';
+import { editedRow, resentRow, tombstoneOf, undeletedRow } from '#domain/sync/rows.js';
 import castArray from 'lodash/castArray.js';
-import groupBy from 'lodash/groupBy.js';
 import { ValidationError } from 'yup';
-import { openTable } from './table.js';
+import { createTable } from './table.js';
 
 /** A private copy of `data`, exactly as a restart or another device will read it. */
 const asStored = (data) => JSON.parse(JSON.stringify(data));
 
-/** Opens one account's records. It is given its storage, clock and ids, so that Node can run it. */
-export async function openRecordStore({ storage, now, newId }) {
-  const table = await openTable(storage);
+/** Saving and deleting on an open table. */
+export function createRecordStore(table, { now, newId }) {
+  const { rows } = table;
 
   function get(id) {
-    const record = table.rows.get(id)?.record;
+    const record = rows.get(id)?.record;
     return record?.deleted ? undefined : record;
   }
 
-  const all = () => Array.from(table.rows.values(), (row) => row.record).filter((record) => !record.deleted);
+  const all = () => Array.from(rows.values(), (row) => row.record).filter((record) => !record.deleted);
 
   function withDerived(ids) {
-    const bySource = groupBy(
-      all().filter((record) => record.data.sourceId),
-      'data.sourceId',
-    );
-    const found = new Set(ids.map(get).filter(Boolean));
-    for (const record of found) bySource[record.id]?.forEach((derived) => found.add(derived));
-    return [...found];
+    const found = new Set(ids.filter(get));
+    for (let size = 0; size < found.size;) {
+      size = found.size;
+      for (const { record } of rows.values()) if (found.has(record.data.sourceId)) found.add(record.id);
+    }
+    return [...found].map((id) => rows.get(id));
+  }
+
+  /** The row that keeps the text which `record` replaces, if the student had not seen it. */
+  function keptRows(previous, record, opened) {
+    const kept = keptBefore(previous, record, opened);
+    return kept ? [editedRow(rows.get(kept.id), kept)] : [];
   }
 
   async function save(input) {
@@ -35,14 +40,17 @@ export async function openRecordStore({ storage, now, newId }) {
     const changed = new Map();
     await table.commit(() => {
       const updatedAt = toInstant(now());
-      for (const { type, id, data, opened } of edits) {
-        const previous = changed.get(id) ?? table.rows.get(id);
+      for (const edit of edits) {
+        const { type, id, opened } = edit;
+        const previous = changed.get(id) ?? rows.get(id);
         if (previous && previous.record.type !== type) {
           throw new ValidationError('id belongs to a record of another type', id, 'id', 'record');
         }
-        const record = { type, id, updatedAt, data: asStored({ ...previous?.record.data, ...data }) };
+        const record = { type, id, updatedAt, data: asStored(applyEdit(previous?.record, edit)) };
         validateRecord(record);
-        changed.set(id, editedRow(previous, record, opened));
+        for (const row of [...keptRows(previous, record, opened), editedRow(previous, record)]) {
+          changed.set(row.record.id, row);
+        }
       }
       return { rows: [...changed.values()] };
     });
@@ -50,34 +58,59 @@ export async function openRecordStore({ storage, now, newId }) {
     return Array.isArray(input) ? saved : saved[0];
   }
 
-  async function remove(ids) {
+  async function remove(ids, { opened } = {}) {
     let removed;
-    const rewrite = (records) => ({ rows: records.map((record) => editedRow(table.rows.get(record.id), record)) });
     await table.commit(() => {
       const updatedAt = toInstant(now());
       removed = withDerived(castArray(ids));
-      return rewrite(removed.map((record) => tombstoneOf(record, updatedAt)));
+      const rowsOf = (row) => {
+        const tombstone = tombstoneOf(row.record, updatedAt);
+        return [...(opened?.id === tombstone.id ? keptRows(row, tombstone, opened) : []), editedRow(row, tombstone)];
+      };
+      return { rows: removed.flatMap(rowsOf) };
     });
     return async function undo() {
       await table.commit(() => {
-        const updatedAt = toInstant(now());
-        const stillDeleted = removed.filter(({ id }) => !get(id));
-        return rewrite(stillDeleted.map(({ type, id, data }) => ({ type, id, updatedAt, data })));
+        const stillDeleted = removed.filter(({ record }) => !get(record.id));
+        return { rows: stillDeleted.map((row) => undeletedRow(row, rows.get(row.record.id), toInstant(now()))) };
       });
     };
   }
 
-  /** These come with no cursor, so only sending them back shows that a restore has not lost them. */
+  /**
+   * Stores records that came in an AI reply. They are marked unsent: the cursor does not cover them, so if the server
+   * were restored from a backup, nothing else would tell this device to send them.
+   */
   async function receive(records) {
     const isNews = ({ id, updatedAt }) => {
-      const row = table.rows.get(id);
+      const row = rows.get(id);
       return !row || (!row.unsent && Date.parse(row.record.updatedAt) < Date.parse(updatedAt));
     };
-    const isOrphan = ({ data }) => table.rows.get(data.sourceId)?.record.deleted;
+    const isOrphan = ({ data }) => rows.get(data.sourceId)?.record.deleted;
     await table.commit(() => ({
-      rows: records.filter((record) => isNews(record) && !isOrphan(record)).map(resentRow),
+      rows: records.filter((record) => isNews(record) && !isOrphan(record)).map((record) => resentRow({ record })),
     }));
   }
 
-  return { table, get, knows: (id) => table.rows.has(id), list: table.list, all, save, remove, receive };
+  const rejectedRows = () => [...table.rejected].map((id) => rows.get(id));
+
+  return {
+    table,
+    get,
+    knows: (id) => rows.has(id),
+    list: table.list,
+    all,
+    save,
+    remove,
+    receive,
+    rejected: () => rejectedRows().map(({ record }) => record),
+    resendRejected: () => table.commit(() => ({ rows: rejectedRows().map(resentRow) })),
+  };
+}
+
+/** Opens one account's records, whole. It is given its storage, clock and ids, so that Node can run it. */
+export async function openRecordStore({ storage, ...sources }) {
+  const table = createTable(storage);
+  await table.load();
+  return createRecordStore(table, sources);
 }

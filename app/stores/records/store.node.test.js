@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { setImmediate as settle } from 'node:timers/promises';
+import { setImmediate as nextTask } from 'node:timers/promises';
 import fc from 'fast-check';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
@@ -75,7 +75,7 @@ test('a result from the server does not revive itself, outlive its source or rep
   assert.deepEqual(store.all(), [mine, fresh]);
 });
 
-test('D5: wherever the disk fills, the save fails, and memory and a restart show what was there before', async () => {
+test('wherever the disk fills, the save fails, and memory and a restart show what was there before', async () => {
   const disk = memoryDevice();
   let store = await open(disk);
   const before = await store.save(times(400, () => session()));
@@ -130,7 +130,7 @@ test('two tabs and a restart show the same sorted list as a plain map would, aft
       for (const record of records) remove ? model.delete(record.id) : model.set(record.id, record);
       assert.deepEqual(tabs[tab].list('session'), expected());
     }
-    await settle();
+    await nextTask();
     for (const store of [...tabs, await open(disk)]) assert.deepEqual(store.list('session'), expected());
   });
   return fc.assert(property, { seed: 2026, numRuns: 60 });

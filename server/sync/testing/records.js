@@ -29,6 +29,15 @@ export const entry = maker('mood', { createdAt: at(0), text: 'A slow morning.', 
 /** A record that is made from another when it is given a `sourceId`. */
 export const step = maker('followUp', { createdAt: at(0), text: 'Reread page 12' });
 
+export const deck = maker('deck', { name: 'TOEIC', language: 'English' });
+
+export const card = (inDeck, data) =>
+  maker('card', { term: 'frugal', meaning: 'cheap', ease: 2.5, intervalDays: 1, dueAt: at(0) })({
+    deckId: inDeck.id,
+    sourceId: inDeck.id,
+    ...data,
+  });
+
 export const edited = (record, minutes, data, envelope) => ({
   ...record,
   updatedAt: at(minutes),

@@ -34,7 +34,6 @@ export async function openDevice({ requests, now = Date.now, disk = memoryDevice
         table: device.store.table,
         requests: { pull: through('pull'), push: through('push') },
         now,
-        newId: randomUUID,
       });
       return device;
     },

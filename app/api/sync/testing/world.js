@@ -34,3 +34,24 @@ export async function syncInTurn(...devices) {
 }
 
 export const change = (device, { type, id }, data) => device.store.save({ type, id, data });
+
+export const keptOn = (device) => device.store.list('keptText').map(({ data }) => data.fields);
+
+/** Two devices of a new account that both have these records, a minute later. */
+export async function sharing(records) {
+  const account = await newAccount();
+  const [one, two] = [await account.device(), await account.device()];
+  await one.store.save(records);
+  await syncInTurn(one, two);
+  account.wait(1);
+  return { account, one, two };
+}
+
+/** Two devices share a record, and then each edits it offline, the second a minute later. */
+export async function editedOnBoth(record, first, second) {
+  const { account, one, two } = await sharing(record);
+  await change(one, record, first);
+  account.wait(1);
+  await change(two, record, second);
+  return { account, one, two };
+}
