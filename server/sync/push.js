@@ -1,6 +1,7 @@
 import { keptTextOf } from '#domain/sync/keptTexts.js';
 import { addsTo, mergeVersions } from '#domain/sync/merge.js';
 import { compareVersions } from '#domain/sync/stamps.js';
+import { inUserTransaction } from '../db/userTransaction.js';
 import { readChanges } from './changes.js';
 import { locate, toCursor } from './cursor.js';
 import { openLedger } from './ledger.js';
@@ -43,7 +44,7 @@ async function merge(ledger, change, stored) {
 /** Stores a device's changes in one transaction. `refusal` is the account's limit, if some were refused by it. */
 export async function push(db, userId, { changes, cursor, now }) {
   const { versions, rejected, clamped } = readChanges(changes, now);
-  return db.transaction().execute(async (trx) => {
+  return inUserTransaction(db, userId, async (trx) => {
     const ledger = await openLedger(trx, userId);
     const { position, reset } = await locate(trx, userId, cursor, ledger.opened);
 
