@@ -7,7 +7,7 @@ import { CATALOG, SMALL } from './catalog.js';
 import { hasPassed, scoresOf } from './exam/index.js';
 import { modelProcess } from './modelProcess.js';
 
-const FIRST_RETRY_MS = 60_000;
+const FIRST_RETRY_MS = 15_000;
 const LAST_RETRY_MS = 60 * 60_000;
 
 /** What tasks call. The files in runners/ say what each method does. Options may hold an AbortSignal, `signal`. */
@@ -32,7 +32,8 @@ async function examined(large, path, modelsDir) {
 }
 
 function reasonOf({ message }, { hubUrl }) {
-  if (/^(fetch failed|terminated)/.test(message)) return `${hubUrl} cannot be reached`;
+  if (/fetch failed|getaddrinfo|ECONN|ETIMEDOUT|ENETUNREACH|timeout|aborted/.test(message))
+    return `${hubUrl} cannot be reached`;
   if (/terminated unexpectedly/i.test(message))
     return 'its process crashed: the file, or this processor, may be unsupported';
   return message.split('\n')[0];

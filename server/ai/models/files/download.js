@@ -1,13 +1,21 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import { readdir, rm, stat, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { downloadFile } from 'ipull';
+import noop from 'lodash/noop.js';
 import sumBy from 'lodash/sumBy.js';
+import { DownloaderHelper } from 'node-downloader-helper';
 
-// Few tries, so that a server with no network soon says so. It tries again later.
-const RETRY = { retries: 3, minTimeout: 200, maxTimeout: 2000 };
+const TRANSFER = {
+  resumeIfFileExists: true,
+  override: true,
+  removeOnFail: false,
+  removeOnStop: false,
+  timeout: 60_000,
+};
+
+export const wasRefused = (error) => /status was 40[134]/.test(error.message);
 
 export async function sha256Of(path) {
   const hash = createHash('sha256');
@@ -21,7 +29,7 @@ const bytesOf = ({ files }) => sumBy(Object.values(files), 'bytes');
 async function checkRoom(source, folder) {
   const { bavail, bsize } = await statfs(folder);
   const present = await Promise.all((await readdir(folder)).map((name) => stat(join(folder, name))));
-  const needed = 1.5 * bytesOf(source) - sumBy(present, ({ blocks }) => blocks * 512);
+  const needed = 1.5 * bytesOf(source) - sumBy(present, 'size');
   if (bavail * bsize < needed) throw new Error(`it needs ${(needed / 1e9).toFixed(1)} GB of free disk space`);
 }
 
@@ -31,11 +39,12 @@ export async function download(source, { hubUrl, folder, onProgress }) {
   let done = 0;
   for (const [name, { bytes, sha256 }] of Object.entries(source.files)) {
     const savePath = join(folder, name);
-    if (!existsSync(savePath)) {
+    if (!(statSync(savePath, { throwIfNoEntry: false })?.size >= bytes)) {
       const url = `${hubUrl}/${source.repo}/resolve/${source.revision}/${name}`;
-      const transfer = await downloadFile({ url, savePath, retry: RETRY, parallelStreams: 1 });
-      transfer.on('progress', ({ transferredBytes }) => onProgress((done + transferredBytes) / bytesOf(source)));
-      await transfer.download().finally(() => transfer.close());
+      const transfer = new DownloaderHelper(url, folder, { ...TRANSFER, fileName: name });
+      transfer.on('progress', ({ downloaded }) => onProgress((done + downloaded) / bytesOf(source))).on('error', noop);
+      // After a failure, stopping waits for the last writes, which the next try must come after.
+      await transfer.start().finally(() => transfer.stop());
     }
     if ((await sha256Of(savePath)) !== sha256) {
       await rm(savePath);

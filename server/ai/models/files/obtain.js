@@ -6,10 +6,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import attempt from 'lodash/attempt.js';
 import noop from 'lodash/noop.js';
 import { lock } from 'proper-lockfile';
-import { download, sha256Of } from './download.js';
+import { download, sha256Of, wasRefused } from './download.js';
 import { packAsGguf } from './pack.js';
 
-const REFUSED = [401, 403, 404];
 const LOCK = { realpath: false, stale: 30_000 };
 const WAIT_MS = 500;
 
@@ -57,7 +56,7 @@ async function fetchGguf({ published, original, precision }, options) {
       await download(published, options);
       return join(options.folder, Object.keys(published.files)[0]);
     } catch (error) {
-      if (!REFUSED.includes(error.statusCode)) throw error;
+      if (!wasRefused(error)) throw error;
     }
   }
   await download(original, options);
