@@ -26,7 +26,6 @@ export async function syncRoutes(app) {
     const { changes, ...answer } = await pull(db, user.id, {
       cursor: parseCursor(query.since),
       withHistory: query.history === '1',
-      now: now(),
     });
     const rest = JSON.stringify({ ...answer, serverTime: toInstant(now()) }).slice(1);
     return reply.type('application/json; charset=utf-8').send(`{"changes":[${changes.join(',')}],${rest}`);
