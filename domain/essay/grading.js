@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { id, requiredText, text, whole } from '../records/fields.js';
+import { asTyped } from './pasted.js';
 
 export const ESSAY_LIMIT = 3000;
 export const PROMPT_LIMIT = 1000;
@@ -26,17 +27,22 @@ export const TRAIT_OF_KIND = {
 };
 export const CORRECTION_KINDS = Object.keys(TRAIT_OF_KIND);
 
+/** The notices that rest on a model's judgement of meaning. */
+export const MEANING_NOTICES = ['offTopic', 'nonsense', 'saysLittle', 'disordered', 'partMissing'];
+
 /** Why a score was held down, apart from the quality of the writing. */
 export const NOTICE_KINDS = [
   'repeated',
   'scrambled',
   'wordList',
   'promptCopied',
-  'offTopic',
   'instruction',
   'tooShort',
   'tooLong',
+  ...MEANING_NOTICES,
 ];
+
+export const CEFR_LEVELS = ['A1', 'A2', 'B1', 'B2', 'C1', 'C2'];
 
 /** Highest first. A band runs from its `from` up to the next band's. */
 export const BANDS = [
@@ -52,7 +58,10 @@ export const bandOf = (score) => BANDS.find(({ from }) => score >= from).key;
 const HOLDS_LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 /** Counts as exams do: what stands between spaces, so "don't" and "well-known" are one word and a lone dash is none. */
-export const countWords = (essay) => essay.split(/\s+/).filter((piece) => HOLDS_LETTER_OR_DIGIT.test(piece)).length;
+export const countWords = (essay) =>
+  asTyped(essay)
+    .text.split(/[\s、。]+/)
+    .filter((piece) => HOLDS_LETTER_OR_DIGIT.test(piece)).length;
 
 /** 'under', 'over' or 'within'. The range, or either end of it, may be missing. */
 export function placeInRange(words, range) {

@@ -1,5 +1,5 @@
-import { object, string } from 'yup';
-import { CORRECTION_KINDS, ESSAY_LIMIT, NOTICE_KINDS, TRAITS, essayRequest } from '../essay/grading.js';
+import { boolean, object, string } from 'yup';
+import { CEFR_LEVELS, CORRECTION_KINDS, ESSAY_LIMIT, NOTICE_KINDS, TRAITS, essayRequest } from '../essay/grading.js';
 import { choice, instant, list, text, whole } from './fields.js';
 
 const score = () => whole(0, 100).required();
@@ -15,7 +15,12 @@ const correction = object({
   replacement: text(ESSAY_LIMIT).defined(),
   reason: remark().defined(),
   kind: choice(CORRECTION_KINDS),
+  late: boolean(),
 });
+
+const point = object({ key: text(100).required(), met: boolean().nullable(), quote: text(4 * ESSAY_LIMIT) });
+const level = () => choice(CEFR_LEVELS).required();
+const MOST_POINTS = 20;
 
 /**
  * One graded attempt, written by the server. Beside the request's `prompt`, `essay`, `wordRange` and `previousId`:
@@ -32,7 +37,13 @@ const correction = object({
  * - `engine`: which engine graded it.
  *
  * Every sentence is in the language of the request. The server always writes all of these, but only the score is
- * required of a pushed record.
+ * required of a pushed record. These may be absent:
+ *
+ * - `grader`: changes when scores stop being comparable with earlier ones.
+ * - `meaningChecked`: false when the models were missing, and only the language was graded.
+ * - `closeReading`: pending, done or none. It adds corrections marked `late`, and changes no earlier one.
+ * - `checklist`, `sampleAnswer`: for a prompt of the bank. A point's `met` is null when it could not be told.
+ * - `cefr`: the likeliest `level` of the writing, and the range `from` … `to` that it may be in.
  */
 export const essayGrade = {
   orderBy: 'createdAt',
@@ -47,5 +58,11 @@ export const essayGrade = {
     corrections: list(correction, ESSAY_LIMIT),
     revision: text(4 * ESSAY_LIMIT),
     engine: string(),
+    grader: text(100),
+    meaningChecked: boolean(),
+    closeReading: choice(['pending', 'done', 'none']),
+    checklist: list(point, MOST_POINTS),
+    sampleAnswer: text(2 * ESSAY_LIMIT),
+    cefr: object({ level: level(), from: level(), to: level() }).default(undefined),
   }),
 };
