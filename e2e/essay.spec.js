@@ -226,3 +226,35 @@ test('on a tablet, offline: search, the detail beside the list, progress, delete
   await button(page, 'Undo').click();
   await expect(score(page)).toHaveText('52 / 100');
 });
+
+test('choices made on two devices, one of them offline, and a late correction all end up together', async ({
+  page,
+  context,
+  student,
+  openDevice,
+}) => {
+  const essay = 'I has a old pen. It are blue.';
+  const edits = [
+    ['has', 'have'],
+    ['a old', 'an old'],
+    ['are', 'is'],
+  ];
+  const graded = gradeRecord(1, { essay, edits: edits.slice(1) });
+  await push(student, [graded]);
+  const other = await openDevice();
+  for (const device of [page, other]) await device.goto(`/tools/essay/history/${graded.id}`);
+  await expect(score(page)).toBeVisible();
+  await context.setOffline(true);
+  await box(page, 'Accept: a old → an old').click();
+  await box(other, 'Dismiss: are → is').click();
+  await expect.poll(() => pull(student, 'essayChoices')).toHaveLength(1);
+
+  const { updatedAt: _, ...closelyRead } = gradeRecord(1, { essay, edits, closeReading: 'done' });
+  closelyRead.data.corrections[0].late = true;
+  await push(student, [closelyRead]);
+  await context.setOffline(false);
+  await expect(shown(page, 'The close reading added 1 correction.')).toBeVisible();
+  await expect(box(page, 'Dismissed: are → is')).toBeChecked();
+  await expect(box(page, 'Accepted: a old → an old')).toBeChecked();
+  await expect(box(page, 'Accept: has → have')).not.toBeChecked();
+});
