@@ -91,7 +91,11 @@ for (const [device, viewport, language, colorScheme] of [
     await page.goto('/');
     await expect(page.getByText('The Secret Garden').or(page.getByRole('checkbox')).first()).toBeAttached();
     await visit(await signedInLinks(demo.student));
-    await page.evaluate(() => localStorage.removeItem('value:account'));
+    await page.evaluate(() => {
+      localStorage.removeItem('value:account');
+      // Text size belongs to an account, so Sign in needs one of its own.
+      localStorage.setItem('value:null/settings', JSON.stringify({ textScale: 200 }));
+    });
     await visit(SIGNED_OUT_LINKS);
     expect(errors).toEqual([]);
     await context.close();
