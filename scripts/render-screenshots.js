@@ -64,7 +64,7 @@ try {
   await sideBySide('tablets.png', 620, [
     await shoot('/sessions', {
       viewport: TABLET,
-      then: (page) => page.getByRole('button', { name: 'The Secret Garden' }).first().click(),
+      then: (page) => page.getByRole('button', { name: 'Middlemarch' }).first().click(),
     }),
     await shoot('/stats/radar', { viewport: TABLET, colorScheme: 'dark', settings: { language: 'ja' } }),
   ]);

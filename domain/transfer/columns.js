@@ -16,6 +16,11 @@ const HEADINGS = {
   depth: ['Depth'],
   mode: ['Mode'],
   page: ['Page'],
+  fromPage: ['From page'],
+  book: ['Book'],
+  thoughts: ['Quotes and thoughts'],
+  ticked: ['Checked off'],
+  pausedSec: ['Break seconds'],
 };
 
 const headingKey = (heading) => nameKey(heading).replace(/[^\p{L}\p{N}]/gu, '');

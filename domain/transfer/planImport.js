@@ -1,8 +1,12 @@
+import intersection from 'lodash/intersection.js';
 import sortedIndex from 'lodash/sortedIndex.js';
+import { addBookChanges } from '../books/changes.js';
 import { toInstant } from '../dates.js';
+import { linesOf, tickChange } from '../followUps.js';
 import { derivedId } from '../ids.js';
 import { toMinutes } from '../numbers.js';
 import { isId } from '../records/fields.js';
+import { endOf, startOf } from '../sessions/range.js';
 import { freshColor } from '../subjects.js';
 import { nameKey } from '../text.js';
 import { readRow, ROW_FAULTS } from './readRow.js';
@@ -34,20 +38,20 @@ function createNamer() {
 
 /** Counts from two sorted lists: a span is overlapped when more sessions start before its end than end by its start. */
 function countOverlapping(added, sessions) {
-  const spanOf = ({ data }) => [Date.parse(data.startAt), Date.parse(data.startAt) + data.durationSec * 1000];
+  const spanOf = (session) => [startOf(session), endOf(session)];
   const spans = sessions.map(spanOf);
   const [starts, ends] = [0, 1].map((side) => spans.map((span) => span[side]).sort((a, b) => a - b));
   return added.map(spanOf).filter(([from, to]) => sortedIndex(starts, to) > sortedIndex(ends, from + 1)).length;
 }
 
 /**
- * What importing the rows of `readTable` would do. Nothing is written: saving `newSubjects` and `newSessions` together
- * is the import. `skipped` has a `{row, reason}` for every other row.
+ * What importing the rows of `readTable` would do. Nothing is written: saving `newSubjects`, `newBooks`,
+ * `newSessions` and `newTicks` together is the import. `skipped` has a `{row, reason}` for every other row.
  *
- * `sessions` are the student's, `subjects` is from `indexSubjects`, `knows(id)` is true for deleted records too, and
+ * `sessions` are the student's, `subjects` and `shelf` are their indexes, `knows(id)` is true for deleted records too, and
  * rows with no subject go under `unnamedSubject`.
  */
-export function planImport(rows, { order, now, sessions, subjects, knows, newId, unnamedSubject }) {
+export function planImport(rows, { order, now, sessions, subjects, shelf, knows, newId, unnamedSubject }) {
   const liveIds = new Set(sessions.map(({ id }) => id));
   const recorded = new Set(
     sessions.map(({ data }) => likeness(subjects.of(data.subjectId).name, Date.parse(data.startAt), data.durationSec)),
@@ -56,6 +60,8 @@ export function planImport(rows, { order, now, sessions, subjects, knows, newId,
   const created = new Map();
   const coloured = [...subjects.all];
   const newSessions = [];
+  const newBooks = new Map();
+  const newTicks = [];
   const skipped = [];
 
   function subjectIdOf(name) {
@@ -67,22 +73,31 @@ export function planImport(rows, { order, now, sessions, subjects, knows, newId,
     return subject.id;
   }
 
+  function bookIdOf(subjectId, title) {
+    const known = shelf.named(subjectId, title);
+    if (known?.records.length) return known.id;
+    const key = `${subjectId} ${nameKey(title)}`;
+    if (!newBooks.has(key)) newBooks.set(key, addBookChanges(shelf, { subjectId, title })[0]);
+    return newBooks.get(key).id;
+  }
+
   /** Adds a row's session, or says why not. */
   function take(fields) {
     const session = readRow(fields, order, now);
     if (session.reason) return session.reason;
-    const { time, written, subject, ...data } = session;
+    const { time, written, subject, book, ticked = '', ...data } = session;
     const ownId = isId(fields.id?.trim()) ? fields.id.trim() : null;
     const id = idFor(ownId, session);
     const name = subject || unnamedSubject;
     if (!id) return 'repeated';
     if (knows(id)) return liveIds.has(id) ? 'known' : 'deleted';
     if (!ownId && recorded.has(likeness(name, time, data.durationSec))) return 'known';
-    newSessions.push({
-      type: 'session',
-      id,
-      data: { ...data, subjectId: subjectIdOf(name), startAt: toInstant(time) },
-    });
+    const subjectId = subjectIdOf(name);
+    // Our own export names every session's book, so there an empty cell means none.
+    if (book || (ownId && fields.book !== undefined)) data.bookId = book ? bookIdOf(subjectId, book) : null;
+    newSessions.push({ type: 'session', id, data: { ...data, subjectId, startAt: toInstant(time) } });
+    const tickedLines = intersection(linesOf(ticked), linesOf(data.notes));
+    newTicks.push(...tickedLines.map((text) => tickChange({ text, session: { id } }, true, now)));
     return null;
   }
 
@@ -95,5 +110,6 @@ export function planImport(rows, { order, now, sessions, subjects, knows, newId,
     id,
     data: { ...data, archived: false },
   }));
-  return { newSessions, newSubjects, skipped, overlapping: countOverlapping(newSessions, sessions) };
+  const overlapping = countOverlapping(newSessions, sessions);
+  return { newSessions, newSubjects, newBooks: [...newBooks.values()], newTicks, skipped, overlapping };
 }

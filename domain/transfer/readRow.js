@@ -1,5 +1,5 @@
 import { parseMinutes, parseNumber } from '../numbers.js';
-import { MAX_SESSION_SEC, MIN_SESSION_SEC, MODES, SESSION_LIMITS } from '../records/session.js';
+import { MAX_PAUSED_SEC, MAX_SESSION_SEC, MIN_SESSION_SEC, MODES, SESSION_LIMITS } from '../records/session.js';
 import { textLength } from '../text.js';
 import { unescapeFormula } from './formulas.js';
 import { nextDate, placeInTime, readDate, splitCell } from './writtenTimes.js';
@@ -47,39 +47,51 @@ function readSeconds(fields, start, end, hasOffset) {
 /** Our own export's text comes back exactly. Other apps' text loses its outer spaces. */
 function readTexts(fields) {
   const read = fields.id === undefined ? (cell) => cell.trim() : unescapeFormula;
-  const { subject = '', content = '', notes = '' } = fields;
-  return { subject: read(subject).trim(), content: read(content), notes: read(notes) };
+  const { subject = '', content = '', notes = '', thoughts, book, ticked } = fields;
+  return {
+    subject: read(subject).trim(),
+    content: read(content),
+    notes: read(notes),
+    ...(thoughts && { thoughts: read(thoughts) }),
+    ...(book?.trim() && { book: read(book).trim() }),
+    ...(ticked && { ticked: read(ticked) }),
+  };
 }
 
-function readDetails({ depth = '', mode = '', page = '' }) {
+function readDetails({ depth = '', mode = '', page = '', fromPage = '', pausedSec = '' }) {
   return {
     mode: mode.trim().toLowerCase() || MODES[0],
     depth: depth.trim() ? numberIn(depth) : IMPORTED_DEPTH,
     ...(page.trim() && { page: numberIn(page) }),
+    ...(fromPage.trim() && { fromPage: numberIn(fromPage) }),
+    ...(pausedSec.trim() && { pausedSec: numberIn(pausedSec) }),
   };
 }
 
 const isWholeUpTo = (max, value) => Number.isInteger(value) && value >= 1 && value <= max;
+const isNoneOrUpTo = (max, value = 0) => value === 0 || isWholeUpTo(max, value);
 
 /** The first of these that holds is why a row is skipped. */
 const FAULTS = {
-  noLength: ({ durationSec }) => Number.isNaN(durationSec),
+  noLength: ({ durationSec, pausedSec }) => Number.isNaN(durationSec) || !isNoneOrUpTo(MAX_PAUSED_SEC, pausedSec),
   endsBeforeStart: ({ durationSec }) => durationSec < 0,
   tooShort: ({ durationSec }) => durationSec < MIN_SESSION_SEC,
   tooLong: ({ durationSec }) => durationSec > MAX_SESSION_SEC,
   future: ({ time, durationSec }, now) => time + (durationSec - MIN_SESSION_SEC) * 1000 > now,
   longSubject: ({ subject }) => textLength(subject) > SESSION_LIMITS.name,
-  longContent: ({ content }) => textLength(content) > SESSION_LIMITS.content,
-  longNotes: ({ notes }) => textLength(notes) > SESSION_LIMITS.notes,
+  longContent: ({ content, book = '' }) => Math.max(textLength(content), textLength(book)) > SESSION_LIMITS.content,
+  longNotes: ({ notes, thoughts = '' }) =>
+    textLength(notes) > SESSION_LIMITS.notes || textLength(thoughts) > SESSION_LIMITS.thoughts,
   badDepth: ({ depth }) => !isWholeUpTo(5, depth),
   badMode: ({ mode }) => !MODES.includes(mode),
-  badPage: ({ page }) => page !== undefined && !isWholeUpTo(SESSION_LIMITS.page, page),
+  badPage: ({ page = 1, fromPage }) =>
+    !isWholeUpTo(SESSION_LIMITS.page, page) || !isNoneOrUpTo(SESSION_LIMITS.page, fromPage),
 };
 
 /** Every reason that `readRow` can give. */
 export const ROW_FAULTS = ['extraCells', 'noStart', ...Object.keys(FAULTS)];
 
-/** One row of `readTable` as a session's fields with its `subject` by name, or as `{reason}`. */
+/** One row of `readTable` as a session's fields with its `subject` and `book` by name and its `ticked` lines, or as `{reason}`. */
 export function readRow(fields, order, now) {
   if (fields.overflows) return { reason: 'extraCells' };
   const { date, clock } = splitCell(fields.start);

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { listFollowUps, tickChange } from '../followUps.js';
 import { RECORD_TYPES } from '../records/index.js';
 import { MAX_SESSION_SEC, MIN_SESSION_SEC, MODES } from '../records/session.js';
-import { indexSubjects } from '../subjects.js';
 import { exportSessions } from './exportSessions.js';
 import { SKIP_REASONS } from './planImport.js';
-import { importFile, NOW } from './testing/importFile.js';
+import { importFile, indexRecords, NOW } from './testing/importFile.js';
 
 const RUNS = { seed: 20260301, numRuns: 300 };
 const subjectRecords = ['国語', '=SUM(A1)', "'+1", 'a,"b"'].map((name, index) => ({
@@ -15,7 +15,6 @@ const subjectRecords = ['国語', '=SUM(A1)', "'+1", 'a,"b"'].map((name, index) 
   id: `00000000-0000-4000-8000-00000000000${index}`,
   data: { name },
 }));
-const subjects = indexSubjects(subjectRecords);
 
 const awkward = fc.string({ unit: fc.constantFrom(...`=+-@＝'",;\t\r\n 😀こa1`), maxLength: 8 });
 const session = fc.record({
@@ -30,13 +29,20 @@ const session = fc.record({
       depth: fc.integer({ min: 1, max: 5 }),
       content: awkward,
       notes: awkward,
+      thoughts: awkward.filter(Boolean),
+      pausedSec: fc.nat(3600),
+      bookId: fc.constant(null),
+      fromPage: fc.nat(99999),
       page: fc.integer({ min: 1, max: 99999 }),
     },
-    { requiredKeys: ['subjectId', 'mode', 'startAt', 'durationSec', 'depth', 'content', 'notes'] },
+    { requiredKeys: ['subjectId', 'mode', 'startAt', 'durationSec', 'depth', 'content', 'notes', 'bookId'] },
   ),
 });
 const sessions = fc.uniqueArray(session, { selector: ({ id }) => id, minLength: 1, maxLength: 6 });
-const csvOf = (list) => exportSessions(list, subjects, NOW).text;
+function csvOf(records) {
+  const account = indexRecords([...subjectRecords, ...records]);
+  return exportSessions(account.sessions, account, NOW).text;
+}
 
 test('our export comes back exactly, and adds nothing to the account that it came from', () => {
   fc.assert(
@@ -46,6 +52,23 @@ test('our export comes back exactly, and adds nothing to the account that it cam
       assert.deepEqual(importFile(file, { records: [...subjectRecords, ...list] }).added, []);
     }),
     RUNS,
+  );
+});
+
+test('ticked follow-ups and books come back in an empty account', () => {
+  const [first, second] = fc.sample(session, { ...RUNS, numRuns: 2 });
+  const { subjectId } = first.data;
+  const book = { type: 'book', id: subjectId.replace('8000', '9000'), data: { subjectId, title: '=Emma' } };
+  Object.assign(first.data, { bookId: book.id, content: 'Ch. 1', notes: '- Redo 7\n=2x?\nAsk why' });
+  Object.assign(second.data, { bookId: book.id, subjectId, notes: '' });
+  const ticks = ['Redo 7', '=2x?'].map((text) => tickChange({ text, session: first }, true, NOW));
+
+  const account = indexRecords(importFile(csvOf([first, second, book, ...ticks])).records);
+  const texts = (done) => listFollowUps({ ...account, done }).map(({ text }) => text);
+  assert.deepEqual([texts(true), texts(false)], [['Redo 7', '=2x?'], ['Ask why']]);
+  assert.deepEqual(
+    account.shelf.all.map(({ title, sessions }) => [title, sessions.length]),
+    [['=Emma', 2]],
   );
 });
 

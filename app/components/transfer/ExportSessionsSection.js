@@ -1,16 +1,17 @@
-import { indexSubjects } from '#domain/subjects.js';
 import { exportSessions } from '#domain/transfer/exportSessions.js';
 import { shareFile } from '../../device/files';
 import { records, useRecords } from '../../stores/records';
 import { Row, Section, toast, useT } from '../../ui';
+import { currentShelf } from '../books';
+import { currentSubjects } from '../subjects';
+
+const account = () => ({ subjects: currentSubjects(), shelf: currentShelf(), followUps: records.list('followUp') });
 
 export function ExportSessionsSection() {
   const t = useT();
   const sessions = useRecords('session');
   const share = () =>
-    shareFile(exportSessions(sessions, indexSubjects(records.list('subject')), Date.now())).catch(() =>
-      toast(t('transfer.exportFailed')),
-    );
+    shareFile(exportSessions(sessions, account(), Date.now())).catch(() => toast(t('transfer.exportFailed')));
 
   return (
     <Section title={t('transfer.exportTitle')} note={t('transfer.exportNote')}>

@@ -7,6 +7,7 @@ import { pickFile } from '../../device/files';
 import { newId } from '../../device/newId';
 import { records } from '../../stores/records';
 import { translate, trySaving } from '../../ui';
+import { currentShelf } from '../books';
 
 const IDLE = { step: 'idle' };
 
@@ -19,6 +20,7 @@ const planFor = (rows, order) =>
     now: Date.now(),
     sessions: records.list('session'),
     subjects: indexSubjects(records.list('subject')),
+    shelf: currentShelf(),
     knows: records.knows,
     newId,
     unnamedSubject: translate('transfer.unnamedSubject'),
@@ -55,8 +57,10 @@ export function useImport() {
     setState({ ...state, step: 'saving' });
     await afterPaint();
     // Sync may have brought some of these since the preview, and they may have been edited or deleted there.
-    const sessions = state.plan.newSessions.filter(({ id }) => !records.knows(id));
-    const saved = await trySaving(() => records.save([...state.plan.newSubjects, ...sessions]));
+    const { newSubjects, newBooks, newSessions, newTicks } = state.plan;
+    const sessions = newSessions.filter(({ id }) => !records.knows(id));
+    const ticks = newTicks.filter(({ data }) => !records.knows(data.sourceId));
+    const saved = await trySaving(() => records.save([...newSubjects, ...newBooks, ...sessions, ...ticks]));
     setState(saved ? { step: 'done', added: sessions.length } : state);
   }
 
