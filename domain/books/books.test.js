@@ -56,6 +56,23 @@ test('a renamed book keeps its sessions, and those still written under its old t
   assert.notEqual(addBookChanges(shelf, { subjectId: 'Reading', title: 'Emma' })[0].id, found.id);
 });
 
+test('a misspelt title joins its book once it is given the same title', () => {
+  const sessions = [emma(1, { page: 5 }), read(2, { content: 'Emam', page: 9 })];
+  const book = record({ author: 'Jane Austen' });
+  const mended = bookChanges(shelfOf(sessions, [book]).named('Reading', 'Emam'), { title: 'Emma' });
+  assert.deepEqual(summary(shelfOf(sessions, [book, ...mended])), [['Emma', 2, 'reading']]);
+});
+
+test('one title by two authors is two books', () => {
+  const books = [record({ author: 'Keats' })];
+  books.push(...addBookChanges(shelfOf([], books), { subjectId: 'Reading', title: 'Emma', author: 'Yeats' }));
+  assert.equal(shelfOf([], books).all.length, 2);
+  assert.equal(
+    addBookChanges(shelfOf([], books), { subjectId: 'Reading', title: 'Emma', author: 'Keats' })[0].id,
+    'emma',
+  );
+});
+
 test('a removed book stays off the shelf until it is added again', () => {
   const sessions = [emma(1, { page: 5 }), emma(2)];
   const [removal] = bookChanges(shelfOf(sessions).all[0], { removed: true });

@@ -4,7 +4,7 @@ import { dayOf, toInstant } from '../dates.js';
 import { derivedId } from '../ids.js';
 import { BOOK_LIMITS } from '../records/book.js';
 import { nameKey } from '../text.js';
-import { bookIdFor, isTitleOf } from './shelf.js';
+import { bookIdFor, haveOtherAuthors, isTitleOf } from './shelf.js';
 
 /** The changes that give a book these fields. A book that was only a title gets its record here. */
 export function bookChanges(book, fields) {
@@ -17,13 +17,15 @@ export function bookChanges(book, fields) {
   return records.map(({ id }) => ({ type: 'book', id, data: changed }));
 }
 
-const haveOtherAuthors = (a, b) => Boolean(a.author && b.author) && nameKey(a.author) !== nameKey(b.author);
-
 /** The book on the shelf, or taken off it, that these fields describe. */
 export function findSameBook(shelf, fields) {
   const namesake = shelf.named(fields.subjectId, fields.title);
-  const same = namesake && nameKey(namesake.title) === nameKey(fields.title) && !haveOtherAuthors(namesake, fields);
-  return same ? namesake : undefined;
+  if (!namesake) return undefined;
+  const isSame = (book) =>
+    shelf.named(book.subjectId, book.title) === namesake &&
+    nameKey(book.title) === nameKey(fields.title) &&
+    !haveOtherAuthors(book, fields);
+  return isSame(namesake) ? namesake : shelf.all.find(isSame);
 }
 
 /** The changes that put a book on the shelf. One that is there already takes the fields that are filled in. */

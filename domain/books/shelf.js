@@ -47,15 +47,21 @@ function createCatalogue(subjects) {
   };
 }
 
-/** Records that agree in subject, title and author are one book, in which the later record's fields win. */
+export const haveOtherAuthors = (a, b) => Boolean(a.author && b.author) && nameKey(a.author) !== nameKey(b.author);
+
+/** Records with one subject and title are one book, unless their authors differ. The later record's fields win. */
 function entriesOf(books, subjects) {
-  const keyOf = ({ data }) =>
-    `${subjects.of(data.subjectId).id}\n${nameKey(data.title)}\n${nameKey(data.author ?? '')}`;
-  return Object.values(groupBy(books, keyOf)).map((group) => {
-    const members = sortBy(group, 'updatedAt');
-    const data = Object.assign({}, ...members.map((member) => member.data));
-    const formerly = members.flatMap((member) => member.data.formerly ?? []);
-    return { records: group, data: { ...data, formerly }, editedAt: members.at(-1).updatedAt, sessions: [] };
+  const keyOf = ({ data }) => `${subjects.of(data.subjectId).id} ${nameKey(data.title)}`;
+  return Object.values(groupBy(books, keyOf)).flatMap((namesakes) => {
+    const entries = [];
+    for (const record of namesakes.length > 1 ? sortBy(namesakes, 'updatedAt') : namesakes) {
+      let entry = entries.find(({ data }) => !haveOtherAuthors(data, record.data));
+      if (!entry) entries.push((entry = { records: [], data: { formerly: [] }, sessions: [] }));
+      const formerly = [...entry.data.formerly, ...(record.data.formerly ?? [])];
+      Object.assign(entry, { data: { ...entry.data, ...record.data, formerly }, editedAt: record.updatedAt });
+      entry.records.push(record);
+    }
+    return entries;
   });
 }
 

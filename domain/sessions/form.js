@@ -59,18 +59,20 @@ export const shownFromPage = (values, book, startAt) =>
 
 /**
  * The session that the form's values describe. With a book and no content of its own it carries the book's title, so
- * that it reads well wherever the shelf is not at hand. A title and a page with no book are left to become one.
+ * that it reads well wherever the shelf is not at hand. With no book chosen, a content that is a book's title or comes with
+ * a page is left to find its book.
  */
 export function toSessionData(values, original, { now, shelf, timed }) {
   const times = timesOf(values, original, { now, timed });
   const book = shelf.get(values.bookId);
   const [content, page] = [values.content.trim(), optionalNumber(values.page)];
+  const namesBook = content && (page || shelf.named(values.subjectId, content));
   return {
     subjectId: values.subjectId,
     mode: values.mode,
     depth: values.depth,
     ...times,
-    bookId: book?.id ?? (content && page ? undefined : null),
+    bookId: book?.id ?? (namesBook ? undefined : null),
     content: content || (book?.title ?? ''),
     notes: values.notes.trim(),
     thoughts: values.thoughts.trim(),

@@ -28,6 +28,14 @@ import { BookFigures } from './BookFigures';
 import { BookNotes } from './BookNotes';
 import { Finished } from './Finished';
 
+const NEXT_STATES = {
+  reading: ['finished', 'setAside'],
+  want: ['reading', 'finished'],
+  setAside: ['reading', 'finished'],
+  finished: [],
+};
+const ICONS = { reading: 'book-outline', finished: 'checkmark', setAside: 'bed-outline' };
+
 function Heading({ book }) {
   const t = useT();
   const format = useFormat();
@@ -49,7 +57,9 @@ function Heading({ book }) {
         {author ? <Text tone="secondary">{author}</Text> : null}
         <Inline gap={6}>
           <SubjectDot subject={subject} />
-          <Text variant="callout" tone="secondary">{`${nameOf(subject)} · ${status}`}</Text>
+          <Text variant="callout" tone="secondary">
+            {state === 'reading' ? nameOf(subject) : `${nameOf(subject)} · ${status}`}
+          </Text>
         </Inline>
         {!finished && <BookProgress book={book} variant="callout" />}
       </Stack>
@@ -82,11 +92,6 @@ function Book({ book }) {
     startTimer({ subjectId, bookId: id });
   }
 
-  const moves = {
-    reading: { finished: 'checkmark', setAside: 'bed-outline' },
-    want: { reading: 'book-outline', finished: 'checkmark' },
-    setAside: { reading: 'book-outline', finished: 'checkmark' },
-  };
   const again = state === 'finished';
   return (
     <Screen
@@ -97,7 +102,7 @@ function Book({ book }) {
           large
           icon="play"
           kind={again ? 'outlined' : 'filled'}
-          label={t(again ? 'books.readAgain' : 'books.startTimer')}
+          label={t(again ? 'books.readAgain' : 'timer.start')}
           onPress={() => trySaving(start)}
         />
       }
@@ -105,20 +110,22 @@ function Book({ book }) {
       <Columns
         left={
           <>
-            {again && finishedOn === today ? <Finished book={book} /> : <Heading book={book} />}
+            {again && finishedOn === today && <Finished book={book} />}
+            <Heading book={book} />
             {record && <RejectedMark record={record} />}
             <Inline wrap>
-              {Object.entries(moves[state] ?? {}).map(([next, icon]) => (
+              {NEXT_STATES[state].map((next) => (
                 <Chip
                   key={next}
-                  icon={icon}
+                  icon={ICONS[next]}
                   label={t(`books.moveTo.${next}`)}
                   onPress={() => trySaving(() => moveTo(next))}
                 />
               ))}
               <Chip icon="add" label={t('sessions.add')} onPress={() => go(`/sessions/new?book=${id}`)} />
             </Inline>
-            {book.sessions.length ? <BookFigures book={book} /> : <Text tone="secondary">{t('books.noSessions')}</Text>}
+            {book.sessions.length > 0 && <BookFigures book={book} />}
+            {!book.sessions.length && !again && <Text tone="secondary">{t('books.noSessions')}</Text>}
           </>
         }
         right={<BookNotes book={book} />}

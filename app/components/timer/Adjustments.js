@@ -34,6 +34,7 @@ export function Adjustments({ timer: { mode, subjectId, limitMs }, book }) {
   const t = useT();
   const format = useFormat();
   const subject = useSubjects().of(subjectId);
+  const studying = [subject.name, book?.title].filter(Boolean).join(' · ');
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
   const minutesOnBreak = useTimer(({ status, phaseMs }) => (status === 'break' ? Math.floor(phaseMs / 60_000) : 0));
@@ -56,8 +57,9 @@ export function Adjustments({ timer: { mode, subjectId, limitMs }, book }) {
       )}
       <Inline wrap style={styles.chips}>
         <Chip
-          label={subject.name || t('timer.chooseSubject')}
-          name={subject.name ? `${t('subjects.subject')}: ${subject.name}` : undefined}
+          lines={2}
+          label={studying || t('timer.chooseSubject')}
+          name={studying ? `${t('subjects.subject')}: ${studying}` : undefined}
           left={subject.name ? <SubjectDot subject={subject} /> : null}
           right="chevron-down"
           onPress={() => setOpen('subject')}
