@@ -41,7 +41,7 @@ export const suites = {
   models: { run: () => nodeTests(nodeFiles.filter(needs('models')), { TEST_DATABASE_URL: '' }) },
   connected: {
     run: () => nodeTests(nodeFiles.filter(needs('llama')), { TEST_DATABASE_URL: '' }),
-    lacks: !onPath('llama-server') && 'put llama.cpp’s llama-server on PATH',
+    lacks: !['llama-server', 'ollama'].every(onPath) && 'put llama.cpp’s llama-server and ollama on PATH',
   },
   screens: { run: jestTests },
   browser: {

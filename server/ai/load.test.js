@@ -8,8 +8,8 @@ import times from 'lodash/times.js';
 import { rowFromVersion, toVersion } from '../sync/rows.js';
 import { recordsReader } from './recordsReader.js';
 import reflect from './tasks/reflect/index.js';
-import { creditsOf, outcomeOf, setUp } from './testing/calls.js';
-import { eventually, readingTask, sendEssay } from './testing/readingTask.js';
+import { creditsOf, eventually, outcomeOf, setUp } from './testing/calls.js';
+import { readingTask, sendEssay } from './testing/readingTask.js';
 
 test('forty essays each learn their place and get a grade, and a reflection waits for none of them', async (t) => {
   let open;

@@ -73,6 +73,27 @@ test('the user’s text goes only into the data message, where it cannot end its
   assert.deepEqual([request.model, request.max_tokens, request.response_format.type], ['small', 600, 'json_schema']);
 });
 
+test('thinking is switched off, and a server that rejects one way of saying so is then asked without it', async (t) => {
+  const { user, model } = await setUpWithModel(t);
+  model.answer = (body, reply) =>
+    (body.reasoning_effort ? fails(400, 'Input should be low, medium or high') : says(SORTED))(body, reply);
+  assert.deepEqual([(await organize(user)).status, (await organize(user)).status], [200, 200]);
+  assert.deepEqual(
+    model.requests.map((request) => [request.reasoning_effort, request.chat_template_kwargs.enable_thinking]),
+    [
+      ['none', false],
+      [undefined, false],
+      [undefined, false],
+    ],
+  );
+});
+
+test('an answer to a prompt that a proxied Ollama cut short is refused', async (t) => {
+  const { user, model } = await setUpWithModel(t);
+  model.answer = () => ({ ...completion(json), system_fingerprint: 'fp_ollama', usage: { prompt_tokens: 4096 } });
+  assert.deepEqual([...outcomeOf(await organize(user)), await creditsOf(user)], [422, 'too_long_for_model', 5]);
+});
+
 test('a reply may be fenced or follow its thinking, and loses any extra field', () => {
   const schema = fields({ score: integer(0, 100) });
   for (const content of ['```json\n{"score": 7}\n```', '<think>{hm}</think>{"score": 7, "engine": "teacher"}']) {

@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createTestDatabase, createTestServer } from '../../testing/index.js';
+import { fields, words } from '../replySchema.js';
 import { TASKS } from '../tasks/index.js';
-import { creditsOf, liveRecords, organize, setUp } from '../testing/calls.js';
-import { deleteRecord, eventually, readingTask, sendEssay, undoDeletion } from '../testing/readingTask.js';
+import { creditsOf, eventually, liveRecords, organize, setUp, setUpWithModel } from '../testing/calls.js';
+import { says } from '../testing/scriptedModel.js';
+import { deleteRecord, readingTask, sendEssay, undoDeletion } from '../testing/readingTask.js';
 import { LEASE_MS } from './jobs.js';
 
 /** A large model that shouts each word, fails on "bad", and stops at "wait" until `resume()`. */
@@ -55,6 +57,14 @@ test('there is no close reading without a large model, or with one that failed i
     const { user } = await setUp(t, { config });
     assert.equal((await sendEssay(user, 'one')).body.result.closeReading, 'none');
   }
+});
+
+test('a connected model takes the large one’s place', async (t) => {
+  const step = async (word, _input, { ask }) => (await ask({ data: word, reply: fields({ read: words(9) }) })).read;
+  const task = { ...readingTask, connected: readingTask.builtIn, followUp: { ...readingTask.followUp, step } };
+  const { user, model } = await setUpWithModel(t, { config: { aiTasks: [task] } });
+  model.answer = says({ read: 'Read' });
+  assert.equal((await finished(user, (await sendEssay(user, 'one two')).body.record)).comments, 'Read Read');
 });
 
 test('a step that fails costs only that step, and a reading of nothing is not called done', async (t) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createTestServer } from '../../testing/index.js';
 import { startScriptedModel } from './scriptedModel.js';
 
@@ -28,4 +29,13 @@ export async function setUpWithModel(t, options) {
   const model = await startScriptedModel();
   t.after(() => model.close());
   return { model, ...(await setUp(t, { ...options, env: { MODEL_URL: model.url, ...options?.env } })) };
+}
+
+/** Gives what `read` gives, once that is truthy. */
+export async function eventually(read) {
+  for (;;) {
+    const value = await read();
+    if (value) return value;
+    await sleep(20);
+  }
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { object, string } from 'yup';
 
 /** A task with every hook that the essay's has, and no grader behind it. Its follow-up has the large model read each word. */
@@ -31,12 +30,3 @@ export const deleteRecord = (user, { type, id, ...record }) =>
 
 export const undoDeletion = (user, record) =>
   user.post('/sync', { changes: [{ ...record, updatedAt: justAfter(record, 2000) }] });
-
-/** Gives what `read` gives, once that is truthy. */
-export async function eventually(read) {
-  for (;;) {
-    const value = await read();
-    if (value) return value;
-    await sleep(20);
-  }
-}
