@@ -1,5 +1,7 @@
+import { RECORD_TYPES } from '#domain/records/index.js';
 import { useFormik } from 'formik';
-import { useRef } from 'react';
+import omit from 'lodash/omit.js';
+import { useRef, useState } from 'react';
 import { ValidationError } from 'yup';
 import { draft as draftStore } from '../stores/drafts';
 import { useT } from './i18n';
@@ -16,30 +18,42 @@ function errorsOf(schema, data, t) {
   }
 }
 
+/** What a record's texts among `fields` say before they are typed over. */
+function textsBefore(record, fields) {
+  const texts = (RECORD_TYPES[record?.type]?.keptFields ?? []).filter((name) => name in fields);
+  return Object.fromEntries(texts.map((name) => [name, record.data[name] ?? null]));
+}
+
 /**
  * Formik over a yup schema from `domain/`. `toData` turns the typed values into what the schema checks and `onSubmit`
  * gets. A failed yup test is shown as `errors.<its name>`, and `validate(values)` may add or replace messages.
  *
  * With a `draft` name the values survive a kill, until `onSubmit` resolves to anything but false. If it throws, the
  * student is told that saving failed, and nothing typed is lost. Spread `form.field('name')` on a control.
+ *
+ * A form that edits a stored `record` passes it, and hands `form.opened` to `records.save` and `records.remove`: the
+ * record as the student saw it, which for a draft's texts may be days ago.
  */
-export function useForm({ initialValues, schema, toData = (values) => values, validate, draft, onSubmit }) {
+export function useForm({ initialValues, schema, toData = (values) => values, validate, draft, record, onSubmit }) {
   const t = useT();
   const stored = draft ? draftStore(draft) : null;
   const submitting = useRef(false);
+  const [shown] = useState(record);
+  const opened = shown && { ...shown, data: { ...shown.data, ...stored?.get()?.typedOver } };
 
   const formik = useFormik({
-    initialValues: { ...initialValues, ...stored?.get() },
+    initialValues: { ...initialValues, ...omit(stored?.get(), 'typedOver') },
     validate: (values) => ({ ...errorsOf(schema, toData(values), t), ...validate?.(values) }),
     onSubmit: (values, helpers) =>
       trySaving(async () => {
-        if ((await onSubmit(toData(values), { ...helpers, values })) !== false) await stored?.set(null);
+        if ((await onSubmit(toData(values), { ...helpers, values, opened })) !== false) await stored?.set(null);
       }),
   });
 
   function set(fields) {
     // Only what was changed is kept, so that a draft does not hide another device's edit of the other fields.
-    stored?.set({ ...stored.get(), ...fields });
+    const typedOver = { ...textsBefore(shown, fields), ...stored?.get()?.typedOver };
+    stored?.set({ ...stored.get(), ...fields, ...(shown && { typedOver }) });
     for (const [name, value] of Object.entries(fields)) formik.setFieldValue(name, value, false);
     if (formik.submitCount) formik.validateForm({ ...formik.values, ...fields });
   }
@@ -47,6 +61,7 @@ export function useForm({ initialValues, schema, toData = (values) => values, va
   return {
     ...formik,
     set,
+    opened,
     field: (name) => ({
       value: formik.values[name],
       onChange: (value) => set({ [name]: value }),

@@ -53,7 +53,8 @@ export function useBookForm({ book, initial, draft, onSaved }) {
     toData,
     validate,
     draft,
-    async onSubmit(data) {
+    record: book?.records[0],
+    async onSubmit(data, { opened }) {
       // Only what was filled in or changed is written, so that another device's edit of the rest stands.
       const before = toData(initialValues);
       const changed = pickBy(data, (value, name) => !isEqual(value, before[name]));
@@ -61,7 +62,7 @@ export function useBookForm({ book, initial, draft, onSaved }) {
       const changes = book
         ? bookChanges(book, changed)
         : addBookChanges(currentShelf(), { ...changed, subjectId, state });
-      await records.save(changes);
+      await records.save(changes.map((change) => (change.id === opened?.id ? { ...change, opened } : change)));
       onSaved(changes[0].id);
     },
   });

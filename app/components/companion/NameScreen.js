@@ -13,8 +13,9 @@ export function NameScreen() {
     schema: companion.schema,
     toData: (values) => ({ name: values.name.trim() }),
     draft: 'companion-name',
-    async onSubmit(data) {
-      await records.save({ type: 'companion', id: COMPANION_ID, data });
+    record: records.get(COMPANION_ID) ?? null,
+    async onSubmit(data, { opened }) {
+      await records.save({ type: 'companion', id: COMPANION_ID, data, opened });
       goBack();
     },
   });

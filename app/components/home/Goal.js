@@ -54,7 +54,8 @@ export function GoalScreen() {
     toData: ({ title, date }) => ({ title: title.trim(), date }),
     validate: ({ date }) => (date < today ? { date: t('goal.past') } : {}),
     draft: 'goal',
-    onSubmit: (data) => records.save({ type: 'goal', id: GOAL_ID, data, opened }).then(goBack),
+    record: opened ?? null,
+    onSubmit: (data, { opened: seen }) => records.save({ type: 'goal', id: GOAL_ID, data, opened: seen }).then(goBack),
   });
 
   async function remove() {

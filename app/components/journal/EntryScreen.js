@@ -47,17 +47,18 @@ function EntryForm({ opened }) {
     toData: (values) => ({ ...opened.data, ...editedEntry(opened, values) }),
     validate: ({ date }) => (date > lastDay ? { date: t('journal.notAhead') } : {}),
     draft: editDraftName(id),
-    async onSubmit(data) {
+    record: opened,
+    async onSubmit(data, { opened: seen }) {
       const worrying = data.text !== opened.data.text && (await checkConcern(data.text)) === 'clear';
       if (worrying) setCrisis({ saved: false });
-      await records.save({ type: 'mood', id, data, opened });
+      await records.save({ type: 'mood', id, data, opened: seen });
       if (worrying) setCrisis({ saved: true });
       else goBack();
     },
   });
 
   async function remove() {
-    if (await removeEntry(id)) goBack();
+    if (await removeEntry(id, { opened: form.opened })) goBack();
   }
 
   async function discard() {

@@ -43,15 +43,16 @@ function PlanForm({ plan }) {
     }),
     // A finished plan can still be renamed, so only a newly chosen date has to lie ahead.
     validate: ({ endDate }) => endDate < today && endDate !== saved.endDate && { endDate: t('plans.form.pastDate') },
-    async onSubmit(data) {
-      await records.save({ type: 'plan', id: plan?.id, data: plan ? data : { ...data, startDate: today } });
+    record: plan,
+    async onSubmit(data, { opened }) {
+      await records.save({ type: 'plan', id: plan?.id, data: plan ? data : { ...data, startDate: today }, opened });
       showPlans();
     },
   });
 
   const remove = () =>
     trySaving(async () => {
-      const undo = await records.remove(plan.id);
+      const undo = await records.remove(plan.id, { opened: form.opened });
       form.discard();
       showPlans();
       toast(t('plans.deleted'), { undo });

@@ -30,7 +30,7 @@ function Editor({ opened, session, onDone }) {
   const form = useSessionForm({ id, opened, draft: draftOf(opened), onSaved: onDone });
 
   async function remove() {
-    toast(t('sessions.deleted'), { undo: await records.remove(id) });
+    toast(t('sessions.deleted'), { undo: await records.remove(id, { opened: form.opened }) });
     form.discard();
     onDone();
   }
@@ -38,7 +38,7 @@ function Editor({ opened, session, onDone }) {
   return (
     <Page footer={<FormFooter form={form} onDiscard={onDone} />}>
       <RejectedMark record={session} />
-      <KeptTexts sourceId={id} onRestore={form.set} />
+      <KeptTexts sourceId={id} />
       <BookLink session={session} />
       <SessionFields form={form} />
       <Button destructive icon="trash-outline" label={t('sessions.delete')} onPress={() => trySaving(remove)} />

@@ -61,14 +61,14 @@ export function useSessionForm({ id, opened, original = opened.data, timed, draf
     return confirm({ title: t('sessions.overlap.title'), message, action: t('sessions.overlap.save') });
   }
 
-  function changesFor(data, values) {
+  function changesFor(data, values, seen) {
     const book = currentShelf().get(data.bookId);
     if (!opened)
       return [{ type: 'session', id, data }, ...(book ? changesAfterSession(book, data, finishes(values)) : [])];
     // If another device deleted it meanwhile, saving brings the whole of it back.
     const changed = records.get(id) ? changedFields(data, toData(initialValues)) : { ...original, ...data };
     if (!Object.keys(changed).length) return [];
-    return [{ type: 'session', id, data: changed, opened }, ...(book ? recordIfNeeded(book, data) : [])];
+    return [{ type: 'session', id, data: changed, opened: seen }, ...(book ? recordIfNeeded(book, data) : [])];
   }
 
   const form = useForm({
@@ -77,11 +77,12 @@ export function useSessionForm({ id, opened, original = opened.data, timed, draf
     toData,
     validate,
     draft,
-    async onSubmit(data, { values }) {
+    record: opened,
+    async onSubmit(data, { values, opened: seen }) {
       if (mayBeSaved && !(await mayBeSaved(data))) return false;
       const other = findOverlap(records.list('session'), { id, data });
       if (other && !(await acceptsOverlap(other))) return false;
-      const changes = changesFor(data, values);
+      const changes = changesFor(data, values, seen);
       if (changes.length) await records.save(changes);
       await onSaved();
     },

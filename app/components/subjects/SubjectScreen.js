@@ -24,6 +24,7 @@ import { useSubjects } from './useSubjects';
 function SubjectForm({ subject, subjects }) {
   const t = useT();
   const [merging, setMerging] = useState(false);
+  const [opened] = useState(subject);
   const others = subjects.all.filter((other) => other !== subject);
 
   async function saveWithUndo(changes, message) {
@@ -52,7 +53,8 @@ function SubjectForm({ subject, subjects }) {
       // Two subjects with one name are one subject, so taking another's name is a merge.
       const namesake = subjects.named(fields.name);
       if (namesake && namesake !== subject) return merge(namesake);
-      await records.save(subjectChanges(subject, fields));
+      const openedOf = (id) => opened.members.find((member) => member.id === id);
+      await records.save(subjectChanges(subject, fields).map((change) => ({ ...change, opened: openedOf(change.id) })));
       goBack();
     },
   });

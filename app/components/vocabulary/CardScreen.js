@@ -62,15 +62,21 @@ function CardForm({ deckId, card }) {
     initialValues: toValues(card?.data ?? {}),
     schema: wording,
     toData,
-    async onSubmit(fields) {
-      await records.save({ type: 'card', id: card?.id, data: card ? fields : newCard(deckId, fields, Date.now()) });
+    record: card,
+    async onSubmit(fields, { opened }) {
+      await records.save({
+        type: 'card',
+        id: card?.id,
+        data: card ? fields : newCard(deckId, fields, Date.now()),
+        opened,
+      });
       showDeck(deckId);
     },
   });
 
   const remove = () =>
     trySaving(async () => {
-      const undo = await records.remove(card.id);
+      const undo = await records.remove(card.id, { opened: form.opened });
       form.discard();
       showDeck(deckId);
       toast(t('vocabulary.card.deleted'), { undo });

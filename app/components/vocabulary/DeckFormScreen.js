@@ -11,8 +11,9 @@ function DeckForm({ deck }) {
     initialValues: deck?.data ?? { name: '', language: t('vocabulary.english') },
     schema: deckType.schema,
     toData: ({ name, language }) => ({ name: name.trim(), language: language.trim() }),
-    async onSubmit(data) {
-      const { id } = await records.save({ type: 'deck', id: deck?.id, data });
+    record: deck,
+    async onSubmit(data, { opened }) {
+      const { id } = await records.save({ type: 'deck', id: deck?.id, data, opened });
       showDeck(id);
     },
   });
