@@ -41,7 +41,7 @@ async function storedTexts(page, student, texts = {}) {
   );
 }
 
-test('acceptance 7: a session recorded in airplane mode is on a second device after reconnecting', async ({
+test('a session recorded in airplane mode is on a second device after reconnecting', async ({
   page,
   context,
   student,
@@ -74,7 +74,7 @@ test('two offline tabs see each other’s edits, and both edits reach the server
   await expect.poll(() => contentsOn(student)).toEqual(['First tab', 'Second tab']);
 });
 
-test('text that lost to another device is offered back, and can be used', async ({
+test('text that lost to another device is offered back, and can be swapped in', async ({
   page,
   context,
   student,
@@ -88,14 +88,34 @@ test('text that lost to another device is offered back, and can be used', async 
   await expect.poll(() => contentsOn(student)).toEqual(['At home']);
 
   await context.setOffline(false);
-  await shown(page, /At home/)
-    .first()
-    .click();
+  await shown(page, '1 text was kept for you').click();
   await expect(shown(page, 'On the train')).toBeVisible();
   await button(page, 'Use this text').click();
-  await button(page, 'Save').click();
+  await expect(shown(page, 'It now says: On the train')).toBeVisible();
   await expect.poll(() => contentsOn(student)).toEqual(['On the train']);
-  await expect.poll(() => pull(student, 'keptText')).toEqual([]);
+  await expect
+    .poll(async () => (await pull(student, 'keptText')).map(({ data }) => data.fields))
+    .toEqual([{ content: 'At home' }]);
+});
+
+test('a first sync shows its progress, and until it ends nothing passes for the whole account', async ({
+  page,
+  student,
+}) => {
+  await push(student, [math, ...times(999, (index) => earlier(80_000 + index, 'Long ago'))]);
+  await push(student, [earlier(3, 'Fractions')]);
+  await page.route('**/sync?since=*', function holdSecondPage() {});
+  await page.goto('/');
+  await expect(shown(page, 'Getting your records… 99%')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Getting your records' })).toBeVisible();
+  await expect(shown(page, 'Recent sessions')).toHaveCount(0);
+
+  await page.goto('/settings/export');
+  await page.getByRole('button', { name: /JSON/ }).first().click();
+  await expect(shown(page, 'Some records are not on this device yet')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await openHome(page);
+  await expect(shown(page, 'Recent sessions')).toBeVisible();
 });
 
 test('a failing server shows no dialog, and the edit goes by itself once it is back', async ({ page, student }) => {
@@ -109,7 +129,7 @@ test('a failing server shows no dialog, and the edit goes by itself once it is b
   await expect.poll(() => contentsOn(student), { timeout: 40_000 }).toEqual(['Decimals']);
 });
 
-test('D5: with the browser’s storage full, Save says so, keeps the typing and damages nothing', async ({
+test('with the browser’s storage full, Save says so, keeps the typing and damages nothing', async ({
   page,
   context,
   student,
@@ -147,6 +167,7 @@ test('a corrupt bucket is set aside and its records are pulled again', async ({ 
   await storedTexts(page, student, { [key]: '[{"rec' });
   await openHome(page);
   await expect(shown(page, /Chapter 0\./).first()).toBeVisible();
+  await expect(shown(page, 'Some records on this device were damaged')).toBeVisible();
   expect((await storedTexts(page, student))[key]).toBe('[{"rec');
 });
 

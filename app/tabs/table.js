@@ -18,6 +18,7 @@ import shelf from '../components/shelf/screens.js';
 import stats from '../components/stats/screens.js';
 import subjects from '../components/subjects/screens.js';
 import subscription from '../components/subscription/screens.js';
+import sync from '../components/sync/screens.js';
 import timer from '../components/timer/screens.js';
 import transfer from '../components/transfer/screens.js';
 import vocabulary from '../components/vocabulary/screens.js';
@@ -26,7 +27,7 @@ import weeklyReport from '../components/weeklyReport/screens.js';
 const tab = (name, icon, ...screens) => ({ name, icon, screens: screens.flat() });
 
 const TABS = [
-  tab('home', 'home', home, timer, sessions, shelf, search, plans, vocabulary, review),
+  tab('home', 'home', home, timer, sessions, shelf, search, plans, vocabulary, review, sync),
   tab('stats', 'stats-chart', stats),
   tab('companion', 'chatbubble-ellipses', journal, companion, help),
   tab('tools', 'sparkles', ai, essay, questions, weeklyReport),
@@ -41,6 +42,7 @@ const TABS = [
  * - `search`, optional: Find a tool lists it, by its title and the words at `search.keywords.<search>`;
  * - `records`, optional: the type of record that each `:param` names;
  * - `views`, optional: `{path, title, search}` for each part of the screen that has a link of its own;
+ * - `early`, optional: it is shown while a large store is still loading, when lists hold only their newest records;
  * - `signedOut` and `platform`, optional: it is shown only before sign-in, or only there.
  */
 export function tabsFor({ signedIn, platform }) {

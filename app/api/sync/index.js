@@ -20,7 +20,7 @@ export function startSync(table, accountKey) {
   const sync = createSyncClient({ table, requests, now: () => Date.now() });
 
   function counts() {
-    const { cursor, progress, damageUntold } = table.state();
+    const { cursor, progress } = table.state();
     const hasPulled = Boolean(cursor) && progress === undefined;
     return {
       waiting: table.waiting.size,
@@ -28,7 +28,6 @@ export function startSync(table, accountKey) {
       hasPulled,
       incomplete: !hasPulled,
       progress: progress ?? null,
-      damaged: Boolean(damageUntold),
     };
   }
   function onChange() {

@@ -10,7 +10,6 @@ const CLOSED = {
   hasPulled: false,
   incomplete: false,
   progress: null,
-  damaged: false,
 };
 const listeners = createListeners();
 let status = CLOSED;
@@ -26,8 +25,7 @@ export function updateSyncStatus(fields = CLOSED) {
  * - `running`, and the last run's `failure`, as an error code;
  * - how many records are `waiting` or were `rejected`;
  * - `hasPulled`: this device has heard all that the account holds. It is `incomplete` while it syncs and has not;
- * - `progress`: from 0 to 1 during a pull of many pages, and otherwise null;
- * - `damaged`: part of the store could not be read, and the student has not yet dismissed the notice.
+ * - `progress`: from 0 to 1 during a pull of many pages, and otherwise null.
  */
 export const syncStatus = () => status;
 

@@ -1,5 +1,6 @@
 import { justStudied } from '#domain/sessions/recent.js';
 import { StyleSheet } from 'react-native';
+import { useSyncStatus } from '../../api/sync';
 import { useRecords } from '../../stores/records';
 import {
   Columns,
@@ -24,7 +25,7 @@ import { ActivePlans } from '../plans';
 import { SessionRow } from '../sessions';
 import { Finished, ReadingNow } from '../shelf';
 import { SubjectSetUp } from '../subjects';
-import { SyncStatus } from '../sync';
+import { SyncNotices, SyncStatus } from '../sync';
 import { startTimer } from '../timer';
 import { Shortcuts } from './Shortcuts';
 import { Today } from './Today';
@@ -60,7 +61,9 @@ function FollowUps() {
 function RecentSessions() {
   const t = useT();
   const recent = useRecords('session').slice(-SHOWN).reverse();
-  if (!recent.length) return null;
+  // Until a long pull ends, the newest sessions here may be years old.
+  const isPulling = useSyncStatus(({ progress }) => progress !== null);
+  if (!recent.length || isPulling) return null;
   return (
     <Section title={t('home.recent')}>
       {recent.map((session) => (
@@ -82,6 +85,7 @@ export function HomeScreen() {
       action={<IconButton icon="add" size={26} label={t('sessions.add')} onPress={() => go('/sessions/new')} />}
     >
       <SearchBar />
+      <SyncNotices />
       <Columns
         left={
           <>

@@ -110,7 +110,7 @@ function Review({ date, onDate }) {
         left={
           <>
             <RejectedMark record={form.record} />
-            <KeptTexts sourceId={form.id} onRestore={form.set} />
+            <KeptTexts sourceId={form.id} />
             {writing('wentWell')}
             {writing('improve')}
             {concern && concern !== 'none' && <QuietOffer />}

@@ -7,13 +7,15 @@ import { records } from '../../stores/records';
 import { settings } from '../../stores/settings';
 import { Row, Screen, Section, trySaving, useT } from '../../ui';
 import { PinGate } from '../privacy';
+import { mayExport } from '../sync';
 import { ExportSessionsSection } from '../transfer';
 
-function exportEverything() {
+async function exportEverything() {
+  if (!(await mayExport())) return;
   const now = Date.now();
   const user = { ...account.get().user, textScale: settings.get().textScale, locale: currentLanguage() };
   const text = JSON.stringify(buildExport({ user, records: records.all(), now }), null, 2);
-  return shareFile({ name: `reading-timer-${dayOf(now)}.json`, mimeType: 'application/json', text });
+  await shareFile({ name: `reading-timer-${dayOf(now)}.json`, mimeType: 'application/json', text });
 }
 
 export function ExportScreen() {

@@ -116,7 +116,7 @@ function Editor({ book, navigation }) {
 
   return (
     <Screen footer={<FormFooter form={form} onDiscard={goBack} />}>
-      <KeptTexts sourceId={book.id} onRestore={form.set} />
+      <KeptTexts sourceId={book.id} onUsed={goBack} />
       <BookFields form={form} />
       <Button destructive icon="trash-outline" label={t('books.remove')} onPress={() => trySaving(remove)} />
     </Screen>

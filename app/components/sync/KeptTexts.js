@@ -1,64 +1,79 @@
 import { dayOf } from '#domain/dates.js';
-import isMatch from 'lodash/isMatch.js';
-import { useEffect, useState } from 'react';
-import { records, useRecord, useRecords } from '../../stores/records';
-import { Button, ButtonRow, Card, Stack, Text, toast, trySaving, useFormat, useT } from '../../ui';
+import { RECORD_TYPES } from '#domain/records/index.js';
+import { useRecord } from '../../stores/records';
+import { Button, Card, Inline, Stack, Text, useFormat, useT } from '../../ui';
+import { asLines, canRevive, copy, discard, revive, swapIn } from './keptActions';
+import { useKeptTexts } from './useKeptTexts';
 
-function KeptText({ kept, source, onRestore }) {
+/** One field's kept words. Away from its record, they stand above what that `now` says. */
+function Words({ label, text, now }) {
+  const t = useT();
+  return (
+    <Stack gap={2}>
+      {label && (
+        <Text bold variant="footnote" tone="secondary">
+          {label}
+        </Text>
+      )}
+      <Text selectable>{asLines(text)}</Text>
+      {now !== undefined && (
+        <Text selectable variant="callout" tone="secondary">
+          {now ? t('sync.kept.nowSays', { text: now }) : t('sync.kept.nowEmpty')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** A kept text and what can be done with it. `inPlace` is for one that is shown beside its record. */
+export function KeptText({ kept, inPlace, onUsed }) {
   const t = useT();
   const format = useFormat();
-  const { createdAt, fields } = kept.data;
+  const { sourceId, sourceType, createdAt, fields } = kept.data;
+  const source = useRecord(sourceId);
+  const type = source?.type ?? sourceType;
+  const hasLabels = RECORD_TYPES[type]?.keptFields?.length !== 1;
+  const title = t('sync.kept.title');
 
-  // Restoring may only fill a form, so this copy stays until the record itself holds the text.
-  const [chosen, setChosen] = useState(false);
-  const held = isMatch(source.data, fields);
-  useEffect(() => {
-    if (chosen && held) trySaving(() => records.remove(kept.id));
-  }, [chosen, held, kept.id]);
-  if (held) return null;
-
-  function restore() {
-    setChosen(true);
-    onRestore(fields);
-  }
-
-  async function discard() {
-    const undo = await trySaving(() => records.remove(kept.id));
-    if (undo) toast(t('sync.kept.discarded'), { undo });
+  async function use() {
+    if (await swapIn(kept, source)) onUsed?.();
   }
 
   return (
-    <Card tinted>
+    <Card tinted={inPlace}>
       <Stack gap={2}>
         <Text heading variant="headline">
-          {t('sync.kept.title')}
+          {inPlace ? title : t(`sync.kept.types.${type}`, { defaultValue: title })}
         </Text>
         <Text variant="footnote" tone="secondary">
-          {t('sync.kept.why', { day: format.day(dayOf(createdAt)), time: format.time(createdAt) })}
+          {t(source ? 'sync.kept.why' : 'sync.kept.whyDeleted', {
+            day: format.day(dayOf(createdAt)),
+            time: format.time(createdAt),
+          })}
         </Text>
       </Stack>
       {Object.entries(fields).map(([name, text]) => (
-        <Stack key={name} gap={2}>
-          {source.type !== 'mood' && (
-            <Text bold variant="footnote" tone="secondary">
-              {t(`sync.kept.fields.${name}`)}
-            </Text>
-          )}
-          <Text selectable>{String(text)}</Text>
-        </Stack>
+        <Words
+          key={name}
+          label={hasLabels && t(`sync.kept.fields.${name}`, { defaultValue: name })}
+          text={text}
+          now={source && !inPlace ? asLines(source.data[name] ?? '') : undefined}
+        />
       ))}
-      <ButtonRow>
-        <Button kind="outlined" label={t('sync.kept.use')} onPress={restore} />
-        <Button kind="plain" label={t('common.discard')} name={t('sync.kept.discard')} onPress={discard} />
-      </ButtonRow>
+      <Inline wrap>
+        {source && <Button kind="outlined" label={t('sync.kept.use')} onPress={use} />}
+        {!source && canRevive(kept) && (
+          <Button kind="outlined" label={t('sync.kept.revive')} onPress={() => revive(kept)} />
+        )}
+        <Button kind="plain" label={t('sync.kept.copy')} onPress={() => copy(kept)} />
+        <Button kind="plain" label={t('common.discard')} name={t('sync.kept.discard')} onPress={() => discard(kept)} />
+      </Inline>
     </Card>
   );
 }
 
-/** Offers back each text of this record that lost to an edit on another device. `onRestore` gets its fields. */
-export function KeptTexts({ sourceId, onRestore }) {
-  const source = useRecord(sourceId);
-  const kept = useRecords('keptText').filter(({ data }) => data.sourceId === sourceId);
-  if (!source) return null;
-  return kept.map((each) => <KeptText key={each.id} kept={each} source={source} onRestore={onRestore} />);
-}
+/** Offers back each text of this record that lost to an edit on another device. */
+export const KeptTexts = ({ sourceId, onUsed }) =>
+  useKeptTexts()
+    .filter(({ data }) => data.sourceId === sourceId)
+    .map((kept) => <KeptText inPlace key={kept.id} kept={kept} onUsed={onUsed} />);

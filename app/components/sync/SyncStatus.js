@@ -11,6 +11,8 @@ const ICONS = {
   synced: 'cloud-done-outline',
   syncing: 'cloud-upload-outline',
   fetching: 'cloud-download-outline',
+  fetchingPart: 'cloud-download-outline',
+  storageFull: 'alert-circle-outline',
   offline: 'cloud-offline-outline',
   offlineWaiting: 'cloud-offline-outline',
   failed: 'cloud-offline-outline',
@@ -19,16 +21,18 @@ const ICONS = {
 };
 
 /** A routine pull is not shown, so that the line stays still while nothing is happening. */
-function stateOf({ waiting, rejected, failure, hasPulled }, online) {
+function stateOf({ waiting, rejected, failure, hasPulled, progress }, online) {
   if (!online) return waiting ? 'offlineWaiting' : 'offline';
+  if (failure === 'storage_full') return 'storageFull';
   if (failure) return waiting ? 'failedWaiting' : 'failed';
+  if (progress !== null) return 'fetchingPart';
   if (waiting) return 'syncing';
   if (rejected) return 'rejected';
   return hasPulled ? 'synced' : 'fetching';
 }
 
 async function offerRetry() {
-  const refused = records.all().filter((record) => record.rejected);
+  const refused = records.rejected();
   const again = await confirm({
     title: translate('sync.status.rejected', { count: refused.length }),
     message: translate('sync.rejectedWhy', {
@@ -39,8 +43,7 @@ async function offerRetry() {
     action: translate('common.tryAgain'),
     cancel: translate('common.close'),
   });
-  const stillThere = refused.filter(({ id }) => records.get(id));
-  if (again) await trySaving(() => records.save(stillThere.map(({ type, id }) => ({ type, id, data: {} }))));
+  if (again) await trySaving(records.resendRejected);
 }
 
 function GuestStatus() {
@@ -62,7 +65,10 @@ export function SyncStatus() {
   const state = stateOf(status, useOnline());
   const refused = state === 'rejected';
   const tone = refused ? 'warning' : 'secondary';
-  const words = t(`sync.status.${state}`, { count: refused ? status.rejected : status.waiting });
+  const words = t(`sync.status.${state}`, {
+    count: refused ? status.rejected : status.waiting,
+    percent: Math.floor(status.progress * 100),
+  });
   if (useIsGuest()) return <GuestStatus />;
 
   return (

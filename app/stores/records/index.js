@@ -15,6 +15,8 @@ const CLOSED = {
   save: refuse,
   remove: refuse,
   receive: refuse,
+  isDamaged: () => false,
+  dismissDamage: refuse,
   rejected: () => NONE,
   resendRejected: refuse,
 };
@@ -44,11 +46,15 @@ export const records = {
   /** The records and tombstones that the server refused. */
   rejected: () => store.rejected(),
   resendRejected: () => store.resendRejected(),
+  dismissDamage: () => store.dismissDamage(),
   subscribe: listeners.subscribe,
 };
 
 export const useRecords = (type) => useSyncExternalStore(listeners.subscribe, () => store.list(type));
 export const useRecord = (id) => useSyncExternalStore(listeners.subscribe, () => store.get(id));
+
+/** Whether part of the storage could not be read, until `records.dismissDamage`. */
+export const useRecordsDamaged = () => useSyncExternalStore(listeners.subscribe, () => store.isDamaged());
 
 /** False while a large store shows only its preview. It throws if the rest could not be read. */
 export function useRecordsLoaded() {

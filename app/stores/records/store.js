@@ -3,6 +3,7 @@ import { validateRecord } from '#domain/records/validate.js';
 import { applyEdit, keptBefore } from '#domain/sync/edits.js';
 import { editedRow, resentRow, tombstoneOf, undeletedRow } from '#domain/sync/rows.js';
 import castArray from 'lodash/castArray.js';
+import omit from 'lodash/omit.js';
 import { ValidationError } from 'yup';
 import { createTable } from './table.js';
 
@@ -103,6 +104,8 @@ export function createRecordStore(table, { now, newId }) {
     save,
     remove,
     receive,
+    isDamaged: () => Boolean(table.state().damageUntold),
+    dismissDamage: () => table.commit(() => ({ state: omit(table.state(), 'damageUntold') })),
     rejected: () => rejectedRows().map(({ record }) => record),
     resendRejected: () => table.commit(() => ({ rows: rejectedRows().map(resentRow) })),
   };

@@ -1,8 +1,7 @@
 import { isOutdated } from '#domain/records/reflection.js';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { records } from '../../../stores/records';
-import { Button, go, IconButton, Inline, Stack, trySaving, useT } from '../../../ui';
+import { Button, go, IconButton, Inline, Stack, useT } from '../../../ui';
 import { QuietOffer, useConcern } from '../../help';
 import { KeptTexts, RejectedMark } from '../../sync';
 import { Reflection, ReflectionPreview } from '../reflection/Reflection';
@@ -36,10 +35,7 @@ export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, pl
       <Bubble entry={entry} open={open} onPress={toggle} />
       <RejectedMark record={entry} />
       {open && <Actions entry={entry} />}
-      <KeptTexts
-        sourceId={entry.id}
-        onRestore={(fields) => trySaving(() => records.save({ type: 'mood', id: entry.id, data: fields }))}
-      />
+      <KeptTexts sourceId={entry.id} />
       {reflection && !open && <ReflectionPreview reflection={reflection} outdated={outdated} onPress={toggle} />}
       {reflection && open && (
         <Reflection

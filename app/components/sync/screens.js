@@ -1,0 +1,8 @@
+export default [
+  {
+    path: '/kept-texts',
+    title: 'sync.kept.screen',
+    search: 'keptTexts',
+    load: () => require('./KeptTextsScreen').KeptTextsScreen,
+  },
+];
