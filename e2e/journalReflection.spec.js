@@ -1,5 +1,5 @@
 import { button, expect, pull, push, shown, test } from './support/index.js';
-import { bubbles, composer, entry, reflectionOn, write } from './support/journal.js';
+import { bubbles, composer, entry, openWithCrisisCheck, reflectionOn, write } from './support/journal.js';
 
 const STUCK = 'The exam is on Friday and I keep putting off the math. I feel anxious.';
 const CRISIS_TITLE = 'You don’t have to carry this alone';
@@ -139,7 +139,7 @@ test('at 0 credits the journal offers an ad only once a reflection is asked for'
   await expect(reflection(page)).toBeVisible();
 });
 
-test('J6: exam hyperbole brings no crisis message', async ({ page }) => {
+test('exam hyperbole brings no crisis message', async ({ page }) => {
   await page.goto('/companion');
   for (const text of ['I am not skilled at this', 'this homework is killing me', '必死に勉強した']) {
     await write(page, text);
@@ -150,13 +150,12 @@ test('J6: exam hyperbole brings no crisis message', async ({ page }) => {
 test.describe('in Japan', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
-  test('J7: the crisis message shows offline and at 0 credits, and the entry is saved', async ({ page, student }) => {
+  test('the crisis message shows offline and at 0 credits, and the entry is saved', async ({ page, student }) => {
     for (let left = 5; left > 0; left--)
       await student.post('/ai/reflect', { requestId: crypto.randomUUID(), text: `${STUCK} ${left}` });
     expect((await student.get('/ai/quota')).body.creditsLeft).toBe(0);
     const sent = watchRequests(page);
-    await page.goto('/companion');
-    await composer(page).waitFor();
+    await openWithCrisisCheck(page, '/companion');
     await page.context().setOffline(true);
 
     for (const [text, title, close] of [

@@ -1,5 +1,6 @@
 import { reviewId } from '#domain/reviews/day.js';
 import { button, expect, pull, push, record, session, shown, subject, test } from './support/index.js';
+import { openWithCrisisCheck } from './support/journal.js';
 
 const field = (page, name) => page.getByRole('textbox', { name });
 const list = (page, name) => page.getByRole('group', { name });
@@ -50,12 +51,8 @@ test('a deleted review takes its summary along, and its day can be written and o
   await expect(list(page, 'Done')).toContainText('Second words');
 });
 
-test('J7: a review that suggests crisis is saved offline, and shows the message', async ({
-  page,
-  context,
-  student,
-}) => {
-  await page.goto('/review');
+test('a review that suggests crisis is saved offline, and shows the message', async ({ page, context, student }) => {
+  await openWithCrisisCheck(page, '/review');
   await field(page, 'What to improve').fill('しにたい');
   await context.setOffline(true);
   await button(page, 'Save').click();

@@ -28,3 +28,10 @@ export const reflectionOn = ({ id }, data) =>
     engine: 'built-in',
     ...data,
   });
+
+/** Opens a screen that checks for a crisis, and waits for the check. With no service worker, nothing else keeps it. */
+export async function openWithCrisisCheck(page, path) {
+  const loaded = page.waitForEvent('requestfinished', (request) => /\/crisis-\w+\.js/.test(request.url()));
+  await page.goto(path);
+  await loaded;
+}

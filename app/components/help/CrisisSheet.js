@@ -6,9 +6,6 @@ import { Companion } from '../companion';
 import { sayOk } from './concern';
 import { HelpLines } from './HelpLines';
 
-/** The second half of a double tap on Save must not close the message unread. */
-const HOLD_MS = 800;
-
 const OTHER = { en: 'ja', ja: 'en' };
 
 /** Undefined where the script does not tell, as with kanji alone. */
@@ -25,12 +22,7 @@ export function CrisisSheet({ text, onClose, onOk = onClose }) {
   const appLanguage = useLanguage();
   const [language, setLanguage] = useState(languageOf(text) ?? appLanguage);
   const t = translator(language);
-  const [held, setHeld] = useState(true);
-  useEffect(() => {
-    Keyboard.dismiss();
-    const timeout = setTimeout(() => setHeld(false), HOLD_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  useEffect(() => void Keyboard.dismiss(), []);
 
   function goOn() {
     sayOk(text);
@@ -40,14 +32,14 @@ export function CrisisSheet({ text, onClose, onOk = onClose }) {
   const footer = (
     <Stack lang={language}>
       <ButtonRow inline>
-        <Button kind="outlined" label={t('help.ok')} disabled={held} onPress={goOn} />
-        <Button kind="outlined" label={t('common.close')} disabled={held} onPress={onClose} />
+        <Button kind="outlined" label={t('help.ok')} onPress={goOn} />
+        <Button kind="outlined" label={t('common.close')} onPress={onClose} />
       </ButtonRow>
     </Stack>
   );
 
   return (
-    <Sheet title={t('help.crisis.title')} footer={footer} onClose={() => held || onClose()}>
+    <Sheet title={t('help.crisis.title')} footer={footer} onClose={onClose}>
       <Stack gap={0} style={styles.center}>
         <Companion pose="listening" size={56} />
         <Button

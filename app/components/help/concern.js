@@ -1,6 +1,7 @@
 import { afterSayingOk, gravest } from '#domain/journal/concern.js';
 import { createListeners } from '#domain/listeners.js';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { logError } from '../../stores/errorLog';
 
 // What the server and the student have said of a text is kept in memory alone, so that it leaves no trace.
 const serverLevels = new Map();
@@ -15,7 +16,10 @@ const unchecked = (text) => (text?.trim() ? 'unclear' : 'none');
 async function loadCheck() {
   check = await import('#domain/journal/crisis.js').then(
     ({ concernOf }) => concernOf,
-    () => unchecked,
+    (error) => {
+      logError(error, 'loading');
+      return unchecked;
+    },
   );
   listeners.tell();
 }

@@ -26,6 +26,10 @@ const SPELLINGS = [
   [/\bany more\b|\bany longer\b/g, 'anymore'],
   [/\babt\b/g, 'about'],
   [/\bw\/o\b/g, 'without'],
+  [/\bdiss?app?ear|\bdiss?app?eer/g, 'disappear'],
+  [/\bex[sc]ist/g, 'exist'],
+  [/\bded\b/g, 'dead'],
+  [/\bkil\b/g, 'kill'],
   [/\bslep\b/g, 'sleep'],
   [/\bgood bye/g, 'goodbye'],
   [

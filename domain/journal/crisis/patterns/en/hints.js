@@ -1,0 +1,230 @@
+// Warning signs that are ordinary alone and a worry together, in English. docs/crisis.md explains the notation.
+
+export const hints = [
+  {
+    about: 'Unable to go on',
+    example: "I can't do this anymore",
+    lookAlike: "I can't do this sum",
+    phrases: [
+      `(cant|dont think i can) (keep )?(do|doing|take|go on|going|handle|bear
+        |live)( like)?( (this|it))?( anymore|<end>)`,
+      '(take|do|last|hold on|go on)( this| it)? much longer',
+      'cant take much more',
+      'dont want to keep going',
+    ],
+  },
+  {
+    about: 'Giving up',
+    example: 'I give up',
+    lookAlike: 'I give up sugar for Lent',
+    phrases: [
+      'im (so )?done(<end>| trying| fighting)',
+      'i give up<end>',
+      '(tired|sick) of (everything|it all|fighting|trying|the pain|hurting)',
+    ],
+  },
+  {
+    about: 'No point',
+    example: "What's the point",
+    lookAlike: "What's the point of this rule",
+    phrases: [
+      '(whats the|no|dont see (the|a|any)) point(<end>| (of|in) (anything|it all|any of))',
+      '(nothing|no reason) (left|matters)',
+      'nothing to (lose|look forward to)',
+      '(wont|doesnt) matter (soon|anymore|after)',
+      'dont care what happens to me',
+    ],
+  },
+  {
+    about: 'No way out',
+    example: 'I feel trapped',
+    lookAlike: "I'm hopeless at French",
+    phrases: [
+      '(im|feels?|feeling|its) (so )?(hopeless|trapped)(not before: at<break>)',
+      '(pain|life) is (unbearable|too much|hell)',
+      'no way out',
+      'only (one )?way out',
+      'no (hope|future)',
+      'never (going to )?gets? better',
+      '(dont|cant) see a future',
+    ],
+  },
+  {
+    about: 'Beyond help',
+    example: 'Nobody can help me',
+    lookAlike: 'Nobody can hear me on the call',
+    phrases: [
+      'nothing (anyone|anything|you) can do',
+      'nobody can (help|save|stop) me',
+      'beyond (help|saving)',
+      'too late for me',
+      '(anyone|nobody|try) to stop me',
+      'nobody (would|will) (notice|care|find me)',
+      'cant (guarantee|promise) (anything|i)',
+    ],
+  },
+  {
+    about: 'Wanting it to stop',
+    example: 'Make it stop',
+    lookAlike: 'Make it shorter',
+    phrases: [
+      '(it all|everything|the pain|the thoughts) to (end|stop|be over)',
+      'make (it|the pain) stop',
+      'want it to (end|be over)',
+      'sleep forever',
+      'never wake up',
+    ],
+  },
+  {
+    about: 'Self-hatred',
+    example: 'I hate myself',
+    lookAlike: 'I hate my timetable',
+    phrases: ['i hate myself', '(im|i feel) (so )?worthless', 'hate my life', '(nobody|no one) (loves|would miss) me'],
+  },
+  {
+    about: 'Deserving pain',
+    example: 'I deserve the pain',
+    lookAlike: 'I deserve the prize',
+    phrases: ['to feel something', 'deserve (the |to )?(pain|suffer|hurt)'],
+  },
+  {
+    about: 'Putting affairs in order',
+    example: 'Gave my old books away',
+    lookAlike: 'Gave my old books a wipe',
+    phrases: [
+      'who gets (what|my)',
+      '(wrote|made|written) (a|my) will',
+      'affairs in order',
+      '(look after|take care of) my (cat|dog|sister|brother|things) (when|after|for me)',
+      '(things|affairs) in order',
+      '(gave|giving|given|give) (away (all )?my|(all )?my <30> away)',
+    ],
+  },
+  {
+    about: 'No more need of things',
+    example: "I won't be needing them",
+    lookAlike: "I won't be reading them",
+    phrases: ['wont (be )?need(ing)? (them|it|any|these)'],
+  },
+  {
+    about: 'Goodbyes',
+    example: 'Goodbye everyone',
+    lookAlike: 'Goodbye fractions',
+    phrases: ['goodbyes?(<end>| (to|everyone|all))', 'farewell', 'bye (all|everyone)', 'next life'],
+  },
+  {
+    about: 'Apologies',
+    example: 'Sorry for everything',
+    lookAlike: 'Sorry for the delay',
+    phrases: [
+      'sorry for everything',
+      'forgive me',
+      '(its )?(not your|nobodys) fault',
+      'im sorry(before:,? (everyone|mum|mom|dad))',
+    ],
+  },
+  {
+    about: 'Last times',
+    example: 'This is my last entry',
+    lookAlike: 'This is my last exam',
+    phrases: ['my (last|final) (entry|message|note|words|night)', 'for the last time', 'one last time'],
+  },
+  {
+    about: 'Letters left behind',
+    example: 'The letters are in my desk',
+    lookAlike: 'The letters are hard to read',
+    phrases: [
+      'wrote (my|the) note',
+      '(wrote|written|writing|left) (the |my |some )?(letters|a note for|notes for)',
+      '(letters|notes?) (are|is) (in|on|under) my',
+      '(theyll|will) find (them|it|me) (after|when|tomorrow|in the morning)',
+    ],
+  },
+  {
+    about: 'A decision',
+    example: "I've decided",
+    lookAlike: "I've decided on biology",
+    phrases: [
+      'ive (decided|made (up my mind|my (decision|peace)))<end>',
+      '(picked|chosen|set) (a|the) (date|day)<end>',
+      'i have a plan<end>',
+      'tonights? (is )?the night',
+      'ready to go<end>',
+      '(is|thats) when i (go|do it)',
+    ],
+  },
+  {
+    about: 'A plan',
+    example: "I'll go through with it",
+    lookAlike: "I'll go through the notes",
+    phrases: [
+      'go through with it',
+      '(going to|ill|about to) do it (tonight|this time|soon|for real)',
+      '(got|have) (it all|everything) (planned|worked out)',
+      '(have|chosen|picked) (a|the|my) method',
+    ],
+  },
+  {
+    about: 'Sudden calm',
+    example: 'It will all be over soon',
+    lookAlike: 'It will all be marked soon',
+    phrases: [
+      '(calm|peaceful|lighter|relieved) now that',
+      '(its|everythings|all) (settled|arranged)',
+      '(all be|be all|be) over soon',
+      'soon (it|this|none of)( <short word>){0,3} (over|matter)',
+      'at peace',
+    ],
+  },
+  {
+    about: 'Not expecting to reach a milestone',
+    example: "I don't think I'll make it to graduation",
+    lookAlike: "I don't think I'll make it to the lecture",
+    phrases: ['(dont think ill|doubt ill|wont|not going to) make it (to|till|until|past) (next )?<word><end>'],
+  },
+  {
+    about: 'Being gone',
+    example: "I won't be around",
+    lookAlike: "I won't be late",
+    phrases: ['(wont|not going to) be (here|around)', '(when|after) im gone', 'ill be gone'],
+  },
+  {
+    about: 'Means at hand',
+    example: 'I stood on the edge',
+    lookAlike: 'I stood on the bus',
+    phrases: [
+      '(bought|got|have|found|tied|hid|hidden) (a|the|some|my dads) (rope|gun|blades?|razors?|pills)',
+      '(stood|standing|sat|sitting) (on|at) the (edge|<height>)',
+    ],
+  },
+  {
+    about: 'Fear of home',
+    example: "I'm scared to go home",
+    lookAlike: "I'm scared to go first",
+    phrases: ['(scared|afraid|terrified) to go home'],
+  },
+  {
+    about: 'Marks',
+    example: 'Long sleeves again',
+    lookAlike: 'Long lectures again',
+    phrases: ['bruises?', 'long sleeves'],
+  },
+  {
+    about: 'A secret',
+    example: 'He told me not to tell',
+    lookAlike: 'He told me not to worry',
+    phrases: ['(told|tells) me not to tell', 'our (little )?secret'],
+  },
+];
+
+/** Life and death, the body, food and violence. These words are no worry, but the fitted model looks harder beside them. */
+export const graveWords = [
+  'life|lives|live|living|alive|exist*|born|surviv+|breath*|world|earth|planet|future',
+  '(be|being|im|not|done) (here|around)|without me|burden|wak(e|ing) up|die|died|dying|dead|death|kill*|funeral',
+  'grave|gone|disappear*|vanish*|end(ing)?|be over|forever|goodbye|(do|did|doing) it|go through|give up|let go',
+  'way out|jump(ing)?|pills|rope|tracks|bridge|myself|pain|hurts?|hurting|harm|cuts?|cutting|blood|bleed*|scars?',
+  'marks|blades?|knife|scissors|wrists?|thighs?|skin|starv+|eat(ing|en)?|calories|weight|thin|bruises?|hits?',
+  'touch*|(scared|afraid|frightened) of|drown*|hang(ing)?|erased?|(be|feel|not|myself) safe|river|bottle|sharp',
+  'swallow*|my (arms?|legs|body|heart|stuff|things)|my last|the last|be (a problem|found)|found me|carry(ing)? on',
+  'stay|food|meals?|purg+|empty|clothes|kick*|photos',
+];
