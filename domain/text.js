@@ -29,4 +29,3 @@ export function searchKeysBy(wordsOf) {
 
 /** Whether a `searchKey` contains every one of the `searchTerms`. */
 export const hasTerms = (key, terms) => terms.every((term) => key.includes(term));
-export const holdsTerms = hasTerms;

@@ -99,6 +99,17 @@ test('a book is set aside, renamed and removed, and no session is rewritten', as
   expect(await pull(student, 'session')).toEqual(before);
 });
 
+test('a session that is taken out of its book keeps its words, and stays out', async ({ page, student }) => {
+  await push(student, [reading, ...middlemarch]);
+  await openAt(page, NOW, `/sessions/${middlemarch[1].id}`);
+  await page.getByRole('radio', { name: 'No book' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, /Middlemarch.*Page 280/)).toBeVisible();
+  await expect
+    .poll(async () => (await pull(student, 'session')).at(-1).data)
+    .toMatchObject({ content: 'Middlemarch', page: 300, bookId: false });
+});
+
 test('a book is made in Quick Record, and the next session needs none', async ({ page, student }) => {
   await push(student, [reading, record('book', { title: 'Drills', subjectId: reading.id, unit: 'problems' })]);
   const wait = await openAt(page, NOW, '/');
@@ -114,5 +125,28 @@ test('a book is made in Quick Record, and the next session needs none', async ({
   await button(page, 'Save').click();
   await expect
     .poll(() => pull(student, 'session'))
-    .toMatchObject([{ data: { content: 'Kokoro', page: 12 } }, { data: { content: '', bookId: null } }]);
+    .toMatchObject([{ data: { content: 'Kokoro', page: 12 } }, { data: { content: '', bookId: false } }]);
+});
+test('two devices that edit one old title offline end with one book and both edits', async ({
+  page,
+  student,
+  openDevice,
+}) => {
+  await push(student, [reading, ...middlemarch]);
+  const devices = [
+    [page, 'Author', 'George Eliot'],
+    [await openDevice(), 'Length in pages', '880'],
+  ];
+  for (const [device, name, value] of devices) {
+    await openAt(device, NOW, '/books');
+    await button(device, 'Middlemarch').click();
+    await device.context().setOffline(true);
+    await button(device, 'Edit book').click();
+    await field(device, name).fill(value);
+    await button(device, 'Save').click();
+    await expect(button(device, 'Edit book')).toBeVisible();
+  }
+  for (const [device] of devices) await device.context().setOffline(false);
+  await expect.poll(() => pull(student, 'book')).toMatchObject([{ data: { author: 'George Eliot', length: 880 } }]);
+  expect(await pull(student, 'session')).toHaveLength(2);
 });

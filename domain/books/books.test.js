@@ -22,7 +22,7 @@ test('a title with a page or a second sitting becomes a book, and an old one is 
     read(1, { content: 'Drills' }),
     read(2, { content: 'Vectors' }),
     read(3, { content: ' ＤRILLS' }),
-    read(4, { content: 'Drills', bookId: null }),
+    read(4, { content: 'Drills', bookId: false }),
   ];
   assert.deepEqual(summary(shelfOf(sessions)), [
     ['Drills', 2, 'reading'],

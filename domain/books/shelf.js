@@ -118,7 +118,7 @@ export function indexShelf({ books, sessions, subjects, now = 0 }) {
   const entryOf = new Map();
   for (const session of sessions) {
     const { bookId, subjectId, page } = session.data;
-    if (bookId === null) continue;
+    if (bookId === false) continue;
     const place = placeOf(subjectId);
     const entry = byId.get(bookId) ?? entryByTitle(session, place);
     if (!entry) continue;

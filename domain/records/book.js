@@ -11,6 +11,7 @@ const name = { subjectId: id().required(), title: requiredText(BOOK_LIMITS.title
 /** A "page", here and in a session, is one of the book's `unit`s. `domain/books/shelf.js` fills in what is left out. */
 export const book = {
   keptFields: ['title', 'author'],
+  together: [['state', 'finishedOn', 'restartedAt']],
   schema: object({
     ...name,
     author: text(BOOK_LIMITS.author),

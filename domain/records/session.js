@@ -1,5 +1,5 @@
-import { boolean, object } from 'yup';
-import { choice, id, instant, requiredText, text, whole } from './fields.js';
+import { boolean, mixed, object } from 'yup';
+import { choice, id, instant, isId, requiredText, text, whole } from './fields.js';
 
 export const MODES = ['direct', 'pomodoro', 'campfire'];
 export const MIN_SESSION_SEC = 60;
@@ -21,6 +21,10 @@ export const subject = {
 export const session = {
   orderBy: 'startAt',
   keptFields: ['content', 'notes', 'thoughts'],
+  together: [
+    ['startAt', 'durationSec', 'pausedSec'],
+    ['fromPage', 'page'],
+  ],
   schema: object({
     subjectId: id().required(),
     mode: choice(MODES).required(),
@@ -33,8 +37,11 @@ export const session = {
     // Each line of `notes` is a follow-up. `thoughts` are quotes and remarks, which ask for nothing.
     notes: text(SESSION_LIMITS.notes),
     thoughts: text(SESSION_LIMITS.thoughts),
-    // Null means no book. Left out, the session belongs to the book whose title is its `content`, if there is one.
-    bookId: id().nullable(),
+    // Left out, the session belongs to the book whose title is its `content`, if there is one. False means no book: to
+    // sync, null is the same as left out.
+    bookId: mixed()
+      .nullable()
+      .test('id', '${path} must be a UUID or false', (value) => value == null || value === false || isId(value)),
     fromPage: whole(0, SESSION_LIMITS.page).nullable(),
     page: whole(1, SESSION_LIMITS.page).nullable(),
   }),

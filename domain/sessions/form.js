@@ -72,7 +72,7 @@ export function toSessionData(values, original, { now, shelf, timed }) {
     mode: values.mode,
     depth: values.depth,
     ...times,
-    bookId: book?.id ?? (namesBook ? undefined : null),
+    bookId: book?.id ?? (namesBook ? undefined : false),
     content: content || (book?.title ?? ''),
     notes: values.notes.trim(),
     thoughts: values.thoughts.trim(),
@@ -88,7 +88,7 @@ export function toSessionData(values, original, { now, shelf, timed }) {
 export function changedFields(data, untouched) {
   const changed = pickBy(data, (value, field) => !isEqual(value, untouched[field]));
   // Taken out of its book, a session must not be drawn back in by its title.
-  if (untouched.bookId && !data.bookId) return { ...changed, bookId: null };
+  if (untouched.bookId && !data.bookId) return { ...changed, bookId: false };
   // A session that was in its book by title alone stays in it under other words.
   return data.bookId && ('content' in changed || 'subjectId' in changed)
     ? { ...changed, bookId: data.bookId }

@@ -78,7 +78,7 @@ test('a session in a book carries its title, and carries on from the page reache
 test('an edit keeps a session in its book under other words, and out of it once it is taken out', () => {
   const untouched = { bookId: 'book', content: 'Emma', page: 5 };
   assert.deepEqual(changedFields({ ...untouched, content: 'Ch. 2' }, untouched), { bookId: 'book', content: 'Ch. 2' });
-  assert.deepEqual(changedFields({ ...untouched, bookId: undefined }, untouched), { bookId: null });
+  assert.deepEqual(changedFields({ ...untouched, bookId: undefined }, untouched), { bookId: false });
 });
 
 test('breaks count towards an overlap', () => {

@@ -81,7 +81,7 @@ test('a new session starts in the last book of its subject, unless the last sess
     return usualBook(all, shelfOf(all), subjects.of('Reading'))?.title;
   };
   assert.deepEqual(
-    [usual(), usual({}), usual({ bookId: null }), usual({ content: 'News' })],
+    [usual(), usual({}), usual({ bookId: false }), usual({ content: 'News' })],
     ['Kokoro', 'Kokoro', undefined, undefined],
   );
 });

@@ -94,7 +94,7 @@ export function planImport(rows, { order, now, sessions, subjects, shelf, knows,
     if (!ownId && recorded.has(likeness(name, time, data.durationSec))) return 'known';
     const subjectId = subjectIdOf(name);
     // Our own export names every session's book, so there an empty cell means none.
-    if (book || (ownId && fields.book !== undefined)) data.bookId = book ? bookIdOf(subjectId, book) : null;
+    if (book || (ownId && fields.book !== undefined)) data.bookId = book ? bookIdOf(subjectId, book) : false;
     newSessions.push({ type: 'session', id, data: { ...data, subjectId, startAt: toInstant(time) } });
     const tickedLines = intersection(linesOf(ticked), linesOf(data.notes));
     newTicks.push(...tickedLines.map((text) => tickChange({ text, session: { id } }, true, now)));

@@ -31,7 +31,7 @@ const session = fc.record({
       notes: awkward,
       thoughts: awkward.filter(Boolean),
       pausedSec: fc.nat(3600),
-      bookId: fc.constant(null),
+      bookId: fc.constant(false),
       fromPage: fc.nat(99999),
       page: fc.integer({ min: 1, max: 99999 }),
     },

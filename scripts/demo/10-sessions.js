@@ -89,7 +89,7 @@ function sessionsOf({ days, at, minutes, depth, mode, note = '', thoughts = [] }
         startAt: toInstant(start + ((count * 7) % 40) * 60_000),
         durationSec: (minutes + ((count * 11) % 25) - 10) * 60,
         depth: count % 3 ? depth : depth - 1,
-        bookId: null,
+        bookId: false,
         notes: count === all.length - 1 ? note : '',
         thoughts: thoughts[(all.length - 1 - count) / 2] ?? '',
       },

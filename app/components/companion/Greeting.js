@@ -46,7 +46,8 @@ export function Greeting() {
 }
 
 const styles = StyleSheet.create({
-  greeting: { gap: 12, borderRadius: RADIUS.card },
+  // The space at the end of a full line may hang over the edge.
+  greeting: { gap: 12, overflow: 'visible', borderRadius: RADIUS.card },
   across: { flexDirection: 'row', alignItems: 'center' },
   companion: { alignSelf: 'flex-start', alignItems: 'center', maxWidth: '45%' },
   words: { gap: 2 },

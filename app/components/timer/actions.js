@@ -51,18 +51,15 @@ export function startTimer({ subjectId, bookId, mode, minutes, limitMin } = {}) 
   if (current.status === 'idle') {
     const last = lastChoices(records.list('session'), currentSubjects(), subjectId);
     const run = { ...pomodoroLengths.get(), id: newId(), subjectId: last.subjectId, mode: mode ?? last.mode };
-    run.bookId = bookIdOf({ bookId, subjectId: run.subjectId });
     if (minutes) Object.assign(run, { mode: 'pomodoro', workMin: minutes });
     draft(RECORD_DRAFT).set(null);
-    act((timer, now) => start(timer, { ...run, limitMin, now }));
+    act((timer, now) => start(timer, { ...run, bookId, limitMin, now }));
     if (limitMin || (run.mode === 'pomodoro' && settings.get().breakAlerts)) trySaving(() => checkAlerts(run.id));
   } else if (Date.now() - current.sessionStart > 2000) {
     toast(translate(current.status === 'stopped' ? 'timer.saveFirst' : 'timer.alreadyRunning'));
   }
   go(current.status === 'stopped' ? '/record' : '/timer');
 }
-
-export const useStartTimer = () => startTimer;
 
 export async function stopTimer() {
   const timer = timerNow();

@@ -1,4 +1,4 @@
 export { StartPanel } from './StartPanel';
 export { TimerBar } from './TimerBar';
 export { TimerKeeper } from './TimerKeeper';
-export { startTimer, useStartTimer } from './actions';
+export { startTimer } from './actions';

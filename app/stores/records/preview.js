@@ -1,4 +1,5 @@
 import { RECORD_TYPES } from '#domain/records/index.js';
+import { nameKey } from '#domain/text.js';
 import attempt from 'lodash/attempt.js';
 import takeRightWhile from 'lodash/takeRightWhile.js';
 import { readHead } from './buckets.js';
@@ -27,11 +28,20 @@ function sampleOf(type, list) {
   return NEWEST[type] || sample.length === list.length ? sample : newestWithin(sample, NEWEST_OF_OTHERS);
 }
 
+/** The books that Home can show, and those that say what has become of the titles in its sessions. */
+function booksBeside(sessions, books) {
+  const named = new Set(sessions.flatMap(({ data }) => [data.bookId, nameKey(data.content ?? '')]));
+  const isNamed = ({ id, data }) =>
+    named.has(id) || [data, ...(data.formerly ?? [])].some(({ title }) => named.has(nameKey(title)));
+  return books.filter((book) => book.data.state === 'reading' || isNamed(book));
+}
+
 export const wantsPreview = (head) => head.buckets.length >= LARGE_STORE;
 
 /** `listOf(type)` must give the records of the buckets that `head` lists. */
 export function writePreview(disk, head, listOf) {
   const lists = Object.fromEntries(Object.keys(RECORD_TYPES).map((type) => [type, sampleOf(type, listOf(type))]));
+  lists.book = booksBeside(lists.session, listOf('book'));
   return disk.set([[PREVIEW, JSON.stringify({ next: head.next, lists })]]);
 }
 
