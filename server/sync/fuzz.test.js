@@ -47,12 +47,21 @@ const ofAnyType = fc.constantFrom(...Object.keys(RECORD_TYPES)).chain((type) =>
     data: someOf(Object.keys(RECORD_TYPES[type].schema.fields), 30),
   }),
 );
+const stamp = fc.nat(9).map(at);
+const history = fc.oneof(
+  fc.constant(undefined),
+  fc.record(
+    { since: stamp, whole: stamp, edited: fc.dictionary(fc.constantFrom('text', 'mood', 'constructor'), stamp) },
+    { requiredKeys: [] },
+  ),
+  someOf(['since', 'whole', 'edited', 'seen'], 1),
+);
 const nearlyValid = fc
   .tuple(
     fc.constantFrom(session, entry, step),
     someOf(['sourceId', 'text', 'notes', 'depth', 'mood', 'startAt', 'prototype', 'toJSON', 'other'], 2),
-    fc.record({ id: someId, device: someId, updatedAt: fc.nat(5).map(at) }),
-    someOf(['type', 'id', 'updatedAt', 'deleted', 'data', 'device', 'base', 'json', 'digest'], 1),
+    fc.record({ id: someId, device: someId, updatedAt: fc.nat(5).map(at), history }),
+    someOf(['type', 'id', 'updatedAt', 'deleted', 'data', 'device', 'base', 'history', 'json', 'digest'], 1),
   )
   .map(([make, data, envelope, damage]) => make(data, { ...envelope, ...damage }));
 

@@ -7,7 +7,7 @@ import { locate, toCursor } from './cursor.js';
 import { openLedger } from './ledger.js';
 import { deleteOrphans } from './orphans.js';
 import { toVersion } from './rows.js';
-import { bringsText, withHistory } from './wholeRecords.js';
+import { bringsText, knowsField, withHistory } from './wholeRecords.js';
 
 /** The `version` to store, the `kept` texts, and whether they are `news` to the sender. */
 function combine(change, stored) {
@@ -15,7 +15,7 @@ function combine(change, stored) {
   const sent = withHistory(change, stored);
   const { merged, lost } = mergeVersions(sent, stored);
   const kept = [
-    [sent, bringsText(change, stored) ? lost[0] : []],
+    [sent, bringsText(change, stored) ? lost[0].filter((field) => knowsField(change, field)) : []],
     [stored, lost[1]],
   ].flatMap(([loser, fields]) => (fields.length ? toVersion(keptTextOf(loser, fields)) : []));
 
