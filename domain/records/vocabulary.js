@@ -1,14 +1,18 @@
 import { number, object } from 'yup';
-import { id, instant, list, requiredText, text, whole } from './fields.js';
+import { day, id, instant, list, requiredText, text, whole } from './fields.js';
 
-export const DECK_LIMITS = { name: 60, language: 40 };
+export const DECK_LIMITS = { name: 60, language: 40, newPerDay: 1_000_000 };
 export const CARD_LIMITS = { term: 300, reading: 300, meaning: 1000, line: 1000, lines: 20 };
 export const MIN_EASE = 1.3;
 export const MAX_INTERVAL_DAYS = 36500;
 
 export const deck = {
   keptFields: ['name'],
-  schema: object({ name: requiredText(DECK_LIMITS.name), language: requiredText(DECK_LIMITS.language) }),
+  schema: object({
+    name: requiredText(DECK_LIMITS.name),
+    language: requiredText(DECK_LIMITS.language),
+    newPerDay: whole(1, DECK_LIMITS.newPerDay),
+  }),
 };
 
 export const card = {
@@ -30,5 +34,8 @@ export const card = {
     ease: number().typeError('${path} must be a number').min(MIN_EASE).required(),
     intervalDays: whole(1, MAX_INTERVAL_DAYS).required(),
     dueAt: instant().required(),
+    // A card that came in a list waits its turn for as long as `dueAt` is still this, and is first answered on `startedOn`.
+    queuedAt: instant(),
+    startedOn: day(),
   }),
 };

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dayOf, daysBetween, timeAt, toInstant } from '../dates.js';
+import { addDays, dayOf, daysBetween, timeAt, toInstant } from '../dates.js';
 import { derivedId } from '../ids.js';
 import { card } from '../records/vocabulary.js';
-import { ANSWERS, answerCard, dueCards, newCard, nextInterval } from './schedule.js';
+import { ANSWERS, answerCard, dueCards, newCard, nextInterval, queuedCard, withDailyLimit } from './schedule.js';
 
 process.env.TZ = 'America/New_York';
 
@@ -48,7 +48,7 @@ test('intervals equal the products worked in whole numbers', () => {
 });
 
 test('any run of answers leaves a valid card, due after the interval that its button showed', () => {
-  const holds = (answers) => {
+  const staysValid = (answers) => {
     let data = fresh;
     for (const answer of answers) {
       const shown = nextInterval(data, answer);
@@ -58,5 +58,37 @@ test('any run of answers leaves a valid card, due after the interval that its bu
     }
   };
   const runs = fc.array(fc.constantFrom(...ANSWERS), { maxLength: 40, size: 'max' });
-  fc.assert(fc.property(runs, holds), { seed: 1, examples: [[Array(30).fill('easy')]] });
+  fc.assert(fc.property(runs, staysValid), { seed: 1, examples: [[Array(30).fill('easy')]] });
+});
+
+const deckId = derivedId('deck');
+const listOf = (length) =>
+  Array.from({ length }, (_, id) => ({
+    id,
+    data: queuedCard(deckId, { term: `${id}`, meaning: 'x' }, now - 999 + id),
+  }));
+const dueOn = (day, cards, newPerDay) =>
+  dueCards(withDailyLimit(cards, [{ id: deckId, data: { newPerDay } }], day), day).map(({ id }) => id);
+
+test('of 300 listed cards 20 are due, also after a month off, and a card added by hand is due beside them', () => {
+  const cards = [...listOf(300), { id: 'by hand', data: fresh }];
+  for (const day of [dayOf(now), addDays(dayOf(now), 30)]) {
+    assert.deepEqual(dueOn(day, cards), [...Array(20).keys(), 'by hand']);
+  }
+  assert.equal(dueOn(dayOf(now), cards, 50).length, 51);
+});
+
+test('answered cards use up the day’s number, and an answer taken back gives its place back', () => {
+  const today = dayOf(now);
+  const answering = fc.property(fc.integer({ min: 1, max: 9 }), fc.nat(12), (perDay, answered) => {
+    const cards = listOf(40);
+    for (const { data } of cards.slice(0, answered)) Object.assign(data, answerCard(data, 'easy', now));
+    cards.forEach(({ data }) => card.schema.validateSync(data, { strict: true }));
+    assert.equal(dueOn(today, cards, perDay).length, Math.max(0, perDay - answered));
+    assert.equal(dueOn(addDays(today, 1), cards, perDay).length, perDay);
+
+    for (const { data } of cards) data.dueAt = data.queuedAt;
+    assert.equal(dueOn(today, cards, perDay).length, perDay);
+  });
+  fc.assert(answering, { seed: 1 });
 });

@@ -2,6 +2,7 @@ import { DECK_LIMITS, deck as deckType } from '#domain/records/vocabulary.js';
 import { records, useRecord } from '../../stores/records';
 import { Button, confirm, Field, FormFooter, go, goBack, Screen, toast, trySaving, useForm, useT } from '../../ui';
 import { Gone } from './Gone';
+import { NewPerDayField } from './NewPerDayField';
 import { showDeck } from './showDeck';
 
 function DeckForm({ deck }) {
@@ -10,7 +11,7 @@ function DeckForm({ deck }) {
     draft: `deck/${deck?.id ?? 'new'}`,
     initialValues: deck?.data ?? { name: '', language: t('vocabulary.english') },
     schema: deckType.schema,
-    toData: ({ name, language }) => ({ name: name.trim(), language: language.trim() }),
+    toData: ({ name, language, newPerDay }) => ({ name: name.trim(), language: language.trim(), newPerDay }),
     record: deck,
     async onSubmit(data, { opened }) {
       const { id } = await records.save({ type: 'deck', id: deck?.id, data, opened });
@@ -44,6 +45,7 @@ function DeckForm({ deck }) {
         limit={DECK_LIMITS.language}
         {...form.field('language')}
       />
+      <NewPerDayField {...form.field('newPerDay')} />
       {deck && <Button destructive kind="outlined" label={t('vocabulary.deck.delete')} onPress={remove} />}
     </Screen>
   );

@@ -1,8 +1,22 @@
-import { dueCards } from '#domain/vocabulary/schedule.js';
+import { dueCards, USUAL_NEW_PER_DAY } from '#domain/vocabulary/schedule.js';
 import sortBy from 'lodash/sortBy.js';
 import { useMemo } from 'react';
 import { useRecord } from '../../stores/records';
-import { Button, ButtonRow, Empty, go, IconButton, List, Grouped, Row, Screen, Stack, useT, useToday } from '../../ui';
+import {
+  Button,
+  ButtonRow,
+  Empty,
+  go,
+  IconButton,
+  List,
+  Grouped,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  useT,
+  useToday,
+} from '../../ui';
 import { RejectedMark } from '../sync';
 import { Gone } from './Gone';
 import { useCards } from './useCards';
@@ -14,6 +28,7 @@ export function DeckScreen({ route }) {
   const cards = useCards(deckId);
   const byTerm = useMemo(() => sortBy(cards, ({ data }) => data.term.toLowerCase()), [cards]);
   const due = dueCards(cards, useToday()).length;
+  const waiting = cards.filter(({ waits }) => waits).length;
   const open = (path) => () => go(`/vocabulary/${deckId}/${path}`);
   if (deck?.type !== 'deck') return <Gone />;
 
@@ -29,6 +44,15 @@ export function DeckScreen({ route }) {
         <Button kind={due ? 'outlined' : 'filled'} label={t('vocabulary.card.add')} onPress={open('cards/new')} />
         <Button kind="outlined" label={t('vocabulary.paste.title')} onPress={open('paste')} />
       </ButtonRow>
+      {waiting > 0 && (
+        <Section>
+          <Row
+            title={t('vocabulary.newPerDay.waiting', { count: waiting })}
+            value={t('vocabulary.newPerDay.pace', { count: deck.data.newPerDay ?? USUAL_NEW_PER_DAY })}
+            to={`/vocabulary/${deckId}/edit`}
+          />
+        </Section>
+      )}
     </Stack>
   );
 

@@ -1,2 +1,3 @@
 export { addCorrectionCard, removeCorrectionCard } from './correctionCards';
+export { NewPerDayField } from './NewPerDayField';
 export { useCards } from './useCards';
