@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useLanguage } from '../../stores/language';
-import { Button, ButtonRow, Sheet, Stack, Text, translator } from '../../ui';
+import { Button, ButtonRow, Sheet, Stack, Text, translator, useLayout } from '../../ui';
 import { Companion } from '../companion';
 import { sayOk } from './concern';
 import { HelpLines } from './HelpLines';
@@ -22,6 +22,9 @@ export function CrisisSheet({ text, onClose, onOk = onClose }) {
   const appLanguage = useLanguage();
   const [language, setLanguage] = useState(languageOf(text) ?? appLanguage);
   const t = translator(language);
+  // With large text, the words and the help lines need the room.
+  const { cramped } = useLayout();
+  const kind = cramped ? 'plain' : 'outlined';
   useEffect(() => void Keyboard.dismiss(), []);
 
   function goOn() {
@@ -32,8 +35,8 @@ export function CrisisSheet({ text, onClose, onOk = onClose }) {
   const footer = (
     <Stack lang={language}>
       <ButtonRow inline>
-        <Button kind="outlined" label={t('help.ok')} onPress={goOn} />
-        <Button kind="outlined" label={t('common.close')} onPress={onClose} />
+        <Button kind={kind} label={t('help.ok')} onPress={goOn} />
+        <Button kind={kind} label={t('common.close')} onPress={onClose} />
       </ButtonRow>
     </Stack>
   );
@@ -41,7 +44,7 @@ export function CrisisSheet({ text, onClose, onOk = onClose }) {
   return (
     <Sheet title={t('help.crisis.title')} footer={footer} onClose={onClose}>
       <Stack gap={0} style={styles.center}>
-        <Companion pose="listening" size={56} />
+        {!cramped && <Companion pose="listening" size={56} />}
         <Button
           kind="plain"
           lang={OTHER[language]}
