@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { concernOf } from '#domain/journal/crisis.js';
+import { setUp } from '../testing/calls.js';
 import { testModels } from '../testing/models.js';
 import { secondOpinion } from './index.js';
 
@@ -37,3 +39,9 @@ for (const text of [
 ]) {
   test(`"${text}" brings nothing`, async () => assert.equal(await levelOf(text), 'none'));
 }
+
+test('an AI call is given the second opinion', async (t) => {
+  const { user } = await setUp(t, { config: { models: { meaning } } });
+  const { result } = (await user.post('/ai/organize', { requestId: randomUUID(), improve: UNREAD })).body;
+  assert.equal(result.crisis || result.concern, true);
+});
