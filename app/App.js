@@ -1,44 +1,64 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import noop from 'lodash/noop.js';
+import once from 'lodash/once.js';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { keepFinishingRequests, restoreSession } from './api/auth';
 import { openWorkspace } from './api/workspace';
-import { KeptRecordsOffer } from './components/account';
-import { CancelSender } from './components/ai';
+import { askToKeepStorage, keepForOffline } from './device/install';
 import { describePage } from './device/page';
 import { useAccountKey } from './stores/account';
 import { loadDeviceValues } from './stores/deviceValues';
 import { useLanguage } from './stores/language';
-import { Navigation } from './tabs/Navigation';
+import { SignedOut } from './tabs/signedOut';
 import { FaultBoundary } from './ui/FaultBoundary';
+import { translate } from './ui/i18n';
+import { toast } from './ui/messages';
 import { UiProvider } from './ui/UiProvider';
 
-/** Draws its children once `load` has resolved, and hands a failure to the FaultBoundary. */
+/** Draws `children(value)` once `load` has resolved, and hands a failure to the FaultBoundary. */
 function After({ load, children }) {
   const [outcome, setOutcome] = useState(null);
   useEffect(() => {
     load().then(
-      () => setOutcome({}),
+      (value) => setOutcome({ value }),
       (error) => setOutcome({ error }),
     );
   }, [load]);
   if (outcome?.error) throw outcome.error;
-  return outcome && children;
+  return outcome && children(outcome.value);
 }
 
+const loadSignedIn = () => import('./tabs/signedIn');
+
+async function openSignedIn() {
+  const [{ SignedIn }] = await Promise.all([loadSignedIn(), openWorkspace()]);
+  askToKeepStorage();
+  return SignedIn;
+}
+
+const openSignedOut = () => openWorkspace().then(() => SignedOut);
+
+/** What the first screen did not wait for. */
+const loadTheRest = once(async () => {
+  await loadSignedIn().catch(noop);
+  keepForOffline((reload) =>
+    toast(translate('update.ready'), { action: { label: translate('update.reload'), onPress: reload } }),
+  );
+});
+
 /** All that belongs to one account, or to none. It is built anew when the account changes, caches included. */
-function Workspace({ signedIn }) {
+function Workspace({ screens: Screens }) {
   const [queries] = useState(() => new QueryClient());
   useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => void loadTheRest(), []);
   useEffect(keepFinishingRequests, []);
   return (
     <QueryClientProvider client={queries}>
       <UiProvider>
-        <Navigation signedIn={signedIn} />
-        <KeptRecordsOffer />
-        <CancelSender />
+        <Screens />
       </UiProvider>
     </QueryClientProvider>
   );
@@ -49,8 +69,8 @@ function CurrentAccount() {
   const language = useLanguage();
   useEffect(() => describePage({ language }), [language]);
   return (
-    <After key={accountKey} load={openWorkspace}>
-      <Workspace signedIn={Boolean(accountKey)} />
+    <After key={accountKey} load={accountKey ? openSignedIn : openSignedOut}>
+      {(screens) => <Workspace screens={screens} />}
     </After>
   );
 }
@@ -62,9 +82,7 @@ export function App() {
     <SafeAreaProvider>
       <StatusBar style="auto" />
       <FaultBoundary onFault={SplashScreen.hide}>
-        <After load={start}>
-          <CurrentAccount />
-        </After>
+        <After load={start}>{() => <CurrentAccount />}</After>
       </FaultBoundary>
     </SafeAreaProvider>
   );

@@ -1,7 +1,7 @@
 import { button, expect, shown, test } from './support/index.js';
 import { screensOnTheWeb } from './support/screens.js';
 
-const LINKS = screensOnTheWeb(true).flatMap(({ search, path }) => (search ? path : []));
+const LINKS = screensOnTheWeb().flatMap(({ search, path }) => (search ? path : []));
 
 test('"radar" finds Stats › Radar, which opens the radar tab', async ({ page }) => {
   await page.goto('/');

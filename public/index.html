@@ -10,6 +10,8 @@
     <meta name="theme-color" content="#F2F2F7" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1C1C1E" media="(prefers-color-scheme: dark)" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/192.png" />
     <style>
       html,
       body,
@@ -22,6 +24,15 @@
       }
       #root {
         display: flex;
+      }
+      #companion svg {
+        position: fixed;
+        inset: 0;
+        width: 160px;
+        margin: auto;
+      }
+      #root:has([role='main']) + #companion {
+        display: none;
       }
       /* A text field shows its focus by its own border. */
       :focus-visible:not(textarea, input:not([type='date'], [type='time'])) {
@@ -37,5 +48,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="companion" aria-hidden="true"><!-- companion --></div>
   </body>
 </html>

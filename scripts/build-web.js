@@ -3,7 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { POSE_BOX, POSES } from '../app/components/companion/art/poses.js';
+import { atRest, svgOf } from '../app/components/companion/art/svg.js';
 
 const OUT = 'dist/web';
 const STAMP = 'dist/web.sources';
@@ -16,6 +19,7 @@ const SOURCES = [
   'app.config.js',
   'metro.config.cjs',
   'package-lock.json',
+  'scripts/serviceWorker.js',
   import.meta.filename,
 ];
 
@@ -25,6 +29,12 @@ const filesIn = (path) =>
         .sort()
         .flatMap((name) => filesIn(join(path, name)))
     : [path];
+
+async function compress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes));
+  writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+}
 
 process.chdir(join(import.meta.dirname, '..'));
 
@@ -38,29 +48,21 @@ if (!existsSync(OUT) || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== so
   console.error('Building the web app…');
   execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', OUT], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    // Live bindings cost a getter for every export, and only an import cycle or a reassigned export needs them.
+    env: { ...process.env, EXPO_UNSTABLE_LIVE_BINDINGS: '0', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 
-  const { generateSW } = await import('workbox-build');
-  await generateSW({
-    globDirectory: OUT,
-    globPatterns: ['**/*.{html,js,ttf,png,ico}'],
-    // The default leaves out node_modules, and the icon font's path runs through it.
-    globIgnores: [],
-    swDest: join(OUT, 'sw.js'),
-    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(health|\.well-known)/],
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    clientsClaim: true,
-    skipWaiting: true,
-  });
+  // The companion is in the page itself, so it shows before any script has come.
+  const page = join(OUT, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('<!-- companion -->', svgOf(atRest(POSES.reading), POSE_BOX)));
 
-  for (const file of filesIn(OUT).filter((name) => /\.(js|ttf)$/.test(name))) {
-    const bytes = readFileSync(file);
-    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } }));
-    writeFileSync(`${file}.gz`, gzipSync(bytes));
-  }
+  await Promise.all(
+    filesIn(OUT)
+      .filter((name) => /\.(js|ttf)$/.test(name))
+      .map(compress),
+  );
+
+  const { writeServiceWorker } = await import('./serviceWorker.js');
+  await writeServiceWorker(OUT);
   writeFileSync(STAMP, sources);
 }

@@ -1,4 +1,4 @@
-// node scripts/render-icons.js: draws the icon, splash and favicon in assets/ from the companion's own art.
+// node scripts/render-icons.js: draws the icon, splash and web icons from the companion's own art.
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import * as mouse from '../app/components/companion/art/dormouse.js';
@@ -17,17 +17,26 @@ const emblem = dial + around(0.7, reading);
 const face = mouse.pair(mouse.ear) + mouse.skull + mouse.muzzle + mouse.EYES.open + mouse.MOUTHS.soft;
 
 const ICONS = {
-  'icon.png': { side: 1024, svg: svgOf(ground + emblem, POSE_BOX) },
+  'assets/icon.png': { side: 1024, svg: svgOf(ground + emblem, POSE_BOX) },
   // A launcher may crop an adaptive icon to the circle in its middle 61%.
-  'adaptive-icon.png': { side: 1024, svg: svgOf(ground + placed('translate(32 32) scale(0.68)', emblem), POSE_BOX) },
-  'splash.png': { side: 1024, svg: svgOf(reading, POSE_BOX) },
-  'favicon.png': { side: 96, svg: svgOf(face, [28, 4, 144, 144]) },
+  'assets/adaptive-icon.png': {
+    side: 1024,
+    svg: svgOf(ground + placed('translate(32 32) scale(0.68)', emblem), POSE_BOX),
+  },
+  'assets/splash.png': { side: 1024, svg: svgOf(reading, POSE_BOX) },
+  'assets/favicon.png': { side: 96, svg: svgOf(face, [28, 4, 144, 144]) },
+  'public/icons/192.png': { side: 192, svg: svgOf(ground + emblem, POSE_BOX) },
+  'public/icons/512.png': { side: 512, svg: svgOf(ground + emblem, POSE_BOX) },
+  'public/icons/maskable.png': {
+    side: 512,
+    svg: svgOf(ground + placed('translate(10 10) scale(0.9)', emblem), POSE_BOX),
+  },
 };
 
 const browser = await chromium.launch(launchOptions);
 for (const [file, { side, svg }] of Object.entries(ICONS)) {
   const page = await browser.newPage({ viewport: { width: side, height: side } });
   await page.setContent(`<body style="margin: 0; line-height: 0">${svg}</body>`);
-  await page.screenshot({ path: join(import.meta.dirname, '../assets', file), omitBackground: true });
+  await page.screenshot({ path: join(import.meta.dirname, '..', file), omitBackground: true });
 }
 await browser.close();

@@ -1,5 +1,4 @@
 // What the app tells a browser about its page. A phone has no page.
-export const keepForOffline = () => {};
 export const describePage = () => {};
 export const showInTitle = () => {};
 export const onSpaceBar = () => () => {};

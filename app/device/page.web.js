@@ -1,8 +1,3 @@
-/** Lets the page reload with no network. A plain-http origin has no service workers. */
-export function keepForOffline() {
-  if (!__DEV__) navigator.serviceWorker?.register('/sw.js');
-}
-
 const title = { screen: '', note: '' };
 
 function retitle(parts) {

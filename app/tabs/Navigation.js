@@ -1,25 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { Platform } from 'react-native';
-import { useFocusLockNotice } from '../components/focusLock';
-import { TimerKeeper } from '../components/timer';
 import { describePage } from '../device/page';
 import { useColors, useLayout, useT } from '../ui';
 import { createLinking, navigationRef } from '../ui/links';
 import { navigationTheme } from '../ui/theme';
-import { TabBar } from './TabBar';
-import { tabsFor } from './table';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
-export function Navigation({ signedIn }) {
+export function Navigation({ tabs, tabBar: TabBar, children }) {
   const t = useT();
   const colors = useColors();
   const { rail } = useLayout();
-  const tabs = useMemo(() => tabsFor({ signedIn, platform: Platform.OS }), [signedIn]);
-  useFocusLockNotice();
   const linking = useMemo(() => createLinking(tabs), [tabs]);
   const theme = useMemo(() => navigationTheme(colors), [colors]);
 
@@ -32,11 +25,11 @@ export function Navigation({ signedIn }) {
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      {signedIn && <TimerKeeper />}
+      {children}
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
-        tabBar={(props) => signedIn && <TabBar tabs={tabs} {...props} />}
+        tabBar={(props) => TabBar && <TabBar tabs={tabs} {...props} />}
       >
         {tabs.map((tab) => (
           <Tabs.Screen key={tab.name} name={tab.name}>

@@ -43,11 +43,10 @@ const TABS = [
  * - `records`, optional: the type of record that each `:param` names;
  * - `views`, optional: `{path, title, search}` for each part of the screen that has a link of its own;
  * - `early`, optional: it is shown while a large store is still loading, when lists hold only their newest records;
- * - `signedOut` and `platform`, optional: it is shown only before sign-in, or only there.
+ * - `platform`, optional: it is shown only there.
  */
-export function tabsFor({ signedIn, platform }) {
-  const isShown = (screen) => !screen.signedOut === signedIn && (screen.platform ?? platform) === platform;
-  return TABS.map((each) => ({ ...each, screens: each.screens.filter(isShown) })).filter(
-    ({ screens }) => screens.length,
-  );
-}
+export const tabsOn = (platform) =>
+  TABS.map((each) => ({
+    ...each,
+    screens: each.screens.filter((screen) => (screen.platform ?? platform) === platform),
+  }));

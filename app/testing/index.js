@@ -5,7 +5,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { account, currentAccountKey } from '../stores/account';
 import { loadDeviceValues } from '../stores/deviceValues';
 import { openTestRecords } from '../stores/records/testing';
-import { Navigation } from '../tabs/Navigation';
+import { SignedIn } from '../tabs/signedIn';
+import { SignedOut } from '../tabs/signedOut';
 import { go } from '../ui';
 import { UiProvider } from '../ui/UiProvider';
 
@@ -27,9 +28,7 @@ export async function renderApp(link) {
   render(
     <SafeAreaProvider>
       <QueryClientProvider client={queries}>
-        <UiProvider>
-          <Navigation signedIn={Boolean(currentAccountKey())} />
-        </UiProvider>
+        <UiProvider>{currentAccountKey() ? <SignedIn /> : <SignedOut />}</UiProvider>
       </QueryClientProvider>
     </SafeAreaProvider>,
   );

@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Glyph } from './Glyph';
 import { useTextScale } from './layout';
 import { useColors } from './theme';
 
@@ -7,13 +7,6 @@ export function Icon({ name, size = 22, tone = 'primary', color, style }) {
   const colors = useColors();
   const scale = Math.min(Math.max(useTextScale(), 1), 1.3);
   return (
-    <Ionicons
-      aria-hidden
-      selectable={false}
-      name={name}
-      size={size * scale}
-      color={color ?? colors[tone]}
-      style={style}
-    />
+    <Glyph aria-hidden selectable={false} name={name} size={size * scale} color={color ?? colors[tone]} style={style} />
   );
 }

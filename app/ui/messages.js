@@ -31,8 +31,14 @@ export const confirm = async ({ title, message, action, cancel = translate('comm
     ],
   })) === true;
 
-/** A short message under the header. With `undo` it stays longer and offers Undo. */
-export const toast = (message, { undo } = {}) => host.setNote({ message, undo, key: Date.now() });
+/** A short message under the header. With `undo` it offers Undo for a while; an `{label, onPress}` action stays on offer. */
+export const toast = (message, { undo, action } = {}) =>
+  host.setNote({
+    message,
+    action: undo ? { label: translate('common.undo'), onPress: undo } : action,
+    duration: undo ? 10_000 : action ? Infinity : 4000,
+    key: Date.now(),
+  });
 
 /** Runs a write to the device's store. If it fails the student is told, and the result is undefined. */
 export async function trySaving(write) {
@@ -56,9 +62,9 @@ export function MessageHost() {
     setQuestion(null);
     question.resolve(value);
   };
-  const undo = () => {
+  const act = () => {
     setNote(null);
-    trySaving(note.undo);
+    trySaving(note.action.onPress);
   };
 
   return (
@@ -67,7 +73,7 @@ export function MessageHost() {
         <Snackbar
           key={note.key}
           visible
-          duration={note.undo ? 10000 : 4000}
+          duration={note.duration}
           onDismiss={() => setNote(null)}
           wrapperStyle={[styles.toastArea, { top: top + HEADER_HEIGHT }]}
           style={[styles.toast, { width }]}
@@ -76,7 +82,7 @@ export function MessageHost() {
             <Inline gap={0} style={styles.toastLine}>
               <Inline spread wrap gap={0} style={styles.toastWords}>
                 <Text variant="callout">{note.message}</Text>
-                {note.undo && <Button kind="plain" label={translate('common.undo')} onPress={undo} />}
+                {note.action && <Button kind="plain" label={note.action.label} onPress={act} />}
               </Inline>
               <IconButton
                 icon="close"

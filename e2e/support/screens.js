@@ -1,14 +1,15 @@
 import { join } from 'node:path';
-import { tabsFor } from '../../app/tabs/table.js';
+import { signedOutScreens } from '../../app/components/account/screens.js';
+import { tabsOn } from '../../app/tabs/table.js';
 import { spawnServer } from '../../server/testing/index.js';
 import { pull } from './records.js';
 
 const ROOT = join(import.meta.dirname, '../..');
 
-export const screensOnTheWeb = (signedIn) =>
-  tabsFor({ signedIn, platform: 'web' }).flatMap((tab) => tab.screens.flatMap((screen) => screen.views ?? screen));
+export const screensOnTheWeb = () =>
+  tabsOn('web').flatMap((tab) => tab.screens.flatMap((screen) => screen.views ?? screen));
 
-export const SIGNED_OUT_LINKS = screensOnTheWeb(false).map(({ path }) => path);
+export const SIGNED_OUT_LINKS = signedOutScreens.map(({ path }) => path);
 
 /** What `npm run demo` serves, with its account's `student`. */
 export async function spawnDemo(timeZone = 'UTC') {
@@ -20,7 +21,7 @@ export async function spawnDemo(timeZone = 'UTC') {
 /** A link to every screen that the web app has after sign-in, with `:params` filled from the student's records. */
 export async function signedInLinks(student) {
   const links = [];
-  for (const { path, records: types } of screensOnTheWeb(true)) {
+  for (const { path, records: types } of screensOnTheWeb()) {
     const parts = path.split('/');
     for (const [index, part] of parts.entries()) {
       if (!part.startsWith(':')) continue;

@@ -48,6 +48,10 @@ export const suites = {
     run: browserTests,
     lacks: !chromiumPath && 'put chromium on PATH, or set CHROMIUM',
   },
+  webkit: {
+    run: () => nodeTests(['e2e/mainJob.webkit.js']),
+    lacks: !['WebKitWebDriver', 'xvfb-run'].every(onPath) && 'install webkit2gtk-driver and xvfb',
+  },
   bundles: { run: () => check(['npx', ...EXPORT, `--output-dir=${join(scratch, 'bundles')}`], { EXPO_OFFLINE: '1' }) },
   kotlin: {
     run: () => check([process.execPath, 'scripts/check-focus-lock.js']),

@@ -1,30 +1,30 @@
 const needingAccount = (screen) => require('./NeedsAccount').needingAccount(screen);
 
-export default [
+/** The screens before sign-in, which open on the first. */
+export const signedOutScreens = [
   {
     path: '/sign-in',
     title: 'account.signIn.title',
-    signedOut: true,
     load: () => require('./SignInScreen').SignInScreen,
   },
   {
     path: '/sign-up',
     title: 'account.signUp.title',
-    signedOut: true,
     load: () => require('./SignUpScreen').SignUpScreen,
   },
   {
     path: '/recover',
     title: 'account.recover.title',
-    signedOut: true,
     load: () => require('./RecoverScreen').RecoverScreen,
   },
   {
     path: '/kept-records',
     title: 'account.local.title',
-    signedOut: true,
     load: () => require('./KeptRecordsScreen').KeptRecordsScreen,
   },
+];
+
+export default [
   {
     path: '/settings/kept-records',
     title: 'account.local.title',

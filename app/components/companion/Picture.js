@@ -1,17 +1,16 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { SvgXml } from 'react-native-svg';
 import { atRest, svgOf } from './art/svg';
-import { MOTIONS } from './motions';
+import { Markup } from './Markup';
+import { Moving } from './Moving';
 import { useReducedMotion } from './useReducedMotion';
 
 function Layer({ drawing, within, unit, id }) {
   if (typeof drawing === 'string') {
-    const xml = svgOf(drawing, within).replace(/ID/g, id);
+    const svg = svgOf(drawing, within).replace(/ID/g, id);
     return (
       <View style={StyleSheet.absoluteFill}>
-        <SvgXml xml={xml} width={within[2] * unit} height={within[3] * unit} />
+        <Markup svg={svg} width={within[2] * unit} height={within[3] * unit} />
       </View>
     );
   }
@@ -28,11 +27,11 @@ function Layer({ drawing, within, unit, id }) {
     transformOrigin: `${Math.round((pivot[0] - x) * unit)}px ${Math.round((pivot[1] - y) * unit)}px`,
   };
   return (
-    <Animated.View style={[frame, MOTIONS[motion]]}>
+    <Moving motion={motion} style={frame}>
       {parts.map((part, index) => (
         <Layer key={index} drawing={part} within={box} unit={unit} id={id} />
       ))}
-    </Animated.View>
+    </Moving>
   );
 }
 

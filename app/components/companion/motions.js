@@ -1,4 +1,4 @@
-// Reanimated runs these as CSS animations: on the UI thread of a phone and in the compositor of a browser, with no
+// These are CSS animations, run by Reanimated on the UI thread of a phone and in the compositor of a browser, with no
 // JavaScript per frame. Only transforms and opacity change, so nothing is painted twice.
 
 const loop = (seconds, frames, more) => ({

@@ -1,27 +1,27 @@
+import { createListeners } from '#domain/listeners.js';
 import once from 'lodash/once.js';
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useReducedMotion as useSettingAtLaunch } from 'react-native-reanimated';
+import { useReducedMotionAtLaunch } from './Moving';
 
-const listeners = new Set();
+const listeners = createListeners();
 let latest;
 
 // One listener for the whole app: the web's AccessibilityInfo tells handlers apart by their source text.
 const watchSystem = once(() =>
   AccessibilityInfo.addEventListener('reduceMotionChanged', (reduced) => {
     latest = reduced;
-    listeners.forEach((listener) => listener());
+    listeners.tell();
   }),
 );
 
 function subscribe(listener) {
   watchSystem();
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  return listeners.subscribe(listener);
 }
 
-/** Whether the system asks for reduced motion. Reanimated's own hook misses a change made while the app runs. */
+/** Whether the system asks for reduced motion, also when that changes while the app runs. */
 export function useReducedMotion() {
-  const atLaunch = useSettingAtLaunch();
+  const atLaunch = useReducedMotionAtLaunch();
   return useSyncExternalStore(subscribe, () => latest ?? atLaunch);
 }

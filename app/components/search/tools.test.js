@@ -1,8 +1,8 @@
 import { findTools } from '#domain/toolSearch.js';
-import { tabsFor } from '../../tabs/table';
+import { tabsOn } from '../../tabs/table';
 import { toolsIn } from './tools';
 
-const tools = toolsIn(tabsFor({ signedIn: true, platform: 'android' }));
+const tools = toolsIn(tabsOn('android'));
 const found = (query) => findTools(tools, query).map(({ id }) => id);
 
 test.each([
