@@ -17,6 +17,9 @@ const PRAGMAS = [
   'foreign_keys = ON',
   // Deleted text is overwritten, not left in the file's free pages.
   'secure_delete = ON',
+  // A push of random ids touches index pages all over an account. These two save writing each of them twice more.
+  'temp_store = MEMORY',
+  'wal_autocheckpoint = 10000',
 ];
 
 /**
