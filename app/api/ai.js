@@ -13,12 +13,16 @@ const WAIT_SECONDS = 2;
 /** Gives `{result, creditsLeft, record?}`. It waits for as long as the line takes, and tells `onPlace` where it stands. */
 export async function askAi(path, body, { onPlace, ...options }) {
   for (;;) {
+    // No word of its place by then means that the work has begun.
+    const timer = setTimeout(onPlace, 2 * WAIT_SECONDS * 1000, null);
     try {
       return (await http.post(`/ai/${path}`, { ...body, waitSeconds: WAIT_SECONDS }, options)).data;
     } catch (error) {
       const place = errorCode(error) === 'busy' && error.response.data.error.place;
       if (!place) throw error;
       onPlace(place);
+    } finally {
+      clearTimeout(timer);
     }
   }
 }

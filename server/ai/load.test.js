@@ -22,7 +22,8 @@ test('forty essays each learn their place and get a grade, and a reflection wait
     graded.push(essay);
     return { score: 50 };
   }
-  const config = { aiTasks: [{ ...readingTask, builtIn }, reflect] };
+  const precheck = t.mock.fn();
+  const config = { aiTasks: [{ ...readingTask, precheck, builtIn }, reflect] };
   const { user } = await setUp(t, { config, env: { FREE_CREDITS: '81' } });
   const ids = times(40, () => randomUUID());
   const send = (n, fields) => sendEssay(user, `Essay ${n}`, { requestId: ids[n], ...fields });
@@ -40,6 +41,7 @@ test('forty essays each learn their place and get a grade, and a reflection wait
   const answers = await Promise.all([first, ...range(1, 40).map((n) => send(n))]);
   assert.deepEqual([answers.filter(({ status }) => status === 200).length, graded.length], [40, 40]);
   assert.equal(await creditsOf(user), reflection.body.creditsLeft - 80);
+  assert.equal(precheck.mock.callCount(), 40);
 });
 
 test('with 5,000 cards of 40 KB, questions read no card that they do not need, and never over 4 MB', async (t) => {

@@ -37,12 +37,11 @@ export function createPipeline(app, engine, tasks = []) {
       return { result, record };
     });
 
-  async function runInTurn({ user, task, input, context, requestId, waitMs = Infinity }, { ahead }) {
+  async function runInTurn({ user, task, input, context, requestId, waitEnds }, { inputHash }, { ahead }) {
     const { signal } = context;
-    const waitEnds = Date.now() + Math.min(waitMs, LONGEST_WAIT_MS);
     await untilWarm(models, signal);
     const work = async () => engine.run(task, input, Object.assign(context, { models: { ...models.ready } }));
-    const call = { key: keyOf(user, requestId), task: task.name, ahead, signal };
+    const call = { key: keyOf(user, requestId), task: task.name, inputHash, ahead, signal };
     const made = await queue.run(work, { ...call, waitMs: Math.max(0, waitEnds - Date.now()) });
     return followUps.mark(task, input, { engine: engine.name, ...made }, context);
   }
@@ -53,7 +52,7 @@ export function createPipeline(app, engine, tasks = []) {
     const freeCredits = () => release(db, reservation, now()).catch(noop);
     running.set(key, controller);
     try {
-      const result = await runInTurn(request, reservation);
+      const result = await runInTurn(request, claim, reservation);
       if (!result.crisis) return await storeAndCharge(request, claim, reservation, result);
       await freeCredits();
       return { result };
@@ -79,7 +78,9 @@ export function createPipeline(app, engine, tasks = []) {
     const { saved: earlier } = await priceOf(app, db, user.id, claim);
     if (earlier) return earlier;
 
-    const free = await untilAborted(task.precheck?.(input, context), context.signal);
+    // One that is back for its place has been checked, and must not miss its turn in a check that waits for the engine.
+    const isChecked = context.concern === 'none' && queue.hasPlace(keyOf(user, request.requestId), claim.inputHash);
+    const free = !isChecked && (await untilAborted(task.precheck?.(input, context), context.signal));
     if (free) return { result: { engine: 'built-in', ...free } };
 
     const { saved, reservation } = await reserveOrFind(app, user, claim, context.signal);
@@ -94,7 +95,8 @@ export function createPipeline(app, engine, tasks = []) {
     /** A caller that hangs up does not stop its request: the result is stored, and the same id fetches it. */
     answer: (request) =>
       withTimeLimit(async (controller) => {
-        const { user, task, input } = request;
+        const { user, task, input, waitMs = Infinity } = request;
+        const waitEnds = Date.now() + Math.min(waitMs, LONGEST_WAIT_MS);
         const context = {
           ...request.context,
           engine: engine.name,
@@ -104,7 +106,7 @@ export function createPipeline(app, engine, tasks = []) {
           models: { ...models.ready },
           readRecords: recordsReader(db, user.id),
         };
-        const outcome = await resolve({ ...request, context }, controller);
+        const outcome = await resolve({ ...request, context, waitEnds }, controller);
         const presented = task.present ? await task.present(outcome.result, input, context) : outcome.result;
         // Added last, so that it is never stored.
         const result = context.concern === 'unclear' ? { ...presented, concern: true } : presented;

@@ -30,11 +30,11 @@ export function createQueue({ concurrency, concurrencyOfTask = concurrency, most
     next.start();
   }
 
-  function ticketFor({ key, task, ahead }) {
+  function ticketFor({ key, task, ahead, inputHash }) {
     for (const old of tickets.values()) if (!old.start && old.keptUntil < Date.now()) tickets.delete(old.key);
     if (!tickets.has(key)) {
       if (tickets.size >= mostWaiting) throw busy();
-      tickets.set(key, { key, task, ahead, number: ++counter });
+      tickets.set(key, { key, task, ahead, inputHash, number: ++counter });
     }
     return tickets.get(key);
   }
@@ -83,6 +83,8 @@ export function createQueue({ concurrency, concurrencyOfTask = concurrency, most
         startNext();
       }
     },
+
+    hasPlace: (key, inputHash) => tickets.has(key) && tickets.get(key).inputHash === inputHash,
 
     giveUpPlace: (key) => !tickets.get(key)?.start && tickets.delete(key),
 

@@ -24,15 +24,16 @@ const REPORT = {
 
 let posts;
 
-/** Stands in for the network below axios. `replies` answer the POSTs in turn: a body, or an axios error code. */
-async function open(link, { creditsLeft = 5, quota, replies = [] } = {}) {
+/** Stands in for the network below axios. `replies` answer the POSTs in turn: a body, an axios error code, or a function. */
+async function open(link, { creditsLeft = 5, quota, models, replies = [] } = {}) {
   posts = [];
   http.defaults.adapter = async (config) => {
+    if (config.url === '/ai/models') return { status: 200, data: { result: models ?? {} } };
     if (config.method === 'get') return { status: 200, data: { result: { ...QUOTA, ...quota }, creditsLeft } };
     posts.push(JSON.parse(config.data));
     const reply = replies.shift();
     if (typeof reply === 'string') throw new AxiosError('failed', reply, config);
-    return { status: 200, data: reply };
+    return { status: 200, data: typeof reply === 'function' ? await reply(config) : reply };
   };
   await setUpDevice();
   await renderApp(link);
@@ -46,7 +47,7 @@ async function press(name) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('acceptance 8: when the app stops waiting, "Try again" sends the same id, and the result is stored', async () => {
+test('when the app stops waiting, "Try again" sends the same id, and the result is stored', async () => {
   const [error, success] = [jest.spyOn(haptics, 'error'), jest.spyOn(haptics, 'success')];
   await open('/tools/weekly-report', {
     replies: ['ETIMEDOUT', { result: REPORT.data, record: REPORT, creditsLeft: 4 }],
@@ -61,6 +62,25 @@ test('acceptance 8: when the app stops waiting, "Try again" sends the same id, a
   expect(posts[1].requestId).toBe(posts[0].requestId);
   expect(records.get(REPORT.id).data).toEqual(REPORT.data);
   expect([error.mock.calls.length, success.mock.calls.length]).toEqual([1, 1]);
+});
+
+test('a request that has to wait shows its place, and is sent again with no further press', async () => {
+  const busy = (place) => (config) => {
+    throw new AxiosError('busy', 'ERR_BAD_RESPONSE', config, {}, { data: { error: { code: 'busy', place } } });
+  };
+  let answer;
+  const held = () => new Promise((resolve) => (answer = resolve));
+  await open('/tools/weekly-report', { replies: [busy(12), busy(7), held] });
+  await press('Generate · 1 credit');
+  await screen.findByText('You are number 7 in line.');
+  await act(async () => answer({ result: REPORT.data, record: REPORT, creditsLeft: 4 }));
+  await screen.findByText('A calm week.');
+  expect(new Set(posts.map(({ requestId }) => requestId)).size).toBe(1);
+});
+
+test('the download of the models shows beside the balance', async () => {
+  await open('/tools', { models: { small: { state: 'loading', percent: 42 }, large: { state: 'loading' } } });
+  await screen.findByText(/downloading its AI models: 42%/);
 });
 
 test('a different input after a failure gets a new id', async () => {

@@ -5,5 +5,5 @@ export { ModelsBanner, useModels } from './ModelsBanner';
 export { QuotaBanner } from './QuotaBanner';
 export { useAiTask } from './useAiTask';
 export { useQuota, useQuotaUpdate } from './useQuota';
-export { useFollowUp } from './useFollowUp';
+export { useCloseReading } from './useCloseReading';
 export { useIsFree } from './useIsFree';

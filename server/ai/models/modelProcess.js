@@ -4,7 +4,8 @@ import workerpool from 'workerpool';
 import { modelFailed } from '../errors.js';
 import { untilAborted } from '../timeLimit.js';
 
-const STUCK_MS = 5 * 60_000;
+const LOADING_MS = 5 * 60_000;
+const STUCK_MS = { meaning: 60_000, fluency: 60_000, large: LOADING_MS };
 
 /** A model in a process of its own, which is started again after a crash or a hang. Only the call at fault fails. */
 export function modelProcess(role, threads) {
@@ -18,7 +19,7 @@ export function modelProcess(role, threads) {
   const queue = new PQueue({ concurrency: 1 });
   let path;
 
-  const load = () => pool.exec('load', [{ role, path, threads }]).timeout(STUCK_MS);
+  const load = () => pool.exec('load', [{ role, path, threads }]).timeout(LOADING_MS);
 
   return {
     async start(model, settings, onProgress) {
@@ -35,7 +36,7 @@ export function modelProcess(role, threads) {
         signal?.throwIfAborted();
         try {
           await load();
-          return await pool.exec('call', [method, ...given]).timeout(STUCK_MS);
+          return await pool.exec('call', [method, ...given]).timeout(STUCK_MS[role]);
         } catch {
           // The error could quote a student's text.
           throw modelFailed();

@@ -1,7 +1,7 @@
 import { correctionsOf } from '#domain/essay/corrections.js';
 import { memo, useMemo, useState } from 'react';
 import { Button, Notice, Segments, Stack, useT } from '../../../ui';
-import { AiFootnote, useFollowUp } from '../../ai';
+import { AiFootnote, useCloseReading } from '../../ai';
 import { RejectedMark } from '../../sync';
 import { revise, useChoices } from '../actions';
 import { useAttempts } from '../useAttempts';
@@ -28,7 +28,7 @@ export const Grade = memo(function Grade({ grade, onOpen }) {
   const t = useT();
   const attempts = useAttempts().attemptsAt(grade.id);
   const choices = useChoices(grade.id);
-  const progress = useFollowUp(grade);
+  const progress = useCloseReading(grade);
   const corrections = useMemo(() => correctionsOf(grade.data), [grade]);
   const previous = attempts.find(({ id }) => id === grade.data.previousId);
   const [picked, setPicked] = useState('corrections');

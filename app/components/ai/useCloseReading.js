@@ -23,7 +23,7 @@ async function check(recordId) {
  * `{done, total, ahead}` while the server is still at the close reading of a grade, and otherwise null. `ahead` counts
  * the readings before it, and `total` is 0 until known. When it ends, the record in the store is brought up to date.
  */
-export function useFollowUp(record) {
+export function useCloseReading(record) {
   const online = useOnline();
   const isPending = record?.data.closeReading === 'pending';
   const { data } = useQuery({
