@@ -35,7 +35,8 @@ export function modelProcess(role, threads) {
       const answer = queue.add(async () => {
         signal?.throwIfAborted();
         try {
-          await load();
+          // The pool learns that an idle process has died only when it is next asked for something.
+          await load().catch(load);
           return await pool.exec('call', [method, ...given]).timeout(STUCK_MS[role]);
         } catch {
           // The error could quote a student's text.

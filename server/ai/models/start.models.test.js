@@ -37,17 +37,27 @@ async function finalHealth(server) {
   return health();
 }
 
-test('a crash fails only the call that it was in', async () => {
-  const calls = [fluency.read('A long essay. '.repeat(300)), fluency.read('Hello.')];
-  const outcomes = Promise.allSettled(calls);
-  const workers = execFileSync('ps', ['-A', '-o', 'pid=,ppid=,args='], { encoding: 'utf8' })
-    .split('\n')
+/** The id of the fluency model's process, and the processor time that it has used. */
+function fluencyProcess() {
+  const lines = execFileSync('ps', ['-A', '-o', 'ppid=,pid=,time=,args='], { encoding: 'utf8' }).split('\n');
+  const [, pid, time] = lines
     .map((line) => line.trim().split(/\s+/))
-    .filter(([, parent, ...args]) => Number(parent) === process.pid && args.join(' ').includes('fluency'));
-  assert.equal(workers.length, 1);
-  process.kill(Number(workers[0][0]), 'SIGKILL');
+    .find((words) => Number(words[0]) === process.pid && words.at(-1) === 'fluency');
+  return { pid: Number(pid), time };
+}
+
+test('a crash fails only the call that it was in, and none if there was no call', async () => {
+  const idle = fluencyProcess();
+  const outcomes = Promise.allSettled([fluency.read('Minutes of work. '.repeat(30_000)), fluency.read('Hello.')]);
+  // Two ticks of its clock are a second of work, so it is well inside the first call.
+  const times = new Set([idle.time]);
+  await eventually(() => times.add(fluencyProcess().time).size > 2);
+  process.kill(idle.pid, 'SIGKILL');
   const [first, second] = await outcomes;
   assert.deepEqual([first.reason.code, second.value.length], ['model_failed', 2]);
+
+  process.kill(fluencyProcess().pid, 'SIGKILL');
+  assert.equal((await fluency.read('Hello.')).length, 2);
 });
 
 test('with no way to the models, the server serves and says that they are unavailable', async (t) => {

@@ -9,7 +9,7 @@ import { lock } from 'proper-lockfile';
 import { download, sha256Of, wasRefused } from './download.js';
 import { packAsGguf } from './pack.js';
 
-const LOCK = { realpath: false, stale: 30_000 };
+const LOCK = { realpath: false, stale: 60_000 };
 const WAIT_MS = 500;
 
 const readText = (path) => readFile(path, 'utf8').catch(() => '');
