@@ -35,6 +35,9 @@ async function installAndUse(t, sourceIn) {
     [],
   );
 
+  const fetched = execFileSync(installed('.bin/reading-timer'), ['models'], { env: { ...env, LOCAL_MODEL: 'off' } });
+  assert.match(String(fetched), /The fluency model: ready/);
+
   const server = await spawnServer({ DATA_DIR: join(folder, 'data') }, [installed('.bin/reading-timer'), 'serve']);
   try {
     const page = await server.get('/stats/radar');

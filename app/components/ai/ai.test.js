@@ -42,7 +42,7 @@ async function open(link, { creditsLeft = 5, quota, models, replies = [] } = {})
 
 async function press(name) {
   const target = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(target));
+  await act(async () => void fireEvent.press(target));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -65,15 +65,18 @@ test('when the app stops waiting, "Try again" sends the same id, and the result 
 });
 
 test('a request that has to wait shows its place, and is sent again with no further press', async () => {
-  const busy = (place) => (config) => {
-    throw new AxiosError('busy', 'ERR_BAD_RESPONSE', config, {}, { data: { error: { code: 'busy', place } } });
-  };
-  let answer;
-  const held = () => new Promise((resolve) => (answer = resolve));
-  await open('/tools/weekly-report', { replies: [busy(12), busy(7), held] });
+  let isWaiting = true;
+  const replies = [inLine];
+  async function inLine(config) {
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    if (!isWaiting) return { result: REPORT.data, record: REPORT, creditsLeft: 4 };
+    replies.push(inLine);
+    throw new AxiosError('busy', 'ERR_BAD_RESPONSE', config, {}, { data: { error: { code: 'busy', place: 7 } } });
+  }
+  await open('/tools/weekly-report', { replies });
   await press('Generate · 1 credit');
   await screen.findByText('You are number 7 in line.');
-  await act(async () => answer({ result: REPORT.data, record: REPORT, creditsLeft: 4 }));
+  isWaiting = false;
   await screen.findByText('A calm week.');
   expect(new Set(posts.map(({ requestId }) => requestId)).size).toBe(1);
 });
