@@ -73,7 +73,13 @@ export default [
     plugins: { react, 'react-hooks': hooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], process: 'readonly', require: 'readonly', __DEV__: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        process: 'readonly',
+        require: 'readonly',
+        requestAnimationFrame: 'readonly',
+        __DEV__: 'readonly',
+      },
     },
     rules: {
       'react/jsx-key': 'error',

@@ -6,10 +6,11 @@ import once from 'lodash/once.js';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { keepFinishingRequests, restoreSession } from './api/auth';
-import { openWorkspace } from './api/workspace';
+import { refreshUser } from './api/profile';
+import { openWorkspace, syncNow } from './api/workspace';
 import { askToKeepStorage, keepForOffline } from './device/install';
 import { describePage } from './device/page';
-import { useAccountKey } from './stores/account';
+import { account, useAccountKey } from './stores/account';
 import { loadDeviceValues } from './stores/deviceValues';
 import { useLanguage } from './stores/language';
 import { SignedOut } from './tabs/signedOut';
@@ -32,6 +33,8 @@ function After({ load, children }) {
 }
 
 const loadSignedIn = () => import('./tabs/signedIn');
+// It comes over the network while the first screen is drawn.
+loadSignedIn().catch(noop);
 
 async function openSignedIn() {
   const [{ SignedIn }] = await Promise.all([loadSignedIn(), openWorkspace()]);
@@ -41,19 +44,26 @@ async function openSignedIn() {
 
 const openSignedOut = () => openWorkspace().then(() => SignedOut);
 
-/** What the first screen did not wait for. */
-const loadTheRest = once(async () => {
+const install = once(async () => {
   await loadSignedIn().catch(noop);
   keepForOffline((reload) =>
     toast(translate('update.ready'), { action: { label: translate('update.reload'), onPress: reload } }),
   );
 });
 
+/** What waits until the first screen has been painted. */
+function catchUp() {
+  syncNow();
+  // Offline, the stored user stands. A refused token is handled by `http`.
+  if (account.get().user) refreshUser().catch(noop);
+  install();
+}
+
 /** All that belongs to one account, or to none. It is built anew when the account changes, caches included. */
 function Workspace({ screens: Screens }) {
   const [queries] = useState(() => new QueryClient());
   useEffect(() => SplashScreen.hide(), []);
-  useEffect(() => void loadTheRest(), []);
+  useEffect(() => void requestAnimationFrame(() => setTimeout(catchUp)), []);
   useEffect(keepFinishingRequests, []);
   return (
     <QueryClientProvider client={queries}>

@@ -17,7 +17,6 @@ import { handSettingsTo } from '../stores/settings';
 import { checkDeletions } from './erase';
 import { http } from './http';
 import { rememberPassword, takeKeptRecords } from './keptRecords';
-import { refreshUser } from './profile';
 import { beginSession, endSession, rememberUser } from './session';
 import { sendSignOuts } from './signOut';
 
@@ -40,10 +39,7 @@ async function upgradeDeviceValues() {
 export async function restoreSession() {
   // On a full disk the upgrade holds in memory, and is stored at a later start.
   await upgradeDeviceValues().catch(noop);
-  if (!account.get().user) return;
-  if (!readToken(currentAccountKey())) return endSession({ refused: true });
-  // Offline, the stored user stands. A refused token is handled by `http`.
-  refreshUser().catch(noop);
+  if (account.get().user && !readToken(currentAccountKey())) await endSession({ refused: true });
 }
 
 /** Finishes sign-outs and deletions that got no reply: now, on reconnecting and on return. Gives its own stop. */

@@ -18,7 +18,7 @@ async function close() {
   await closeRecords();
 }
 
-/** Loads the current account's records and, unless they are a guest's, starts syncing them. */
+/** Loads the current account's records and, unless they are a guest's, has them ready to sync. */
 export const openWorkspace = () =>
   inTurn(async () => {
     const accountKey = currentAccountKey();

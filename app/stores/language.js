@@ -1,5 +1,5 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from '#domain/languages.js';
-import { getLocales } from 'expo-localization';
+import { getLocales } from '../device/locales';
 import { settings, useSetting } from './settings';
 
 const systemLanguage =

@@ -7,6 +7,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import memoize from 'lodash/memoize.js';
 import { useSyncExternalStore } from 'react';
 
 export const navigationRef = createNavigationContainerRef();
@@ -24,10 +25,15 @@ export const currentTabs = () => linkedTabs;
  */
 export function createLinking(tabs) {
   const routes = tabs.flatMap((tab) => tab.screens.map(({ path }) => ({ path, tab })));
-  const config = { screens: Object.fromEntries(routes.map(({ path }) => [path, path.slice(1)])) };
+  // React Navigation compiles each pattern that it is given, so it gets only those that begin as the link does.
+  const sectionOf = (link) => /^\/?([^/?#]*)/.exec(link)[1];
+  const configFor = memoize((section) => {
+    const paths = routes.map(({ path }) => path).filter((path) => sectionOf(path) === section);
+    return { screens: Object.fromEntries(paths.map((path) => [path, path.slice(1)])) };
+  });
 
   const locate = (link) => {
-    const { name, params } = getStateFromPath(link, config)?.routes[0] ?? tabs[0].screens[0];
+    const { name, params } = getStateFromPath(link, configFor(sectionOf(link)))?.routes[0] ?? tabs[0].screens[0];
     const { path, tab } = routes.find((route) => route.path === name) ?? routes[0];
     return { screen: { name: path, params }, tab: tab.name, root: tab.screens[0].path };
   };
@@ -46,7 +52,7 @@ export function createLinking(tabs) {
       const tab = tabs.find((candidate) => candidate.name === name);
       // A tab that has not drawn its stack yet is itself the focused route.
       const screen = tab ? { name: params?.screen ?? tab.screens[0].path, params: params?.params } : { name, params };
-      return getPathFromState({ routes: [screen] }, config);
+      return getPathFromState({ routes: [screen] }, configFor(sectionOf(screen.name)));
     },
   };
 }

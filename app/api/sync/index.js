@@ -13,7 +13,7 @@ export { syncStatus, useSyncStatus } from './status';
 
 const failureOf = (error) => (error instanceof StorageError ? 'storage_full' : errorCode(error));
 
-/** Keeps an account's table in sync: now, on each edit, on reconnecting and on return to the app. */
+/** Keeps an account's table in sync: at each call of `now`, on each edit, on reconnecting and on return to the app. */
 export function startSync(table, accountKey) {
   const cancel = new AbortController();
   const requests = syncRequests(http, { accountKey, signal: cancel.signal });
@@ -44,7 +44,7 @@ export function startSync(table, accountKey) {
   const stopOnChange = table.subscribe(onChange);
   const stopOnReconnect = onReconnect(schedule.now);
   const onReturn = AppState.addEventListener('change', (state) => state === 'active' && schedule.now());
-  schedule.now();
+  updateSyncStatus({ ...counts(), running: true });
   table.ready().then(() => cancel.signal.aborted || updateSyncStatus(counts()));
 
   return {
