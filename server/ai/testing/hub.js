@@ -21,7 +21,7 @@ export const sourceOf = (repo, files) => ({
 export async function startHub(t, files = {}) {
   const hub = { files, sent: 0, cutAt: Infinity };
   const server = createServer(({ url, method, headers }, response) => {
-    const file = hub.files[url.slice(1).replace('/resolve/abc123', '')];
+    const file = hub.files[url.slice(1).replace(/\/resolve\/\w+|\?.*/g, '')];
     if (!file) return response.writeHead(403).end();
     const [, from = 0, to] = /(\d+)-(\d+)?/.exec(headers.range) ?? [];
     const [start, end] = [Number(from), Math.min(Number(to ?? Infinity) + 1, file.length)];

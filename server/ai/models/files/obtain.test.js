@@ -91,3 +91,11 @@ test('where the publisher’s GGUF is refused, its original weights are packed',
     [['blk.0.attn_q.weight', GGMLQuantizationType.Q4_0]],
   );
 });
+
+test('a GGUF that is named on the hub is fetched once', async (t) => {
+  const { hub, get } = await setUpHub(t);
+  const model = { uri: 'hf:owner/gguf/model.gguf' };
+  await assertWhole(await get(model));
+  hub.files = {};
+  await assertWhole(await get(model));
+});
