@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
 import { derivedId } from '../ids.js';
@@ -33,18 +34,13 @@ export const bookIdFor = (subjectId, title) => derivedId('book', subjectId, name
 const titleKeys = new WeakMap();
 
 function titleKeyOf(session) {
-  if (!titleKeys.has(session)) titleKeys.set(session, nameKey(session.data.content ?? ''));
-  return titleKeys.get(session);
+  return titleKeys.get(session) ?? titleKeys.set(session, nameKey(session.data.content ?? '')).get(session);
 }
 
 /** For each subject, its books by title and the last one in which a page was noted. */
 function createCatalogue(subjects) {
-  const bySubject = new Map();
-  return (subjectId) => {
-    const { id } = subjects.of(subjectId);
-    if (!bySubject.has(id)) bySubject.set(id, { byTitle: new Map(), lastPaged: null });
-    return bySubject.get(id);
-  };
+  const placeFor = memoize(() => ({ byTitle: new Map(), lastPaged: null, lastPage: 0 }));
+  return memoize((subjectId) => placeFor(subjects.of(subjectId).id));
 }
 
 export const haveOtherAuthors = (a, b) => Boolean(a.author && b.author) && nameKey(a.author) !== nameKey(b.author);
@@ -63,15 +59,6 @@ function entriesOf(books, subjects) {
     }
     return entries;
   });
-}
-
-/** The entry of a session that names no book record. A page typed alone carries on its subject's last book. */
-function entryByTitle(session, place) {
-  const key = titleKeyOf(session);
-  const { page } = session.data;
-  if (!key) return page >= place.lastPaged?.page ? place.lastPaged.entry : undefined;
-  if (!place.byTitle.has(key)) place.byTitle.set(key, { records: null, sessions: [] });
-  return place.byTitle.get(key);
 }
 
 /** One session about "Vectors" makes no book. A page number or a second sitting does. */
@@ -115,16 +102,30 @@ export function indexShelf({ books, sessions, subjects, now = 0 }) {
   for (const entry of entries) entry.data.formerly.forEach((name) => list(entry, name));
   for (const entry of entries) list(entry, entry.data);
 
-  const entryOf = new Map();
+  const carriedOn = new Map();
+
+  function entryOf(session, place = placeOf(session.data.subjectId)) {
+    const { bookId, content } = session.data;
+    if (bookId === false) return undefined;
+    return byId.get(bookId) ?? (content ? place.byTitle.get(titleKeyOf(session)) : carriedOn.get(session));
+  }
+
+  /** A title that is met for the first time gets an entry. A page typed alone carries on its subject's last book. */
+  function newEntryOf(session, place) {
+    if (titleKeyOf(session)) {
+      entries.push({ records: null, sessions: [] });
+      place.byTitle.set(titleKeyOf(session), entries.at(-1));
+    } else if (place.lastPaged && session.data.page >= place.lastPage) carriedOn.set(session, place.lastPaged);
+    return entryOf(session, place);
+  }
+
   for (const session of sessions) {
     const { bookId, subjectId, page } = session.data;
     if (bookId === false) continue;
     const place = placeOf(subjectId);
-    const entry = byId.get(bookId) ?? entryByTitle(session, place);
-    if (!entry) continue;
-    if (entry.sessions.push(session) === 1 && !entry.records) entries.push(entry);
-    if (page) place.lastPaged = { entry, page };
-    entryOf.set(session, entry);
+    const entry = entryOf(session, place) ?? newEntryOf(session, place);
+    entry?.sessions.push(session);
+    if (entry && page) [place.lastPaged, place.lastPage] = [entry, page];
   }
 
   const shelved = entries.filter((entry) => entry.records || looksLikeBook(entry));
@@ -138,7 +139,7 @@ export function indexShelf({ books, sessions, subjects, now = 0 }) {
   return {
     all,
     get: (id) => (id ? unlessRemoved(byId.get(id)?.book ?? all.find((book) => book.id === id)) : undefined),
-    of: (session) => unlessRemoved(entryOf.get(session)?.book),
+    of: (session) => unlessRemoved(session && entryOf(session)?.book),
     hasRecord: (id) => byId.has(id),
     named: (subjectId, title) => placeOf(subjectId).byTitle.get(nameKey(title))?.book,
   };

@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
   line: {
     minHeight: TOUCH,
     marginVertical: -12,
+    paddingVertical: 12,
+    overflow: 'visible',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
