@@ -1,4 +1,4 @@
-import { addDays, addMonths, monthGrid, weekOf } from '#domain/dates.js';
+import { addDays, addMonths, monthGrid, monthOf, weekOf } from '#domain/dates.js';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
@@ -16,7 +16,7 @@ const SHADES = ['26', '4D', '80', 'B3'];
 /**
  * The month that holds the day `month`, Monday first. `describe(day)` may give `{shade, label, mark}`: a shade from
  * 0 to 1, words to add to the day's accessible name, and something to draw under its number. Days outside
- * `range` are dimmed.
+ * `range` are dimmed, and those of the months beside it are shown where they are inside `range`.
  */
 export function MonthGrid({ month, onMonthChange, range, selected, onSelect, describe }) {
   const t = useT();
@@ -24,7 +24,8 @@ export function MonthGrid({ month, onMonthChange, range, selected, onSelect, des
   const colors = useColors();
   const today = useToday();
   const weeks = useMemo(() => monthGrid(month), [month]);
-  const monday = weekOf(month).from;
+  const monday = weekOf(monthOf(month).from).from;
+  const ifInRange = (day) => (range && day >= range.from && day <= range.to ? day : null);
   const turn = (months) => () => onMonthChange(addMonths(month, months));
 
   function cell(day, column) {
@@ -71,7 +72,7 @@ export function MonthGrid({ month, onMonthChange, range, selected, onSelect, des
       </View>
       {weeks.map((week, row) => (
         <View key={row} style={styles.week}>
-          {week.map(cell)}
+          {week.map((day, column) => cell(day ?? ifInRange(addDays(monday, row * 7 + column)), column))}
         </View>
       ))}
     </View>

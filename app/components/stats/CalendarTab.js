@@ -1,4 +1,4 @@
-import { monthOf } from '#domain/dates.js';
+import { monthOf, weekOf } from '#domain/dates.js';
 import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
 import { nearestDay, periodAt } from '#domain/stats/period.js';
 import { secondsByDay } from '#domain/stats/totals.js';
@@ -28,10 +28,14 @@ export function CalendarTab({ sessions, period, onPeriodChange }) {
   const today = useToday();
   const [picked, setPicked] = useState(null);
   const day = nearestDay(period, picked ?? today);
-  const month = monthOf(day).from;
-  const byDay = useMemo(() => secondsByDay(sessionsInRange(sessions, monthOf(month))), [sessions, month]);
+  // A week has all its days in one row of either month, so the grid stays put while they are tapped.
+  const month = monthOf(period.unit === 'week' ? nearestDay(period, today) : day).from;
+  const byDay = useMemo(
+    () => secondsByDay(sessionsInRange(sessions, { from: weekOf(month).from, to: weekOf(monthOf(month).to).to })),
+    [sessions, month],
+  );
   const fullest = Math.max(...Object.values(byDay));
-  const turns = period.unit === 'month' || monthOf(period.from).to < period.to;
+  const turns = period.unit === 'month' || (period.unit === 'custom' && monthOf(period.from).to < period.to);
 
   function turnTo(other) {
     setPicked(nearestDay(monthOf(other), today));
@@ -43,7 +47,7 @@ export function CalendarTab({ sessions, period, onPeriodChange }) {
       left={
         <Card style={{ paddingHorizontal: 6, paddingTop: 8 }}>
           <MonthGrid
-            month={day}
+            month={month}
             range={period}
             onMonthChange={turns ? turnTo : undefined}
             selected={day}
