@@ -1,6 +1,6 @@
 const project = (platform) => {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
-  const asModules = 'color|i18n-js|make-plural|uuid|diff|p-limit|yocto-queue|';
+  const asModules = 'color|i18n-js|make-plural|uuid|stemmer|diff|p-limit|yocto-queue|';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

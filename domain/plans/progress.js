@@ -1,5 +1,8 @@
+import isMatch from 'lodash/isMatch.js';
+import pick from 'lodash/pick.js';
 import { weekOf } from '../dates.js';
 import { toMinutes } from '../numbers.js';
+import { EARLIER_TERMS_LIMIT } from '../records/plan.js';
 import { sessionsInRange, totalSeconds } from '../sessions/range.js';
 
 /**
@@ -10,6 +13,23 @@ export const planStatus = ({ data }, today) =>
   data.status === 'active' && data.endDate < today ? 'done' : data.status;
 
 export const activePlans = (plans, today) => plans.filter((plan) => planStatus(plan, today) === 'active');
+
+const termsOf = (data) => pick(data, 'subjectId', 'weeklyTargetMin', 'endDate');
+
+/** What to save for an edit made `today`. It applies from this week on, and the weeks before keep their terms. */
+export function editedPlan(stored, edit, today) {
+  const before = weekOf(today).from;
+  const { earlierTerms = [], startDate } = stored;
+  const hasPastWeeks = !(startDate >= before) && !(earlierTerms.at(-1)?.before >= before);
+  if (!hasPastWeeks || isMatch(stored, termsOf(edit))) return edit;
+  return { ...edit, earlierTerms: [...earlierTerms, { before, ...termsOf(stored) }].slice(-EARLIER_TERMS_LIMIT) };
+}
+
+/** A plan as it stood in the week of `day`. */
+export function planAsOf(plan, day) {
+  const terms = plan.data.earlierTerms?.find(({ before }) => day < before);
+  return { ...plan, data: { ...plan.data, ...termsOf(terms) } };
+}
 
 /**
  * A plan's progress in the week of `day`: `{seconds, minutes, targetMin, percent, filled}`.

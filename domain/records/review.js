@@ -24,6 +24,8 @@ export const reviewSummary = {
   schema: object({
     createdAt: instant().required(),
     sourceId: id(),
+    // Of the words that it was made from: see `summaryIsOutdated`.
+    fingerprint: id(),
     done: lines(),
     open: lines(),
     tomorrow: lines(),
@@ -39,6 +41,9 @@ export const weeklyReport = {
     body: text(10000).required(),
     createdAt: instant().required(),
     sections: list(object({ key: text(30).required(), text: text(10000).required() }), 20),
+    dayMinutes: list(whole(0, Number.MAX_SAFE_INTEGER).required(), 7),
+    // Which kind of next step it gave, so that the reports after it give others.
+    stepKind: text(30),
     totalMin: whole(0, Number.MAX_SAFE_INTEGER),
     engine: text(30),
   }),

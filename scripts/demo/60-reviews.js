@@ -1,3 +1,4 @@
+import { indexShelf } from '#domain/books/shelf.js';
 import { addDays, dayOf } from '#domain/dates.js';
 import { reviewId, sessionNotes } from '#domain/reviews/day.js';
 import { summarizeWeek } from '#domain/reviews/week.js';
@@ -30,8 +31,9 @@ export default async function reviews({ now, newId, records, post }) {
   await post('/ai/organize', { requestId: newId(), reviewId: id, ...data, sessions: notes });
 
   const entries = [...ofType('mood'), ...written];
+  const shelf = indexShelf({ books: ofType('book'), sessions, subjects, now });
   for (const day of [addDays(today, -14), addDays(today, -7)]) {
-    const week = summarizeWeek({ day, today, sessions, subjects, plans: ofType('plan'), entries });
+    const week = summarizeWeek({ day, today, sessions, subjects, shelf, plans: ofType('plan'), entries });
     if (week.subjects.length) await post('/ai/weekly-report', { requestId: newId(), ...week });
   }
   return written;

@@ -1,5 +1,6 @@
 import { addMonths } from '#domain/dates.js';
 import { parseMinutes } from '#domain/numbers.js';
+import { editedPlan } from '#domain/plans/progress.js';
 import { PLAN_TITLE_LIMIT, plan as planType } from '#domain/records/plan.js';
 import { records, useRecord } from '../../stores/records';
 import {
@@ -45,7 +46,8 @@ function PlanForm({ plan }) {
     validate: ({ endDate }) => endDate < today && endDate !== saved.endDate && { endDate: t('plans.form.pastDate') },
     record: plan,
     async onSubmit(data, { opened }) {
-      await records.save({ type: 'plan', id: plan?.id, data: plan ? data : { ...data, startDate: today }, opened });
+      const dated = plan ? editedPlan(plan.data, data, today) : { ...data, startDate: today };
+      await records.save({ type: 'plan', id: plan?.id, data: dated, opened });
       showPlans();
     },
   });

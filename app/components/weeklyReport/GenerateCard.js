@@ -6,6 +6,7 @@ import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
 import { records, useRecords } from '../../stores/records';
 import { Card, go, IconButton, Inline, Stack, Text, useFormat, useT, useToday } from '../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../ai';
+import { currentShelf } from '../books';
 import { useSubjects } from '../subjects';
 import { useWeekName } from './useWeekName';
 
@@ -38,6 +39,7 @@ export function GenerateCard() {
       today,
       sessions,
       subjects,
+      shelf: currentShelf(),
       plans: records.list('plan'),
       entries: [...records.list('mood'), ...records.list('review')],
     });

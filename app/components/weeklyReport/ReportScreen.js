@@ -17,10 +17,12 @@ import {
 } from '../../ui';
 import { AiFootnote } from '../ai';
 import { useJournalLocked } from '../privacy';
+import { DayChart } from './DayChart';
 import { useWeekName } from './useWeekName';
 
 const ICONS = {
   time: 'time-outline',
+  books: 'book-outline',
   plans: 'flag-outline',
   strongest: 'star-outline',
   improve: 'leaf-outline',
@@ -28,7 +30,7 @@ const ICONS = {
   next: 'footsteps-outline',
 };
 
-function Part({ name, text }) {
+function Part({ name, text, children }) {
   const t = useT();
   if (!Object.hasOwn(ICONS, name)) return <Text selectable>{text}</Text>;
   return (
@@ -42,6 +44,7 @@ function Part({ name, text }) {
         </Inline>
         <Text selectable>{text}</Text>
       </Stack>
+      {children}
     </Card>
   );
 }
@@ -73,7 +76,7 @@ export function ReportScreen({ route }) {
     toast(t('weeklyReport.deleted'), { undo });
   }
 
-  const { weekStart, body, sections = [{ key: 'overview', text: body }], engine } = report.data;
+  const { weekStart, body, sections = [{ key: 'overview', text: body }], dayMinutes, engine } = report.data;
   // The mood is made from the journal, so the PIN covers it.
   const shown = sections.filter(({ key }) => !(locked && key === 'mood'));
   return (
@@ -83,7 +86,9 @@ export function ReportScreen({ route }) {
       </Text>
       <Stack>
         {shown.map(({ key, text }) => (
-          <Part key={key} name={key} text={text} />
+          <Part key={key} name={key} text={text}>
+            {key === 'time' && dayMinutes && <DayChart weekStart={weekStart} dayMinutes={dayMinutes} />}
+          </Part>
         ))}
       </Stack>
       <AiFootnote engine={engine} />

@@ -1,92 +1,66 @@
 import mean from 'lodash/mean.js';
-import minBy from 'lodash/minBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { toMinutes } from '#domain/numbers.js';
-import { strengths } from '#domain/stats/depth.js';
-import { wording } from '../../wording.js';
+import { radarOf } from '#domain/stats/depth.js';
+import { phrasesIn } from './phrases.js';
 
-const phrases = wording('weeklyReport');
 const SAME_WITHIN_MIN = 5;
 const HEAVY_MOOD = 2.5;
 const BRIGHT_MOOD = 3.5;
-const DEEP = 4;
-const STEP_MIN = 25;
 
-const plural = (key, count) => `${key}.${count === 1 ? 'one' : 'other'}`;
-
-function duration(total, say) {
-  const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  if (!hours) return say('duration.minutes', { minutes });
-  return say(minutes ? 'duration.both' : 'duration.hours', { hours, minutes });
-}
-
-const subjectValues = ({ name, depth, seconds }, say) => ({
-  name: name || say('unnamed'),
-  depth: depth.toFixed(1),
-  time: duration(toMinutes(seconds), say),
-});
-
-function timeSection({ subjects, daysSoFar, daysStudied, previousSeconds }, say) {
-  const [total, count] = [toMinutes(sumBy(subjects, 'seconds')), sumBy(subjects, 'count')];
+function timeSection({ subjects, daysSoFar, daysStudied, previousSeconds }, { say, duration, counted }) {
+  const total = toMinutes(sumBy(subjects, 'seconds'));
   const change = total - toMinutes(previousSeconds);
-  const sessions = say(plural('sessions', count), { count });
-  const values = { time: duration(total, say), sessions, days: daysStudied };
+  const values = { time: duration(total), sessions: counted('sessions', sumBy(subjects, 'count')), days: daysStudied };
   const studied = say(daysStudied > 1 ? 'time.overDays' : 'time.total', values);
   const against = say(daysSoFar < 7 ? 'time.sameDays' : 'time.lastWeek');
   const direction = change > 0 ? 'more' : 'less';
   const trend = !previousSeconds ? 'fresh' : Math.abs(change) < SAME_WITHIN_MIN ? 'same' : direction;
-  return say(`time.${trend}`, { studied, against, change: duration(Math.abs(change), say) });
+  return say(`time.${trend}`, { studied, against, change: duration(Math.abs(change)) });
 }
 
-function planLine({ title, minutes, targetMin }, daysSoFar, say) {
-  const state = minutes >= targetMin ? 'reached' : daysSoFar < 7 ? 'underWay' : 'ended';
-  const [time, target, left] = [minutes, targetMin, Math.max(0, targetMin - minutes)].map((n) => duration(n, say));
-  return say(`plan.${state}`, { title, time, target, left });
+function planLine({ title, minutes, targetMin, over }, daysSoFar, { say, duration }) {
+  const unreached = over ? 'over' : daysSoFar < 7 ? 'underWay' : 'ended';
+  const [time, target, left] = [minutes, targetMin, Math.max(0, targetMin - minutes)].map(duration);
+  return say(`plan.${minutes >= targetMin ? 'reached' : unreached}`, { title, time, target, left });
+}
+
+function bookLine(book, { say, counted, ofBook }) {
+  const amount = book.amount && counted(`units.${book.unit}`, book.amount);
+  const line = say(amount ? 'book.amount' : 'book.time', { ...ofBook(book), amount });
+  return book.finished ? say('book.finished', { line }) : line;
 }
 
 /** The same two subjects as the radar names. Between equal depths it is time that tells them apart. */
-function subjectSections({ subjects }, say) {
-  const pair = strengths(subjects);
-  if (!pair) return { strongest: say('strongest.only', subjectValues(subjects[0], say)) };
-  const by = pair.strongest.depth.toFixed(1) === pair.toImprove.depth.toFixed(1) ? 'even' : 'depth';
+function subjectSections({ subjects }, { say, ofSubject }) {
+  const { strongest, toImprove } = radarOf(subjects);
+  if (!strongest) return { strongest: say('strongest.only', ofSubject(subjects[0])) };
+  const by = strongest.depth.toFixed(1) === toImprove.depth.toFixed(1) ? 'even' : 'depth';
   return {
-    strongest: say(`strongest.${by}`, subjectValues(pair.strongest, say)),
-    improve: say(`improve.${by}`, subjectValues(pair.toImprove, say)),
+    strongest: say(`strongest.${by}`, ofSubject(strongest)),
+    improve: say(`improve.${by}`, ofSubject(toImprove)),
   };
 }
 
 /** The PIN covers this section alone, so nothing else in a report may depend on the moods. */
-function moodSection({ moods }, say) {
+function moodSection({ moods }, { say, counted }) {
   if (moods.length === 0) return '';
   const average = mean(moods);
   const tone = average < HEAVY_MOOD ? 'heavy' : average >= BRIGHT_MOOD ? 'bright' : 'level';
-  return say(`mood.${tone}`, {
-    average: average.toFixed(1),
-    notes: say(plural('notes', moods.length), { count: moods.length }),
-  });
+  return say(`mood.${tone}`, { average: average.toFixed(1), notes: counted('notes', moods.length) });
 }
 
-/** The plan that is furthest behind, or else the shallowest subject. */
-function nextStep({ subjects, plans, daysSoFar }, say) {
-  const behind = plans.filter(({ minutes, targetMin }) => minutes < Math.floor((targetMin * daysSoFar) / 7));
-  const plan = minBy(behind, ({ minutes, targetMin }) => minutes / targetMin);
-  if (plan) {
-    const minutes =
-      daysSoFar < 7 ? Math.min(STEP_MIN, plan.targetMin - plan.minutes) : Math.min(STEP_MIN, plan.targetMin);
-    return say('next.plan', { title: plan.title, time: duration(minutes, say) });
-  }
-  const shallowest = strengths(subjects)?.toImprove ?? subjects[0];
-  return say(shallowest.depth < DEEP ? 'next.deepen' : 'next.keep', subjectValues(shallowest, say));
-}
-
-/** A week's totals in sentences, as `{key: text}` in reading order. A section with nothing to say is empty. */
+/**
+ * A week's totals in sentences, as `{key: text}` in reading order. A section with nothing to say is empty.
+ * The week's subjects come with the most time first.
+ */
 export function describeWeek(week, language) {
-  const say = phrases(language);
+  const phrases = phrasesIn(language);
   return {
-    time: timeSection(week, say),
-    plans: week.plans.map((plan) => planLine(plan, week.daysSoFar, say)).join('\n'),
-    ...subjectSections(week, say),
-    mood: moodSection(week, say),
-    next: nextStep(week, say),
+    time: timeSection(week, phrases),
+    books: week.books.map((book) => bookLine(book, phrases)).join('\n'),
+    plans: week.plans.map((plan) => planLine(plan, week.daysSoFar, phrases)).join('\n'),
+    ...subjectSections(week, phrases),
+    mood: moodSection(week, phrases),
   };
 }
