@@ -81,7 +81,7 @@ export const isWaiting = (row) => Boolean(row.unsent) && !row.record.rejected;
 
 export function changeOf({ record, history, unsent }, device) {
   const { type, id, updatedAt, deleted, data } = record;
-  const origin = unsent.own ? { device, base: unsent.base } : { history: historyOf({ history, updatedAt }) };
+  const origin = unsent.own && device ? { device, base: unsent.base } : { history: historyOf({ history, updatedAt }) };
   return { type, id, updatedAt, deleted, data, ...origin };
 }
 

@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
+import sumBy from 'lodash/sumBy.js';
 import pg from 'pg';
+import { ROW_BYTES } from '#domain/sync/limits.js';
 import { sqliteFile } from '../db/sqlite.js';
 import { createTestDatabase, createTestServer, onPostgres, PASSWORD } from '../testing/index.js';
 import { deleted, MINUTE, NOON, pullAll } from './testing/records.js';
@@ -30,6 +32,11 @@ test('a database of the first release opens with its account, records, cursor, c
 
   const user = server.as((await server.post('/auth/signin', { email, password: PASSWORD })).body.token);
   assert.deepEqual(await pullAll(user), changes);
+  const { bytes } = await server.db.selectFrom('sync_heads').select('bytes').executeTakeFirst();
+  assert.equal(
+    bytes,
+    sumBy(changes, ({ data }) => Buffer.byteLength(JSON.stringify(data)) + ROW_BYTES),
+  );
   const replay = (await user.post('/ai/organize', request)).body;
   assert.deepEqual([replay.result, replay.creditsLeft], [result, creditsLeft]);
 
