@@ -23,6 +23,7 @@ const CLOSED = {
 
 const listeners = createListeners();
 let store = CLOSED;
+let bulkSaves = 0;
 
 /** The open account's records: `{type, id, updatedAt, data}`, with `rejected` (why) if the server refused one. */
 export const records = {
@@ -39,6 +40,16 @@ export const records = {
    * that arrived meanwhile is kept.
    */
   save: (edits) => store.save(edits),
+  /** Runs `work`, which saves many times, and redraws the screens once at its end. */
+  async inBulk(work) {
+    bulkSaves += 1;
+    try {
+      return await work();
+    } finally {
+      bulkSaves -= 1;
+      listeners.tell();
+    }
+  },
   /** Deletes one id or several, and what was made from them. Resolves to an async `undo()`. */
   remove: (ids, { opened } = {}) => store.remove(ids, { opened }),
   /** Takes records that the server wrote. */
@@ -84,7 +95,7 @@ export async function openRecords(storage) {
   });
   const table = createTable(storage);
   const whole = createRecordStore(table, { now: () => Date.now(), newId });
-  table.subscribe(listeners.tell);
+  table.subscribe(() => bulkSaves || listeners.tell());
 
   if (preview) {
     const early = { ...whole, ...preview, all: notLoaded, isPreview: true };
