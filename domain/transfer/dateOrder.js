@@ -1,35 +1,36 @@
-import countBy from 'lodash/countBy.js';
 import sum from 'lodash/sum.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { DATE_ORDERS, nextDate, readDate, splitCell } from './writtenTimes.js';
-
-const startDateOf = ({ start, startDate }) => splitCell(start).date || splitCell(startDate).date;
-
-const toDay = (midnight) => new Date(midnight).toISOString().slice(0, 10);
+import { DATE_ORDERS, nextDate, readDate, toDay } from './writtenTimes.js';
 
 /**
- * How a file's dates can be read: the orders under which the most rows have a real date that is not in the future.
- * With more than one the student must say. `example` is a date that they disagree on, and `day` each one's reading.
+ * How the dates that `dateOf` finds in rows are to be read: in the `order` under which the most are real and not in the
+ * future. When several orders are as good there is also a `question`, and the `order` is the one `chosen`, if any.
  */
-export function dateReadings(rows, now) {
-  const counts = Object.entries(countBy(rows, startDateOf));
-  const readings = DATE_ORDERS.map((order) => {
-    const dates = counts.map(([text]) => readDate(text, order));
-    const fitting = sum(dates.map((date, index) => (date <= nextDate(now) ? counts[index][1] : 0)));
-    return { order, dates, fitting };
-  });
-  const most = Math.max(...readings.map(({ fitting }) => fitting));
+export async function findDateOrder(rows, dateOf, { chosen, now, each }) {
+  const counts = new Map();
+  await each(
+    rows,
+    (row) => {
+      const text = dateOf(row);
+      counts.set(text, (counts.get(text) ?? 0) + 1);
+    },
+    'dates',
+  );
+  const texts = [...counts.keys()];
+  const readings = DATE_ORDERS.map((order) => ({ order, dates: [] }));
+  await each(texts, (text) => readings.forEach(({ order, dates }) => dates.push(readDate(text, order))));
+
+  const fitting = readings.map(({ dates }) =>
+    sum(dates.map((date, at) => (date <= nextDate(now) ? counts.get(texts[at]) : 0))),
+  );
   const best = uniqBy(
-    readings.filter(({ fitting }) => fitting === most),
+    readings.filter((_, at) => fitting[at] === Math.max(...fitting)),
     ({ dates }) => dates.join(),
   );
-  const disputed = counts.findIndex(
-    (_, index) =>
-      best.every(({ dates }) => dates[index] >= 0) && best.some(({ dates }) => dates[index] !== best[0].dates[index]),
+  const disputed = texts.findIndex(
+    (_, at) => best.every(({ dates }) => dates[at] >= 0) && best.some(({ dates }) => dates[at] !== best[0].dates[at]),
   );
-  if (disputed < 0) return { choices: [{ order: best[0].order }] };
-  return {
-    example: counts[disputed][0],
-    choices: best.map(({ order, dates }) => ({ order, day: toDay(dates[disputed]) })),
-  };
+  if (disputed < 0) return { order: best[0].order };
+  const options = best.map(({ order, dates }) => ({ value: order, day: toDay(dates[disputed]) }));
+  return { order: chosen, question: { name: 'order', example: texts[disputed], options } };
 }

@@ -12,6 +12,15 @@ const MONTHS = moment
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\(.\)$/;
 const CLOCK =
   /(?:^|t|\s)(?:(午前|午後)\s?)?(\d{1,2})[:時](\d\d)分?(?::?(\d\d)秒?(?:[.,](\d+))?)?\s?(?:([ap])\.?m\.?)?\s?(?:(z|utc|gmt)?(?:([+-])(\d\d)(?::?(\d\d))?)?)(?=\s|$)/;
+// Other ways to write a time, and what makes each the usual one. Three numbers between dots are a time only after a date.
+const OTHER_CLOCKS = [
+  [/(^|\d\s+)(\d{1,2})[.h](\d\d)(?=\s?(?:[ap]\.?m\.?)?$)/, '$1$2:$3'],
+  [/(\d\s+)(\d{1,2})\.(\d\d)\.(\d\d)$/, '$1$2:$3:$4'],
+  [/(^|\s)(\d{1,2})\s?([ap]\.?m\.?)$/, '$1$2:00$3'],
+  [/(\d)時(\d)分/, '$1時0$2分'],
+  [/時半$/, '時30分'],
+  [/(\d)時$/, '$1時00分'],
+];
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 // A spreadsheet that has lost a cell's format shows days since 30 December 1899.
 const SERIAL = /^(0|\d{5})(?:[.,](\d+))?$/;
@@ -19,8 +28,11 @@ const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 const LONGEST = 80;
 
+/** The `YYYY-MM-DD` of a date from `readDate`. */
+export const toDay = (midnight) => new Date(midnight).toISOString().slice(0, 10);
+
 function readSerial([, days, fraction]) {
-  const date = new Date(SERIAL_ZERO + days * DAY_MS).toISOString().slice(0, 10);
+  const date = toDay(SERIAL_ZERO + days * DAY_MS);
   const clock = fraction && { ms: Math.round(Number(`0.${fraction}`) * 86_400) * 1000, offsetMin: null };
   return { date: Number(days) ? date : '', clock };
 }
@@ -53,8 +65,11 @@ export function splitCell(cell = '') {
   const text = cell.normalize('NFKC').trim().toLowerCase().replace(/^'/, '').slice(0, LONGEST);
   const serial = SERIAL.exec(text);
   if (serial) return readSerial(serial);
-  const clock = CLOCK.exec(text);
-  return { date: text.replace(CLOCK, ' ').trim(), clock: clock && readClock(clock) };
+  const usual = CLOCK.test(text) ? text : OTHER_CLOCKS.reduce((written, [form, as]) => written.replace(form, as), text);
+  const clock = CLOCK.exec(usual);
+  // A time that cannot be, such as 25:70, stays in the date, so that the cell is unreadable rather than without a time.
+  const read = clock && readClock(clock);
+  return { date: read ? usual.replace(CLOCK, ' ').trim() : text, clock: read };
 }
 
 function dateParts(text, order) {

@@ -1,7 +1,7 @@
 import { passwordSchema } from '#domain/accounts.js';
-import { dayOf } from '#domain/dates.js';
-import { buildExport } from '#domain/export.js';
+import { exportRecords } from '#domain/export.js';
 import { pinWait } from '#domain/journal/pin.js';
+import { createPacer } from '#domain/transfer/pacing.js';
 import { useState } from 'react';
 import { proofFor, readKeptRecords, sealedPassword, takeKeptRecords } from '../../api/keptRecords';
 import { shareFile } from '../../device/files';
@@ -35,10 +35,8 @@ function AskPassword({ kept, onProved }) {
 }
 
 async function exportKept({ key, userId, email }) {
-  const now = Date.now();
-  const everything = buildExport({ user: { id: userId, email }, records: await readKeptRecords(key), now });
-  const text = JSON.stringify(everything, null, 2);
-  await shareFile({ name: `reading-timer-${dayOf(now)}.json`, mimeType: 'application/json', text });
+  const kept = { user: { id: userId, email }, records: await readKeptRecords(key), now: Date.now() };
+  await shareFile(await exportRecords(kept, createPacer()));
 }
 
 function Choices({ kept }) {

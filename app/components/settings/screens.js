@@ -29,10 +29,4 @@ export default [
     search: 'notifications',
     load: () => require('./NotificationsScreen').NotificationsScreen,
   },
-  {
-    path: '/settings/export',
-    title: 'settings.export.title',
-    search: 'export',
-    load: () => require('./ExportScreen').ExportScreen,
-  },
 ];

@@ -1,32 +1,19 @@
-import { exportSessions } from '#domain/transfer/exportSessions.js';
-import { shareFile } from '../../device/files';
-import { records, useRecords } from '../../stores/records';
-import { Row, Section, toast, useT } from '../../ui';
-import { currentShelf } from '../books';
-import { currentSubjects } from '../subjects';
-import { mayExport } from '../sync';
+import { exportSessions } from '#domain/transfer/sessions/export.js';
+import { useRecords } from '../../stores/records';
+import { Section, useT } from '../../ui';
+import { currentAccount } from './account';
+import { ExportRow } from './ExportRow';
 
-const account = () => ({ subjects: currentSubjects(), shelf: currentShelf(), followUps: records.list('followUp') });
-
-export function ExportSessionsSection() {
+export function ExportSessionsSection({ title }) {
   const t = useT();
-  const sessions = useRecords('session');
-
-  async function share() {
-    if (!(await mayExport())) return;
-    const file = exportSessions(records.list('session'), account(), Date.now());
-    await shareFile(file).catch(() => toast(t('transfer.exportFailed')));
-  }
-
+  const { length: count } = useRecords('session');
   return (
-    <Section title={t('transfer.exportTitle')} note={t('transfer.exportNote')}>
-      <Row
-        icon="share-outline"
-        tone="primary"
+    <Section title={title} note={t('transfer.exportNote')}>
+      <ExportRow
         title={t('transfer.export')}
-        detail={sessions.length ? t('transfer.sessions', { count: sessions.length }) : t('transfer.noSessions')}
-        disabled={!sessions.length}
-        onPress={share}
+        detail={count ? t('transfer.types.session', { count }) : t('transfer.noSessions')}
+        disabled={!count}
+        makeFile={(pacer) => exportSessions(currentAccount(), pacer)}
       />
     </Section>
   );

@@ -1,1 +1,3 @@
-export { ExportSessionsSection } from './ExportSessionsSection';
+export { currentAccount } from './account';
+export { Skipped } from './preview/Skipped';
+export { listed } from './words';

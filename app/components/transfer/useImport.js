@@ -1,74 +1,81 @@
-import { indexSubjects } from '#domain/subjects.js';
-import { dateReadings } from '#domain/transfer/dateOrder.js';
-import { planImport } from '#domain/transfer/planImport.js';
-import { isTooLarge, readTable } from '#domain/transfer/readTable.js';
+import { openFile, planImport } from '#domain/transfer/openFile.js';
+import chunk from 'lodash/chunk.js';
 import { useState } from 'react';
 import { pickFile } from '../../device/files';
-import { newId } from '../../device/newId';
+import { logError } from '../../stores/errorLog';
 import { records } from '../../stores/records';
-import { translate, trySaving } from '../../ui';
-import { currentShelf } from '../books';
+import { trySaving } from '../../ui';
+import { currentAccount } from './account';
+import { useJob } from './useJob';
 
-const IDLE = { step: 'idle' };
+const SAVED_AT_A_TIME = 500;
 
-/** Lets the spinner be drawn before a large file holds the thread. */
-const afterPaint = () => new Promise((resolve) => setTimeout(resolve, 50));
+/** The record as it is now: itself, true if it was deleted, or false. */
+const stateOf = ({ id }) => records.get(id) ?? records.knows(id);
 
-const planFor = (rows, order) =>
-  planImport(rows, {
-    order,
-    now: Date.now(),
-    sessions: records.list('session'),
-    subjects: indexSubjects(records.list('subject')),
-    shelf: currentShelf(),
-    knows: records.knows,
-    newId,
-    unnamedSubject: translate('transfer.unnamedSubject'),
-  });
-
-async function read(file) {
-  const table = isTooLarge(file.size) ? { problem: 'tooLarge' } : readTable(await file.bytes());
-  if (table.problem) return { step: 'refused', ...table };
-  const readings = dateReadings(table.rows, Date.now());
-  const [only, ...others] = readings.choices;
-  return { step: 'preview', rows: table.rows, readings, plan: others.length ? null : planFor(table.rows, only.order) };
+async function preview(file, choices, pacer) {
+  const plan = await planImport(file, choices, currentAccount(), pacer);
+  const before = new Map();
+  await pacer.each(plan.changes, (change) => stateOf(change) && before.set(change, stateOf(change)));
+  return { file, plan, before };
 }
 
 /**
- * One import, whose `step` goes from idle through reading to refused or preview, and from there through saving to
- * done. A preview has no `plan` until the student has said in which `order` its dates are written.
+ * One import. It holds nothing, or a `problem`, or a `file` with the student's `choices` and their `plan`, or the plan
+ * that is `done`. A plan whose saving was stopped or failed part of the way is `unfinished`, and saving it again adds the rest.
  */
 export function useImport() {
-  const [state, setState] = useState(IDLE);
+  const [state, setState] = useState({});
+  const job = useJob();
 
-  async function pick() {
+  async function read(stage, kept, work) {
     try {
-      const file = await pickFile();
-      if (!file) return;
-      setState({ step: 'reading' });
-      await afterPaint();
-      setState({ name: file.name, ...(await read(file)) });
-    } catch {
-      setState({ step: 'refused', problem: 'unreadable' });
+      const next = await job.run(stage, work);
+      if (next) setState({ ...kept, ...next });
+    } catch (error) {
+      logError(error, 'import');
+      setState({ problem: 'unreadable' });
     }
   }
 
-  async function save() {
-    setState({ ...state, step: 'saving' });
-    await afterPaint();
-    // Sync may have brought some of these since the preview, and they may have been edited or deleted there.
-    const { newSubjects, newBooks, newSessions, newTicks } = state.plan;
-    const sessions = newSessions.filter(({ id }) => !records.knows(id));
-    const ticks = newTicks.filter(({ data }) => !records.knows(data.sourceId));
-    const saved = await trySaving(() => records.save([...newSubjects, ...newBooks, ...sessions, ...ticks]));
-    setState(saved ? { step: 'done', added: sessions.length } : state);
+  const open = (picked, as) =>
+    read('reading', { picked, choices: {} }, async (pacer) => {
+      const file = await openFile(picked, pacer, as);
+      return file.problem ? file : preview(file, {}, pacer);
+    });
+
+  async function pick() {
+    const picked = await pickFile().catch(() => setState({ problem: 'unreadable' }));
+    if (picked) await open(picked);
   }
 
-  return {
-    ...state,
-    pick,
-    save,
-    chooseOrder: (order) => setState({ ...state, order, plan: planFor(state.rows, order) }),
-    cancel: () => setState(IDLE),
-  };
+  function choose(fields) {
+    const choices = { ...state.choices, ...fields };
+    setState({ ...state, choices });
+    read('checking', { picked: state.picked, choices }, (pacer) => preview(state.file, choices, pacer));
+  }
+
+  async function save() {
+    const { file, plan, before } = state;
+    let saved = 0;
+    // Sync may have brought or changed some of these since the preview.
+    const isUntouched = (change) => stateOf(change) === (before.get(change) ?? false);
+    async function saveAll({ pause }) {
+      for (const changes of chunk(plan.changes, SAVED_AT_A_TIME)) {
+        await pause({ stage: 'saving', fraction: saved / plan.changes.length });
+        await records.save(changes.filter(isUntouched));
+        saved += changes.length;
+      }
+    }
+    await trySaving(() => job.run('saving', (pacer) => records.inBulk(() => saveAll(pacer))));
+    if (saved === plan.changes.length) setState({ done: { kind: file.kind, counts: plan.counts } });
+    else if (saved) setState({ ...state, unfinished: true });
+  }
+
+  function cancel() {
+    job.stop();
+    setState({});
+  }
+
+  return { ...state, job, pick, choose, save, cancel, readAs: (kind) => open(state.picked, kind) };
 }

@@ -1,19 +1,55 @@
-import { MAX_PASTED_ROWS, readPastedCards } from '#domain/vocabulary/paste.js';
-import { newCard } from '#domain/vocabulary/schedule.js';
-import { useMemo } from 'react';
+import { planCards } from '#domain/transfer/cards.js';
+import { createPacer } from '#domain/transfer/pacing.js';
+import { MAX_PASTED_ROWS, readCardList } from '#domain/vocabulary/paste.js';
+import partition from 'lodash/partition.js';
+import { useEffect, useState } from 'react';
 import { object } from 'yup';
+import { logError } from '../../stores/errorLog';
 import { records, useRecord } from '../../stores/records';
-import { Button, Field, Row, Screen, Section, toast, useForm, useT } from '../../ui';
+import { Button, Field, Notice, Row, Screen, Section, toast, useForm, useT } from '../../ui';
+import { currentAccount, listed, Skipped } from '../transfer';
 import { Gone } from './Gone';
+import { NewPerDayField } from './NewPerDayField';
 import { showDeck } from './showDeck';
 
 const SHOWN = 5;
+const FAULTS = ['oneSide', 'longCard'];
+const NOTHING = { cards: [], faults: [], repeats: [], namesakes: [] };
 
-function problemOf({ cards, badRows, tooMany }, t) {
+/** The plan for a pasted text, with its `cards`, and its skipped lines as `faults` to mend and harmless `repeats`. */
+async function planPasted(text, choices, signal) {
+  const pacer = createPacer({ signal });
+  const list = await readCardList(text, pacer);
+  if (list.rows.length > MAX_PASTED_ROWS) return { ...NOTHING, tooMany: true };
+  const plan = await planCards({ ...list, isPasted: true }, choices, currentAccount(), pacer);
+  const [faults, repeats] = partition(plan.skipped, ({ reason }) => FAULTS.includes(reason));
+  return { ...plan, faults, repeats, cards: plan.changes.filter(({ type }) => type === 'card') };
+}
+
+function usePastedPlan(text, deckId) {
+  const [plan, setPlan] = useState(NOTHING);
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    planPasted(text, { deckId }, signal).then(
+      (next) => signal.aborted || setPlan(next),
+      (error) => signal.aborted || logError(error, 'paste'),
+    );
+    return () => controller.abort();
+  }, [text, deckId]);
+  return plan;
+}
+
+function problemOf({ cards, faults, repeats, tooMany }, t) {
   if (tooMany) return t('vocabulary.paste.tooMany', { max: MAX_PASTED_ROWS });
-  const rows = badRows.slice(0, SHOWN).join(', ') + (badRows.length > SHOWN ? '…' : '');
-  if (badRows.length) return t('vocabulary.paste.badRows', { rows, count: badRows.length });
-  return cards.length ? undefined : t('errors.required');
+  const rows = listed(
+    faults.map(({ row }) => row),
+    SHOWN,
+    t,
+  );
+  if (faults.length) return t('vocabulary.paste.badRows', { rows, count: faults.length });
+  if (cards.length) return undefined;
+  return t(repeats.length ? 'vocabulary.paste.nothingNew' : 'errors.required');
 }
 
 export function PasteScreen({ route }) {
@@ -22,22 +58,18 @@ export function PasteScreen({ route }) {
   const deck = useRecord(deckId);
   const form = useForm({
     draft: `paste/${deckId}`,
-    initialValues: { rows: '' },
+    initialValues: { rows: '', newPerDay: deck?.data.newPerDay },
     schema: object(),
-    validate({ rows }) {
-      const problem = problemOf(readPastedCards(rows), t);
-      return problem && { rows: problem };
-    },
-    async onSubmit({ rows }) {
-      const { cards } = readPastedCards(rows);
-      // A millisecond apart, so that they come up for review in the order in which they were pasted.
-      const first = Date.now() - cards.length;
-      await records.save(cards.map((fields, at) => ({ type: 'card', data: newCard(deckId, fields, first + at) })));
+    async onSubmit({ rows, newPerDay }, { setFieldError }) {
+      const plan = await planPasted(rows, { deckId, newPerDay });
+      const problem = problemOf(plan, t);
+      if (problem) return (setFieldError('rows', problem), false);
+      await records.save(plan.changes);
       showDeck(deckId);
-      toast(t('vocabulary.paste.added', { count: cards.length }));
+      return toast(t('vocabulary.paste.added', { count: plan.cards.length }));
     },
   });
-  const { cards } = useMemo(() => readPastedCards(form.values.rows), [form.values.rows]);
+  const { cards, repeats, namesakes } = usePastedPlan(form.values.rows, deckId);
   if (deck?.type !== 'deck') return <Gone />;
 
   return (
@@ -56,11 +88,14 @@ export function PasteScreen({ route }) {
           title={t('vocabulary.paste.preview')}
           note={cards.length > SHOWN && t('vocabulary.paste.more', { count: cards.length - SHOWN })}
         >
-          {cards.slice(0, SHOWN).map(({ term, meaning }, at) => (
-            <Row key={at} title={term} detail={meaning} />
+          {cards.slice(0, SHOWN).map(({ data }, at) => (
+            <Row key={at} title={data.term} detail={data.meaning} />
           ))}
         </Section>
       )}
+      {namesakes.length > 0 && <Notice message={t('transfer.namesakes', { terms: listed(namesakes, 20, t) })} />}
+      {repeats.length > 0 && <Skipped skipped={repeats} />}
+      {cards.length > SHOWN && <NewPerDayField {...form.field('newPerDay')} />}
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
+import chunk from 'lodash/chunk.js';
 import Papa from 'papaparse';
-import { calendarDayOf, clockOf, dayOf } from '../dates.js';
-import { linesByTick } from '../followUps.js';
-import { toMinutes } from '../numbers.js';
+import { calendarDayOf, clockOf, dayOf } from '../../dates.js';
+import { linesByTick } from '../../followUps.js';
+import { toMinutes } from '../../numbers.js';
 import { FORMULA } from './formulas.js';
 
 // Without the mark, Excel reads the file in the system's old code page and garbles Japanese.
 const BYTE_ORDER_MARK = '\uFEFF';
+const ROWS_AT_A_TIME = 50;
 
 // "Started at", "Seconds" and what follows are for reading the file back. New columns go last, where they move no
 // spreadsheet's formulas.
@@ -29,14 +31,17 @@ const COLUMNS = {
   'Checked off': (session, { byTick }) => byTick(session)[0].join('\n'),
 };
 
-/** Session records as a CSV file. `subjects` is from `indexSubjects`, and `shelf` from `indexShelf`. */
-export function exportSessions(sessions, { subjects, shelf, followUps }, now) {
-  const byTick = linesByTick(followUps);
+/** An account's sessions as a CSV file. */
+export async function exportSessions({ list, subjects, shelf, now }, { each }) {
+  const byTick = linesByTick(list('followUp'));
   const cells = Object.values(COLUMNS);
-  const rows = sessions.map((session) => cells.map((cell) => cell(session, { subjects, shelf, byTick })));
+  const lines = [Papa.unparse([Object.keys(COLUMNS)])];
+  const rowOf = (session) => cells.map((cell) => cell(session, { subjects, shelf, byTick }));
+  const write = (some) => lines.push(Papa.unparse(some.map(rowOf), { escapeFormulae: FORMULA }));
+  await each(chunk(list('session'), ROWS_AT_A_TIME), write, 'writing');
   return {
     name: `study-sessions-${dayOf(now)}.csv`,
     mimeType: 'text/csv',
-    text: `${BYTE_ORDER_MARK}${Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA })}\r\n`,
+    text: `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`,
   };
 }
