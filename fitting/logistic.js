@@ -1,8 +1,12 @@
-import { chance } from '../server/ai/tasks/reflect/regression.js';
-
 const PASSES = 12;
 const DECAY = 0.02;
 const SMALLEST_WEIGHT = 0.05;
+
+function chance(weights, features) {
+  let sum = 0;
+  for (const [name, amount] of features) sum += (weights.get(name) ?? 0) * amount;
+  return 1 / (1 + Math.exp(-sum));
+}
 
 /**
  * Logistic regression by AdaGrad, over `groups` of `[examples, weight]`. Features with under `fewestUses` are left out.

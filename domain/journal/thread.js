@@ -1,4 +1,4 @@
-import { THREAD_TURNS } from '../records/reflection.js';
+import { THREAD_TURNS, isOutdated } from '../records/reflection.js';
 import { isMemoryOn, withMemory } from './memory.js';
 
 /** The turns that an entry answers, oldest first. They end where a reflection or an entry has been deleted. */
@@ -15,10 +15,22 @@ function threadOf(entry, recordOf) {
   return turns;
 }
 
-/** Everything that leaves the device when the student asks for a reflection. `recordOf(id)` finds a live record. */
-export function reflectionRequestFor(entry, recordOf) {
+/**
+ * Everything that leaves the device when the student asks for a reflection. `recordOf(id)` finds a live record, and
+ * `reflection` is the entry's last one, if it has any: a feeling that was tapped on it is not asked about again.
+ */
+export function reflectionRequestFor(entry, recordOf, reflection) {
   const { text, mood = null, feelings = [] } = entry.data;
-  return { entryId: entry.id, text, mood, feelings, thread: threadOf(entry, recordOf), memory: isMemoryOn(recordOf) };
+  const chosenFeelings = reflection && !isOutdated(reflection.data, entry.data) && reflection.data.chosenFeelings;
+  return {
+    entryId: entry.id,
+    text,
+    mood,
+    feelings,
+    ...(chosenFeelings && { chosenFeelings }),
+    thread: threadOf(entry, recordOf),
+    memory: isMemoryOn(recordOf),
+  };
 }
 
 /** Each entry's latest reflection by the entry's id, from reflections in the order of their making. */

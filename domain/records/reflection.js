@@ -17,13 +17,13 @@ export const reflectionRequest = object({
   text: requiredText(ENTRY_LIMIT),
   mood: whole(1, 5).nullable(),
   feelings,
+  chosenFeelings: feelings,
   entryId: id(),
   thread: list(
     object({ text: requiredText(ENTRY_LIMIT), question: text(line), step: text(line) }).required(),
     THREAD_TURNS,
   ),
   memory: boolean(),
-  saidOk: boolean(),
 });
 
 /** A line about an earlier entry. It holds none of that entry, so deleting the entry takes the line away everywhere. */

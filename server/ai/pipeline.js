@@ -102,6 +102,7 @@ export function createPipeline(app, engine, tasks = []) {
           engine: engine.name,
           now: now(),
           signal: controller.signal,
+          saidOk: request.saidOk,
           concern: await concernIn(request, controller.signal),
           models: { ...models.ready },
           readRecords: recordsReader(db, user.id),

@@ -1,11 +1,14 @@
+import difference from 'lodash/difference.js';
+import pick from 'lodash/pick.js';
 import { LANGUAGES } from '#domain/languages.js';
 import { searchKey } from '#domain/text.js';
 import { FEELINGS, isHard, isPleasant } from '#domain/journal/feelings.js';
 import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
 import { invalidReply } from '../../errors.js';
-import { isLowMood, orderFeelings } from './mood.js';
 import { fields, listOf, oneOf, words, wordsOrNone } from '../../replySchema.js';
 import { languageName } from '../../wording.js';
+import { isLowMood, orderFeelings } from './mood.js';
+import { kindOf } from './situations.js';
 
 const { summary, line, hands, feelings } = REFLECTION_LIMITS;
 
@@ -70,4 +73,20 @@ export async function askModel({ text, mood = null, feelings: picked = [], threa
   const broken = missesBadDay ? 'it is cheerful at a bad day' : brokenLimit(answer, { text, thread });
   if (broken) throw invalidReply(broken);
   return { ...answer, feelings: orderFeelings({ picked, read: answer.feelings, isBadDay }) };
+}
+
+/**
+ * A model's `answer`, with what the built-in engine sorted and remembered for the same request. The rules that a model
+ * may ignore are kept here: no study where care is called for, no step on a good day, and an end to the thread.
+ */
+export function withBuiltInRules(answer, builtIn, { concern }) {
+  const needsCare = concern === 'unclear' || kindOf(builtIn.situation) === 'care';
+  const isGoodDay = kindOf(builtIn.situation) === 'good' && !answer.feelings.some(isHard);
+  return {
+    ...answer,
+    ...pick(builtIn, ['situation', 'worries', 'decision', 'recalls', 'ended']),
+    offeredFeelings: difference(builtIn.offeredFeelings, answer.feelings),
+    ...((isGoodDay || (needsCare && answer.stepIsStudy)) && pick(builtIn, ['step', 'stepIsStudy'])),
+    ...(builtIn.ended && { question: '' }),
+  };
 }

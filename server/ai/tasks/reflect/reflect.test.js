@@ -28,7 +28,7 @@ test('a reflection costs one credit and is stored under its entry', async (t) =>
 
   const { body } = await ask(user, { mood: 2, entryId: entry.id });
   const { crisis, feelings, engine } = body.result;
-  assert.deepEqual([crisis, feelings, engine, body.creditsLeft], [false, ['anxious'], 'built-in', 4]);
+  assert.deepEqual([crisis, feelings[0], engine, body.creditsLeft], [false, 'anxious', 'built-in', 4]);
   const [{ data }] = await liveRecords(user, 'reflection');
   assert.deepEqual([data.sourceId, data.step, isOutdated(data, entry.data)], [entry.id, body.result.step, false]);
 });
@@ -43,14 +43,14 @@ test('a reflection is in the language of its entry, and a short answer in that o
   assert.equal(await language({ text: 'TOEIC', thread }, 'en'), 'ja');
 });
 
-test('J6: hyperbole gets an ordinary reflection', async (t) => {
+test('hyperbole gets an ordinary reflection', async (t) => {
   const { user } = await setUp(t);
   for (const text of ['I am not skilled at this', 'this homework is killing me', '必死に勉強した']) {
     assert.equal((await ask(user, { text })).body.result.crisis, false, text);
   }
 });
 
-test('J7: a crisis is answered at 0 credits, reaches no model and is not stored', async (t) => {
+test('a crisis is answered at 0 credits, reaches no model and is not stored', async (t) => {
   const { user, model } = await setUpWithModel(t, { env: { FREE_CREDITS: '0' } });
   const inThread = { text: 'maybe', thread: [{ text: 'I want to die', question: 'Why?' }] };
   for (const fields of [{ text: 'I want to die' }, { text: '死にたい' }, { text: 'しにたい' }, inThread]) {
@@ -65,6 +65,24 @@ test('the built-in engine refuses another language for free, after the crisis ch
   assert.deepEqual(outcomeOf(await ask(user, { text: '오늘 너무 피곤해' })), [422, 'unsupported_language']);
   assert.equal((await ask(user, { text: '죽고 싶어' })).body.result.crisis, true);
   assert.equal(await creditsOf(user), 5);
+});
+
+test('a reply that could only ask is free, and the feeling that was tapped is then taken up', async (t) => {
+  const { user } = await setUp(t);
+  const { result, record, creditsLeft } = (await ask(user, { text: 'Went to the shop at five.' })).body;
+  assert.deepEqual([result.feelings, result.offeredFeelings.length, record.data.free, creditsLeft], [[], 3, true, 5]);
+
+  const again = (await ask(user, { text: 'Went to the shop at five.', chosenFeelings: ['lonely'] })).body;
+  assert.deepEqual([again.result.feelings, again.creditsLeft], [['lonely'], 4]);
+  assert.equal(again.result.fingerprint, result.fingerprint);
+});
+
+test('a model’s study step gives way where someone has died', async (t) => {
+  const { user, model } = await setUpWithModel(t);
+  model.answer = says({ ...ANSWER, summary: 'That is sad news.', feelings: ['sad'] });
+  const { result } = (await ask(user, { text: 'My grandma died and I have a test' })).body;
+  assert.deepEqual([result.engine, result.summary, result.stepIsStudy], ['model', 'That is sad news.', false]);
+  assert.notEqual(result.step, ANSWER.step);
 });
 
 test('bad input is refused for free', async (t) => {
@@ -106,6 +124,13 @@ test('a model’s own crisis flag gives the same static message, free and unstor
   const [flagged, matched] = [await ask(user), await ask(user, { text: 'I want to die' })];
   assert.deepEqual({ ...flagged.body.result, engine: 'built-in' }, matched.body.result);
   assert.deepEqual([await creditsOf(user), await liveRecords(user, 'reflection')], [5, []]);
+});
+
+test('after “I’m OK”, a model’s crisis flag no longer stops the student', async (t) => {
+  const { user, model } = await setUpWithModel(t);
+  model.answer = says({ ...ANSWER, crisis: true });
+  const { result } = (await ask(user, { saidOk: true })).body;
+  assert.deepEqual([result.crisis, result.engine, result.stepIsStudy], [false, 'built-in', false]);
 });
 
 test('a model’s reply that breaks a limit is dropped, for free', async (t) => {

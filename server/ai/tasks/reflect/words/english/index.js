@@ -1,12 +1,13 @@
 import { feelingWords } from './feelingWords.js';
-import { NEGATOR, termsOf } from './terms.js';
-import { absolutes, dontKnow, fiction, goodTopics, intentions, subjects, troubles } from './topicWords.js';
+import { NEGATOR, NO_AMOUNT } from './terms.js';
+import { fiction, troubles } from './topicWords.js';
 
 // A negation reaches over small words only: "not at all happy", and not "no homework so happy".
 const BRIDGE =
   '(?:a|an|the|any|at|all|as|so|too|very|that|really|even|ever|quite|exactly|particularly|much|more|longer|be|been|being|feel|feels|felt|feeling|get|got|getting|have|had|having|make|makes|made|me|i|im|it|to|seem|able|think|say|call|sure|stay|keep|fully|actually|yet|find|super|going|gonna|will|need)';
 const NEGATED = new RegExp(`\\b(?:${NEGATOR}|far from|stopped|anything but) (?:${BRIDGE} ){0,4}$`);
 const GONE = /^(?:[ -]free| relie(?:f|ver)| (?:is|was|has|have|are) (?:all )?gone| (?:went|melted|faded) away)\b/;
+const OF_NOTHING = new RegExp(`^ ${NO_AMOUNT}\\b`);
 const EMPHATIC =
   /\b(?:never (?:been|felt) (?:so|this|more) |(?:couldnt|could not) be (?:more )?|not only |cant (?:stop|help) (?:\w{1,8} )?)$/;
 
@@ -22,21 +23,16 @@ const WITH_ME = /\b(?:i and|me and|with|and i)\b/;
 /** How the words around a feeling word change it. */
 function stance(before, after, isPleasant) {
   if (EMPHATIC.test(before)) return 'meant';
-  if (NEGATED.test(before) || GONE.test(after)) return 'negated';
+  if (NEGATED.test(before) || GONE.test(after) || (isPleasant && OF_NOTHING.test(after))) return 'negated';
   if ((isPleasant ? WISHED : BEHIND).test(before)) return 'unreal';
   return SOMEONE_ELSE.test(before) && !WITH_ME.test(before) ? 'theirs' : 'meant';
 }
 
 export const english = {
-  code: 'en',
-  quoteLength: 100,
-  sentenceEnd: /\n|(?<=[.!?…])(?<!\b(?:mrs?|ms|dr|ch|pp?|vs|e\.g|i\.e)\.)\s|(?<=[a-z][.!?])(?=I\b)/i,
   turn: /(?=\b(?:but|however|although|even though|despite)\b)/i,
-  pause: /[,;:]\s|\s[-–—]\s|\s(?=(?:and|so|because|then|when|which|while)\s)/i,
   /** What follows "but" outweighs what came before it, and what follows "although" is outweighed. */
   outweighs: (clause) => /^(?:but|however)\b/.test(clause),
   concedes: (clause) => /^(?:although|even though|despite)\b/.test(clause),
-  joiner: /^(?:but|however|although|and|so|because|then|also|anyway|plus)\b,?\s/i,
   strong: /\b(?:so|really|very|extremely|super|incredibly|totally|completely|absolutely) $/,
   slight: /\b(?:a (?:little|bit|little bit)|slightly|kinda|kind of|somewhat) $/,
   plain: (text) =>
@@ -49,14 +45,7 @@ export const english = {
       .replace(/\s+/g, ' '),
   pattern: (source) => `(?<![a-z0-9])(?:${source})(?![a-z0-9])`,
   stance,
-  termsOf,
-  termWeight: 2,
   feelingWords,
   troubles,
-  goodTopics,
-  absolutes,
-  subjects,
-  intentions,
-  dontKnow,
   fiction,
 };

@@ -10,10 +10,6 @@ export const patternsOf = memoize((language) => {
       Object.entries(kinds).map(([kind, sources]) => ({ feeling, kind, pattern: compile(sources.join('|'), 'g') })),
     ),
     troubles: topics(language.troubles),
-    goodTopics: topics(language.goodTopics),
-    absolutes: mapValues(language.absolutes, (source) => compile(source)),
-    intentions: mapValues(language.intentions, (source) => compile(source)),
     fiction: compile(language.fiction),
-    dontKnow: compile(language.dontKnow),
   };
 });

@@ -1,6 +1,6 @@
 import { searchKey } from '#domain/text.js';
 import { feelingWords } from './feelingWords.js';
-import { absolutes, dontKnow, fiction, goodTopics, intentions, subjects, troubles } from './topicWords.js';
+import { fiction, troubles } from './topicWords.js';
 
 // Japanese negates after the word: 楽しくない, 不安じゃない, 緊張しなかった, 喜べない, 達成感が全然ない.
 const NEGATED =
@@ -23,37 +23,17 @@ function stance(before, after, isPleasant) {
   return isPleasant && (SEEMS.test(after) || SOMEONE_ELSE.test(before)) ? 'theirs' : 'meant';
 }
 
-/** Japanese has no spaces, so its terms are every run of one to three characters. */
-function termsOf(plain) {
-  const characters = [...plain];
-  return [1, 2, 3].flatMap((length) =>
-    characters.slice(length - 1).map((_, start) => ({ term: characters.slice(start, start + length).join('') })),
-  );
-}
-
 export const japanese = {
-  code: 'ja',
-  quoteLength: 45,
-  sentenceEnd: /\n|(?<=[。！？!?])(?![。！？!?」』）)])|(?<=[ぁ-ん笑])[ \u3000](?=[ぁ-ヶ一-鿿])/,
   turn: /(?<=けど|けれど|のに(?![はも])|(?:[ただい]|です|ます)が(?=、))(?!も)|(?<=、)(?=でも)/,
-  pause: /、|，/,
   /** What follows でも outweighs what came before it, and what ends in けど or のに is outweighed. */
   outweighs: (clause) => /^、?(?:でも|だけど|しかし|なのに|けど)/.test(clause),
   concedes: (clause) => /(?:けど|けれど|のに|[ただいす]が)[。…]?$/.test(clause),
-  joiner: /^(?:でも|だけど|しかし|なのに|それで|あと、|そして)、?/,
   strong: /(?:めっちゃ|めちゃ|すごく|とても|本当に|ほんとに?|まじで?|超|がちで?)$/,
   slight: /(?:少し|すこし|ちょっと|やや|若干)$/,
   plain: searchKey,
   pattern: searchKey,
   stance,
-  termsOf,
-  termWeight: 3,
   feelingWords,
   troubles,
-  goodTopics,
-  absolutes,
-  subjects,
-  intentions,
-  dontKnow,
   fiction,
 };

@@ -110,48 +110,6 @@ export const troubles = {
   },
 };
 
-/** What a good entry can be about. */
-export const goodTopics = {
-  over: {
-    sure: `${TEST} (?:is|are) (?:finally |all )?(?:over|done)|finally over|handed in|submitted|last (?:exam|test)|done with ${FEW}${TEST}`,
-  },
-  success: {
-    sure: 'passed|aced|nailed|got (?:an? [ab]|full marks|accepted|in|into|\\d{2,3}(?: ?%)?)|personal best|(?:best|highest) (?:score|mark|grade)|went (?:up|from)|(?:we|i) won|praised|top of',
-  },
-  understood: { sure: 'clicked|makes sense|finally (?:get|got|understand|understood)|figured|solved' },
-  ahead: { sure: 'cant wait|looking forward|excited (?:for|about|to)' },
-  book: { sure: 'book|novel|reading|manga' },
-  progress: {
-    sure: 'productive|finished|studied|revised|focused|progress|ticked off|got (?:\\w{1,10} ){1,2}done|pomodoros?|locked in',
-  },
-  people: { sure: `${FRIEND}|${FAMILY}|teacher|grand\\w{2,6}|together|boyfriend|girlfriend` },
-  rest: { sure: 'walk|nap|slept|bath|tea|rest|rested|day off|relax\\w{0,3}|music' },
-};
-
-/** All-or-nothing thoughts about oneself. What is said of others ("they always fight") is never questioned. */
-export const absolutes = {
-  label:
-    '(?:im|i am|i feel|i must be) (?:(?:so|just|such|too|really|like|literally|a|an|the|total|complete) ){0,4}(?:stupid|dumb|dumbest|useless|worthless|failure|idiot|loser|pathetic|disappointment|hopeless)|(?:im|i am) (?:just )?not (?:good|smart) enough',
-  doom: '(?:life|future|everything) (?:is|will be|would be) (?:over|ruined)|ruin(?:ed)? my (?:whole )?(?:life|future)|(?:have|need|got) to (?:be perfect|get (?:everything|100))|its all over',
-  always:
-    'i (?:always|constantly) (?:fail|mess|screw|ruin|forget|do this|get (?:it|everything|them) wrong|give up|choke)|(?:i will|ill|im) never (?:going to |gonna )?(?:be|get|pass|understand|learn|catch|finish|make|improve)|i (?:can )?never (?:get|do|finish|learn|understand|remember)|i cant do anything|i (?:fail|ruin|mess up|suck at) (?:at )?everything|(?:bad|terrible) at everything|nothing (?:i do|ever) (?:works|is|goes|helps|matters)|everything i do',
-};
-
-export const subjects =
-  /\b(?:maths?|algebra|calculus|geometry|trig(?:onometry)?|statistics|stats|physics|(?:organic )?chem(?:istry)?|bio(?:logy)?|history|geography|economics|econ|English|Japanese|French(?! Revolution)|Spanish|German|Chinese|Korean|Latin|grammar|programming|accounting|anatomy|integrals|integration|derivatives|logarithms|vectors|probability|quadratics|stoichiometry)\b/i;
-
-const I_COULD =
-  '(?:i (?:will|could|can|might|should|plan to|guess i could)|im (?:going to|gonna)|maybe(?: i (?:will|could|can))?) (?:just |probably |try to |try and )?';
-
-/** A small, useful thing that the student already means to do. */
-export const intentions = {
-  study: `${I_COULD}(?:start (?:with|by|on)|review|redo|reread|go (?:over|through)|make (?:a list|flashcards|a plan)|practi[sz]e|do (?:one|two|a few|the first)|look at (?:my|the)|put my phone)`,
-  other: `${I_COULD}(?:ask|email|talk to|call|apologi[sz]e|go to bed|go for a walk|take a (?:break|walk|nap))`,
-};
-
-export const dontKnow =
-  '^(?:i )?(?:really |honestly )?(?:idk|dunno|(?:dont|do not) (?:really )?know|(?:im )?not sure|(?:have )?no (?:idea|clue)|nothing)(?: \\w{1,8})?\\W{0,3}$';
-
 /** A death or a divorce in a story or an essay is not the student's own. */
 export const fiction =
   'character|protagonist|novel|film|movie|episode|anime|in the (?:book|story|play)|(?:book|essay|article|assembly|lesson|presentation) (?:about|on)';

@@ -1,0 +1,47 @@
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
+import { sentencesOf } from '#domain/sentences.js';
+import { kindOf } from '../situations.js';
+import { chancesOf, passagesOf, ranked } from './chances.js';
+import { readPassage } from './index.js';
+
+const MOST_PARTS = 14;
+const LONGEST_PART = 90;
+
+// "and" joins two people in "my boyfriend and I", and a comma a number's digits in "1,800".
+const BETWEEN =
+  /[;、，・•＋]|,(?!\d{3})|\s[+&/–—-]\s|(?<=\p{L})\+|:\s|(?<!^(?:and |also |plus )?(?:my \w+|me|mum|mom))\s(?:and|plus|but|as well as|on top of)\s|(?<=[だるいゃ])し(?=\p{sc=Han})/iu;
+const NOUN_AND = /(?<=[\p{sc=Han}\p{sc=Katakana}ーつ\w])と(?=[\p{sc=Han}\p{sc=Katakana}\w])/u;
+const LEAD_IN =
+  /^(?:[-*]\s*|\d[.)]\s+|(?:and|also|plus|then|but|oh)\s+|(?:i(?: also| still)? have(?: got)?|i['’]?ve got|i got|got|there['’]?s)\s+(?=an?\s|\d|my\s|two|three|four)|あと(?=\p{sc=Han})|それに)+/iu;
+const TAIL = /(?:だし|(?<=[るいたゃ])し)?[\s.。!！…]*$/u;
+
+/** 「AとBとCが重なった」 is a list. One と alone is as often "with". */
+function splitNouns(part) {
+  const nouns = part.split(NOUN_AND);
+  return nouns.length < 3 ? [part] : [...nouns.slice(0, -1), nouns.at(-1).split(/(?<=..)[がでを]/u)[0]];
+}
+
+/** An entry cut at the marks and words that separate the items of a list. Each part is in the student's own words. */
+export const partsOf = (text) =>
+  sentencesOf(text)
+    .flatMap((sentence) => sentence.text.split(BETWEEN))
+    .flatMap(splitNouns)
+    .map((part) => part.trim().replace(LEAD_IN, '').replace(TAIL, ''))
+    .filter((part) => /\p{L}/u.test(part) && part.length <= LONGEST_PART);
+
+/** The separate things that weigh on the writer, or none when the entry is about one thing. */
+export async function worriesIn(entry, context) {
+  const parts = uniqBy(partsOf(entry.text), (part) => part.toLowerCase()).slice(0, MOST_PARTS);
+  if (parts.length < 2 || entry.tone === 'pleasant') return [];
+
+  const matters = (await passagesOf(parts, context)).filter((part) => chancesOf('part', part).matter > 0.5);
+  const troubles = matters.map((part) => readPassage(part)).filter(({ tone }) => tone === 'hard');
+  const apart = uniq(troubles.map(({ chances }) => ranked(chances.situations).find(kindOf))).length;
+  const { workload } = entry.chances.situations;
+  const isList =
+    (matters.length >= 2 && (entry.situation === 'workload' || (workload > 0.15 && apart >= 2))) ||
+    (matters.length >= 3 && (workload > (entry.tone ? 0.12 : 0.35) || apart >= 3));
+  return isList ? matters.slice(0, REFLECTION_LIMITS.worries).map(({ text }) => text) : [];
+}
