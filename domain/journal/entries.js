@@ -23,13 +23,20 @@ export function newEntry({ text = '', date, ...fields }, now) {
   };
 }
 
+/** An entry shows its time only on the day of its writing, and keeps that time while it stands under another. */
+function placeOn(date, entry) {
+  const clock = entryClock(entry);
+  if (date === entryDay(entry)) return { date, clock };
+  const written = clock ? { date: entryDay(entry), clock } : (entry.data.movedFrom ?? null);
+  return date === written?.date ? { ...written, movedFrom: null } : { date, clock: null, movedFrom: written };
+}
+
 /** What an edit changes of an entry's `data`. */
 export const editedEntry = (entry, { text, mood, feelings, date }) => ({
   text: text.trim(),
   mood,
   feelings,
-  date,
-  clock: date === entryDay(entry) ? entryClock(entry) : null,
+  ...placeOn(date, entry),
 });
 
 /** The average over those records that have a mood, or null when none has. */

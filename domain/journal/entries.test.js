@@ -13,7 +13,7 @@ test.beforeEach(() => {
   process.env.TZ = 'Asia/Tokyo';
 });
 
-test('J1: an entry written on Monday 07:30 in Tokyo reads so in Los Angeles, also after an edit there', () => {
+test('an entry written on Monday 07:30 in Tokyo reads so in Los Angeles, also after an edit there', () => {
   const entry = write({ text: 'Early start' });
   process.env.TZ = 'America/Los_Angeles';
   assert.deepEqual([entryDay(entry), entryClock(entry)], ['2026-03-02', '07:30']);
@@ -21,7 +21,7 @@ test('J1: an entry written on Monday 07:30 in Tokyo reads so in Los Angeles, als
   assert.deepEqual([date, clock], ['2026-03-02', '07:30']);
 });
 
-test('J2: an entry about yesterday, or moved there, stands under that day with no time', () => {
+test('an entry about yesterday, or moved there, stands under that day with no time', () => {
   const late = write({ text: 'About Sunday', date: '2026-03-01' });
   const today = write({ mood: 3 }, MONDAY_IN_TOKYO - 1000);
   assert.equal(entryClock(late), null);
@@ -32,7 +32,22 @@ test('J2: an entry about yesterday, or moved there, stands under that day with n
   assert.equal(editedEntry(today, { text: '', mood: 3, date: '2026-02-27' }).clock, null);
 });
 
-test('J3: moods 2 and 4 and an entry with none are three entries that average 3', () => {
+test('wherever an entry is moved, it has its time on the day of its writing and on no other', () => {
+  const days = fc.array(fc.constantFrom('2026-03-02', '2026-03-01', '2025-12-31'));
+  const keepsItsTime = (moves) => {
+    let entry = write({ mood: 3 });
+    process.env.TZ = 'America/Los_Angeles';
+    for (const date of moves) {
+      entry = { data: { ...entry.data, ...editedEntry(entry, { text: '', mood: 3, date }) } };
+      mood.schema.validateSync(entry.data, { strict: true });
+      assert.deepEqual([entryDay(entry), entryClock(entry)], [date, date === '2026-03-02' ? '07:30' : null]);
+    }
+    process.env.TZ = 'Asia/Tokyo';
+  };
+  fc.assert(fc.property(days, keepsItsTime), { seed: 5 });
+});
+
+test('moods 2 and 4 and an entry with none are three entries that average 3', () => {
   const [{ entries }] = journalDays([write({ mood: 2 }), write({ mood: 4 }), write({ text: 'Hm', mood: null })]);
   assert.deepEqual([entries.length, averageMood(entries)], [3, 3]);
   assert.equal(averageMood([write({ text: 'Hm' })]), null);
@@ -52,14 +67,21 @@ test('an entry with a time that no clock shows is refused', () => {
 
 test('every entry stands under exactly one day, the latest day first', () => {
   const times = fc.array(fc.integer({ min: 0, max: 20 * 86_400_000 }));
-  const holds = (offsets) => {
+  const isGroupedByDay = (offsets) => {
     const entries = offsets.map((offset) => write({ mood: 3 }, MONDAY_IN_TOKYO + offset));
     const days = journalDays(entries);
     assert.equal(days.flatMap((day) => day.entries).length, entries.length);
     assert.ok(days.every(({ day }, index) => !index || day < days[index - 1].day));
     assert.ok(days.every((group) => group.entries.every((entry) => entryDay(entry) === group.day)));
   };
-  fc.assert(fc.property(times, holds), { seed: 5 });
+  fc.assert(fc.property(times, isGroupedByDay), { seed: 5 });
+});
+
+test('search finds accents and curly quotes however they are typed', () => {
+  const entries = ['Café with Zoë, I can’t “focus”', "cafe, can't"].map((text) => write({ text }));
+  const search = entrySearch(({ data }) => data.text);
+  for (const query of ["cafe can't", 'café can’t']) assert.deepEqual(search(entries, query), entries);
+  assert.deepEqual(search(entries, 'zoe "focus"'), [entries[0]]);
 });
 
 test('search wants every word, and ignores case, width and the kana script', () => {

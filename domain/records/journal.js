@@ -5,19 +5,21 @@ import { choice, day, id, instant, list, requiredText, text, whole } from './fie
 export const ENTRY_LIMIT = 2000;
 export const COMPANION_NAME_LIMIT = 20;
 
-const CLOCK = /^([01]\d|2[0-3]):[0-5]\d$/;
+const clock = text(5).matches(/^([01]\d|2[0-3]):[0-5]\d$/, '${path} must be a time as HH:mm');
 
 /** A journal entry. */
 export const mood = {
   orderBy: 'createdAt',
   keptFields: ['text'],
-  together: [['date', 'clock']],
+  together: [['date', 'clock', 'movedFrom']],
   underPin: true,
   schema: object({
     createdAt: instant().required(),
     // The date and `HH:mm` on the writer's own clock, so that they read the same in any time zone.
     date: day(),
-    clock: text(5).matches(CLOCK, '${path} must be a time as HH:mm').nullable(),
+    clock: clock.nullable(),
+    // Where it stood before it was moved to another day, so that moving it back restores its time.
+    movedFrom: object({ date: day().required(), clock: clock.required() }).nullable().default(undefined),
     text: text(ENTRY_LIMIT),
     mood: whole(1, 5).nullable(),
     feelings: list(choice(FEELINGS), FEELINGS.length),
