@@ -5,10 +5,10 @@ import meanBy from 'lodash/meanBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniq from 'lodash/uniq.js';
 import { addDays, dayOf, daysBetween } from '../dates.js';
-import { isOutdated } from '../records/reflection.js';
 import { startOf } from '../sessions/range.js';
 import { secondsByDay } from '../stats/totals.js';
 import { averageMood, entryDay } from './entries.js';
+import { countedFeelings } from './heardFeelings.js';
 
 /** Days with a mood that each view needs. With fewer, it would show chance as if it were a pattern. */
 export const ENOUGH_DAYS = { trend: 3, comparison: 10, group: 3 };
@@ -52,13 +52,9 @@ export function moodTrend(moods, { from, to }, today) {
   });
 }
 
-/** `{feeling, count}`, the most frequent first. The student's own words come before those that a reflection named. */
+/** `{feeling, count}`, the most frequent first. `reflectionOf` maps an entry's id to its latest reflection. */
 export function frequentFeelings(entries, reflectionOf) {
-  const named = entries.flatMap(({ id, data }) => {
-    if (data.feelings?.length) return uniq(data.feelings);
-    const reflection = reflectionOf.get(id)?.data;
-    return reflection && !isOutdated(reflection, data) ? (reflection.feelings ?? []) : [];
-  });
+  const named = entries.flatMap(({ id, data }) => countedFeelings(data, reflectionOf.get(id)?.data));
   const counts = Object.entries(countBy(named)).map(([feeling, count]) => ({ feeling, count }));
   return orderBy(counts, ['count', 'feeling'], ['desc', 'asc']).slice(0, TOP_FEELINGS);
 }

@@ -15,7 +15,8 @@ export function quoteOfEntry({ data }) {
   return text && textLength(text) <= LONGEST_QUOTE ? text : undefined;
 }
 
-function recalledLine({ entryId, reflectionId, wording }, language, recordOf) {
+/** One of a reflection's `recalls` in words, or undefined once what it recalls is gone. */
+export function recalledLine({ entryId, reflectionId, wording }, language, recordOf) {
   const entry = recordOf(entryId);
   if (!entry?.data.text) return undefined;
   const values = {
