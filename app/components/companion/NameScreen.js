@@ -2,12 +2,14 @@ import { companion, COMPANION_NAME_LIMIT } from '#domain/records/journal.js';
 import { StyleSheet } from 'react-native';
 import { records } from '../../stores/records';
 import { Button, Field, goBack, Screen, Stack, Text, useForm, useT } from '../../ui';
-import { Companion } from './Companion';
+import { LiveCompanion, useCompanionReply } from './LiveCompanion';
+import { MemorySwitch } from './MemorySwitch';
 import { COMPANION_ID, useCompanionName } from './useCompanionName';
 
 export function NameScreen() {
   const t = useT();
   const name = useCompanionName();
+  const { reply, next } = useCompanionReply();
   const form = useForm({
     initialValues: { name },
     schema: companion.schema,
@@ -23,12 +25,18 @@ export function NameScreen() {
   return (
     <Screen footer={<Button label={t('common.save')} onPress={form.submit} />}>
       <Stack style={styles.centre}>
-        <Companion pose={form.dirty ? 'glad' : 'idle'} size={160} />
+        <LiveCompanion pose={reply?.pose ?? (form.dirty ? 'glad' : 'idle')} size={140} onPress={next} />
+        {reply && (
+          <Text center role="status">
+            {reply.line}
+          </Text>
+        )}
         <Text center variant="callout" tone="secondary">
           {t('companion.about', { name })}
         </Text>
       </Stack>
       <Field label={t('companion.name')} limit={COMPANION_NAME_LIMIT} onSubmit={form.submit} {...form.field('name')} />
+      <MemorySwitch />
     </Screen>
   );
 }

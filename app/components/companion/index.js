@@ -2,4 +2,6 @@ export { NIGHT } from './art/fire';
 export { Campfire } from './Campfire';
 export { Companion } from './Companion';
 export { Greeting } from './Greeting';
+export { LiveCompanion, useCompanionReply } from './LiveCompanion';
+export { MemorySwitch } from './MemorySwitch';
 export { useCompanionName } from './useCompanionName';

@@ -1,7 +1,7 @@
 export default [
   {
     path: '/companion/name',
-    title: 'companion.title',
+    title: 'companion.settings',
     search: 'companionName',
     load: () => require('./NameScreen').NameScreen,
   },

@@ -46,6 +46,7 @@ export function SettingsScreen() {
         right={
           <>
             <Section title={t('settings.data')}>
+              <Row icon="chatbubble-ellipses-outline" title={t('companion.settings')} to="/companion/name" />
               <Row icon="lock-closed-outline" title={t('settings.pin')} to="/settings/pin" />
               <Row icon="download-outline" title={t('settings.import')} to="/settings/import" />
               <Row icon="share-outline" title={t('settings.export.title')} to="/settings/export" />

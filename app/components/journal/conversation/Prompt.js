@@ -2,7 +2,7 @@ import { ofTheDay } from '#domain/journal/greeting.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, IconButton, Inline, Stack, Text, useLayout, useT, useToday } from '../../../ui';
-import { Companion, useCompanionName } from '../../companion';
+import { LiveCompanion, useCompanionName, useCompanionReply } from '../../companion';
 
 /** A gentle question for a blank page. It answers a `mood` just tapped, and `first` adds what the journal is. */
 export function Prompt({ first, mood }) {
@@ -10,14 +10,20 @@ export function Prompt({ first, mood }) {
   const name = useCompanionName();
   const { cramped } = useLayout();
   const [skipped, setSkipped] = useState(0);
+  const { reply, next, clear } = useCompanionReply();
   const keys = Object.keys(t('journal.prompts'));
   const key = keys[(keys.indexOf(ofTheDay(keys, useToday())) + skipped) % keys.length];
+
+  function skip() {
+    clear();
+    setSkipped(skipped + 1);
+  }
 
   return (
     <Stack gap={16} style={styles.prompt}>
       {first && (
         <Stack gap={6} style={styles.welcome}>
-          <Companion pose="listening" size={150} />
+          <LiveCompanion pose={reply?.pose ?? 'listening'} size={150} onPress={next} />
           <Text center variant="title">
             {t('journal.welcome.title', { name })}
           </Text>
@@ -27,17 +33,14 @@ export function Prompt({ first, mood }) {
         </Stack>
       )}
       <Inline style={styles.line}>
-        {!first && !cramped && <Companion pose={mood > 3 ? 'glad' : 'listening'} size={64} />}
+        {!first && !cramped && (
+          <LiveCompanion pose={reply?.pose ?? (mood > 3 ? 'glad' : 'listening')} size={64} onPress={next} />
+        )}
         <Card style={styles.speech}>
           <Text aria-live="polite" style={styles.words}>
-            {t(mood && !skipped ? `journal.afterMood.${mood}` : `journal.prompts.${key}`)}
+            {reply?.line ?? t(mood && !skipped ? `journal.afterMood.${mood}` : `journal.prompts.${key}`)}
           </Text>
-          <IconButton
-            icon="shuffle"
-            size={20}
-            label={t('journal.anotherPrompt')}
-            onPress={() => setSkipped(skipped + 1)}
-          />
+          <IconButton icon="shuffle" size={20} label={t('journal.anotherPrompt')} onPress={skip} />
         </Card>
       </Inline>
     </Stack>
