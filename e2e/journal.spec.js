@@ -1,11 +1,24 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, expect, pull, push, session, shown, SMALL_PHONE, subject, TABLET, test } from './support/index.js';
+import { reviewId } from '#domain/reviews/day.js';
+import {
+  button,
+  expect,
+  pull,
+  push,
+  record,
+  session,
+  shown,
+  SMALL_PHONE,
+  subject,
+  TABLET,
+  test,
+} from './support/index.js';
 import { bubbles, composer, entry, face, write } from './support/journal.js';
 
 const stored = async (student) => (await pull(student, 'mood')).map(({ data }) => data);
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
-test('J1: an entry written on Monday 07:30 in Tokyo is on Monday in Los Angeles', async ({ openDevice, student }) => {
+test('an entry written on Monday 07:30 in Tokyo is on Monday in Los Angeles', async ({ openDevice, student }) => {
   const tokyo = await openDevice({ timezoneId: 'Asia/Tokyo' });
   await tokyo.clock.install({ time: new Date('2025-03-03T07:30:00+09:00') });
   await tokyo.goto('/companion');
@@ -19,7 +32,7 @@ test('J1: an entry written on Monday 07:30 in Tokyo is on Monday in Los Angeles'
   await expect(bubbles(losAngeles)).toContainText(/7:30\sAM/);
 });
 
-test('J2: an entry can be about yesterday, and its date can be changed afterwards', async ({ page, student }) => {
+test('an entry can be about yesterday, and its date can be changed afterwards', async ({ page, student }) => {
   await page.goto('/companion');
   await button(page, 'Change the date').click();
   await button(page, 'Yesterday').click();
@@ -36,7 +49,47 @@ test('J2: an entry can be about yesterday, and its date can be changed afterward
   await expect.poll(() => stored(student)).toMatchObject([{ date: '2020-05-04' }]);
 });
 
-test('J3: moods 2 and 4, a tap each, and text alone are 3 entries that average 3', async ({ page }) => {
+test('an entry that is moved to another day and back has its time again', async ({ page, student }) => {
+  const written = entry({ text: 'Wandering', clock: '07:30' });
+  await push(student, [written]);
+  await page.goto('/companion');
+  await bubbles(page).waitFor();
+  for (const [date, text] of [
+    ['2020-05-04', /^Wandering$/],
+    [written.data.date, /7:30\sAM/],
+  ]) {
+    await page.goto(`/companion/entries/${written.id}`);
+    await page.getByLabel('Date', { exact: true }).fill(date);
+    await button(page, 'Save').click();
+    await expect(bubbles(page)).toHaveText(text);
+  }
+});
+
+test('a face or words on a past day’s page are saved under that day', async ({ page, student }) => {
+  await page.goto('/companion?day=2020-05-04');
+  await face(page, 'Low').click();
+  await expect(bubbles(page)).toHaveCount(1);
+  await write(page, 'It rained');
+  await expect(button(page, 'Show all days')).toBeVisible();
+  await button(page, 'Go back to today').click();
+  await face(page, 'Good').click();
+  await expect(heading(page, 'Today')).toBeVisible();
+  const then = async () => (await stored(student)).filter(({ date }) => date === '2020-05-04');
+  await expect.poll(then).toMatchObject([{ mood: 2 }, { text: 'It rained' }]);
+});
+
+test('a day with only a daily review shows it, and leads to it', async ({ page, student }) => {
+  await push(student, [
+    record('review', { date: '2020-05-04', wentWell: 'Fractions', mood: 4 }, reviewId('2020-05-04')),
+  ]);
+  await page.goto('/companion?day=2020-05-04');
+  await expect(button(page, /Daily review.*Fractions/)).toBeVisible();
+  await expect(shown(page, /Nothing written/)).toHaveCount(0);
+  await button(page, /Daily review/).click();
+  await expect(page).toHaveURL('/review?date=2020-05-04');
+});
+
+test('moods 2 and 4, a tap each, and text alone are 3 entries that average 3', async ({ page }) => {
   await page.goto('/companion');
   await face(page, 'Low').dblclick();
   await expect(shown(page, /weighing on you/)).toBeVisible();
@@ -46,7 +99,7 @@ test('J3: moods 2 and 4, a tap each, and text alone are 3 entries that average 3
   await expect(shown(page, '3 entries · average mood 3')).toBeVisible();
 });
 
-test('J4: a half-written entry is back after a kill, with its mood and feelings', async ({ page, student }) => {
+test('a half-written entry is back after a kill, with its mood and feelings', async ({ page, student }) => {
   await page.goto('/companion');
   await composer(page).fill('I was about to say');
   await face(page, 'Low').click();
@@ -63,7 +116,7 @@ test('J4: a half-written entry is back after a kill, with its mood and feelings'
   await expect(composer(page)).toHaveValue('');
 });
 
-test('U1: an IME composes across the limit, and the Enter that confirms it sends nothing', async ({ page }) => {
+test('an IME composes across the limit, and the Enter that confirms it sends nothing', async ({ page }) => {
   await page.goto('/companion');
   const start = 'あ'.repeat(1998);
   await composer(page).fill(start);
@@ -160,9 +213,28 @@ test('looking back waits for enough days, then sets mood beside study and leads 
   await expect(bubbles(page).first()).toContainText('2025-03-19');
 });
 
+test('the companion says something new to each tap, in the journal and on Home', async ({ page }) => {
+  await page.goto('/companion');
+  const hello = button(page, 'Say hello to Tomo').first();
+  const said = page.getByRole('main').getByRole('status');
+  await hello.click();
+  const first = await said.textContent();
+  await hello.click();
+  await expect(said).not.toHaveText(first);
+  await button(page, 'Dismiss message').click();
+  await expect(said).toHaveCount(0);
+
+  await page.goto('/');
+  await expect(shown(page, /Start whenever you like/)).toBeVisible();
+  await hello.click();
+  await expect(shown(page, /Start whenever you like/)).toHaveCount(0);
+  await expect(page).toHaveURL('/');
+});
+
 test('the companion can be renamed, and is motionless when the system asks', async ({ page, openDevice }) => {
   await page.goto('/companion');
-  await button(page, 'Rename Tomo').click();
+  await button(page, 'Say hello to Tomo').first().click();
+  await button(page, 'Name and memory').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Hazel');
   await button(page, 'Save').click();
   await expect(shown(page, 'Hazel is listening')).toBeVisible();
@@ -191,7 +263,7 @@ test('a tablet has the month beside the journal, and nothing that axe objects to
 test.describe('at 200% text', () => {
   test.use({ settings: { textScale: 200 }, viewport: { ...SMALL_PHONE, height: 320 } });
 
-  test('U2: at 320 dp, in the room that a keyboard leaves, a long entry can be saved', async ({ page }) => {
+  test('at 320 dp, in the room that a keyboard leaves, a long entry can be saved', async ({ page }) => {
     await page.goto('/companion');
     await composer(page).fill('A long thought. '.repeat(20));
     await expect(button(page, 'Save entry')).toBeInViewport({ ratio: 1 });

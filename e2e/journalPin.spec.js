@@ -17,7 +17,7 @@ async function setPin(page, origin = '') {
   await expect(shown(page, 'PIN set. Your journal is locked.')).toBeVisible();
 }
 
-test('J5: with a PIN set, no journal text is anywhere in the page, on any screen', async ({ page, student }) => {
+test('with a PIN set, no journal text is anywhere in the page, on any screen', async ({ page, student }) => {
   test.slow();
   const written = entry({ text: 'secret entry', mood: 2 });
   const { createdAt, date } = written.data;

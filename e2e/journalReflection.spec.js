@@ -5,6 +5,7 @@ const STUCK = 'The exam is on Friday and I keep putting off the math. I feel anx
 const CRISIS_TITLE = 'You don’t have to carry this alone';
 const CRISIS_TITLE_JA = 'ひとりで抱えなくて大丈夫です';
 const reflection = (page) => page.getByTestId('reflection');
+const sender = (page) => reflection(page).getByRole('heading', { name: 'Tomo' });
 
 function watchRequests(page) {
   const sent = [];
@@ -30,23 +31,15 @@ test('nothing is sent before the student has read what is sent and where', async
   expect(sent).toEqual([]);
   await button(page, 'Send and reflect').click();
 
-  for (const part of [
-    'What I heard',
-    'Anxious',
-    'In your hands',
-    'One question',
-    'One small step',
-    'self-reflection only',
-  ]) {
-    await expect(reflection(page)).toContainText(part);
-  }
-  await expect(shown(page, 'What I heard')).toBeInViewport();
+  await expect(reflection(page).getByRole('checkbox', { name: 'Anxious' })).toBeChecked();
+  await expect(reflection(page)).toContainText('self-reflection only');
+  await expect(sender(page)).toBeInViewport();
   expect(sent).toHaveLength(1);
 });
 
 test('under a very long entry, a reflection is shown from its beginning', async ({ page }) => {
   await reflectOn(page, `${STUCK} `.repeat(25).trim());
-  await expect(shown(page, 'What I heard')).toBeInViewport();
+  await expect(sender(page)).toBeInViewport();
 });
 
 test('the question can be answered and reflected on again, with the thread', async ({ page, student }) => {

@@ -1,4 +1,5 @@
 import { entryDay } from '#domain/journal/entries.js';
+import { latestReflections } from '#domain/journal/thread.js';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecords } from '../../stores/records';
@@ -8,7 +9,7 @@ import { Composer } from './composer/Composer';
 import { changeDraft } from './composer/useComposer';
 import { Conversation } from './conversation/Conversation';
 import { Prompt } from './conversation/Prompt';
-import { DayBar, EmptyDay, NoMatch, SearchBar } from './Filters';
+import { DayBar, DayReview, EmptyDay, NoMatch, SearchBar } from './Filters';
 import { useFoundEntries } from './useFoundEntries';
 
 /** The entries above the composer. A `query` that is not null searches them, and otherwise a `day` narrows them. */
@@ -23,9 +24,13 @@ export function Chat({ query, setQuery, day, setDay }) {
   const [worrying, setWorrying] = useState(null);
   const entries = useRecords('mood');
   const found = useFoundEntries(entries, { query, day });
+  const reflections = useRecords('reflection');
+  const reflectionOf = useMemo(() => latestReflections(reflections), [reflections]);
   const searching = query !== null;
   const todays = entries.findLast((entry) => entryDay(entry) === today);
   const blankPage = !searching && !day && !todays?.data.text;
+  const openId = chosen === undefined && !searching ? todays?.id : chosen;
+  const lastReply = !day && openId === entries.at(-1)?.id ? reflectionOf.get(openId) : undefined;
 
   const on = useMemo(
     () => ({
@@ -42,12 +47,18 @@ export function Chat({ query, setQuery, day, setDay }) {
 
   function show(entry) {
     setChosen(entry.id);
-    setDay(undefined);
+    if (entryDay(entry) !== day) setDay(undefined);
     list.current?.scrollToOffset({ offset: 0, animated: false });
-    if (!entry.data.clock) toast(t('journal.savedUnder', { day: format.day(entryDay(entry)) }));
+    if (!entry.data.clock && entryDay(entry) !== day)
+      toast(t('journal.savedUnder', { day: format.day(entryDay(entry)) }));
   }
 
   const nothing = searching ? <NoMatch /> : <EmptyDay day={day} onWrite={() => on.write({ date: day })} />;
+  const footer = blankPage ? (
+    <Prompt key={todays?.id} first={!entries.length} mood={todays?.data.mood} />
+  ) : (
+    !searching && day && <DayReview day={day} />
+  );
   return (
     <>
       {searching ? (
@@ -57,7 +68,16 @@ export function Chat({ query, setQuery, day, setDay }) {
       )}
       {/* The composer comes first, or the Tab key would pass through every entry to reach it. */}
       <View style={styles.upwards}>
-        {!searching && <Composer inputRef={input} onSaved={show} onCrisis={on.crisis} />}
+        {!searching && (
+          <Composer
+            inputRef={input}
+            pastDay={day < today ? day : undefined}
+            lastReply={lastReply}
+            onLeaveDay={() => setDay(undefined)}
+            onSaved={show}
+            onCrisis={on.crisis}
+          />
+        )}
         <View style={styles.entries}>
           {found.length || blankPage ? (
             <Conversation
@@ -65,10 +85,11 @@ export function Chat({ query, setQuery, day, setDay }) {
               key={searching ? 'search' : day}
               entries={found}
               partial={searching}
-              openId={chosen === undefined && !searching ? todays?.id : chosen}
+              reflectionOf={reflectionOf}
+              openId={openId}
               on={on}
               listRef={list}
-              footer={blankPage ? <Prompt key={todays?.id} first={!entries.length} mood={todays?.data.mood} /> : null}
+              footer={footer || null}
             />
           ) : (
             nothing

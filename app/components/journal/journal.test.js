@@ -30,7 +30,7 @@ test('a face alone is an entry, and beside words it is their mood', async () => 
   ]);
 });
 
-test('J4: a half-written entry is back after a restart', async () => {
+test('a half-written entry is back after a restart', async () => {
   await renderApp('/companion');
   await type('Half a thought');
   screen.unmount();
@@ -39,7 +39,7 @@ test('J4: a half-written entry is back after a restart', async () => {
   expect(screen.getByDisplayValue('Half a thought')).toBeTruthy();
 });
 
-test('D5: with storage full the error shows, the text stays, and a crisis is still answered', async () => {
+test('with storage full the error shows, the text stays, and a crisis is still answered', async () => {
   await renderApp('/companion');
   disk.writesLeft = 0;
   await type('I want to die');
@@ -50,7 +50,7 @@ test('D5: with storage full the error shows, the text stays, and a crisis is sti
   expect(entries()).toEqual([]);
 });
 
-test('J7: a help line dials, and a device that cannot call says so', async () => {
+test('a help line dials, and a device that cannot call says so', async () => {
   const open = jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No phone app'));
   await renderApp('/companion');
   await type('死にたい');
@@ -69,6 +69,41 @@ test('an edit can still be saved after another device has deleted the entry', as
   await act(() => records.remove(id));
   await press('Save');
   await waitFor(() => expect(entries()).toMatchObject([{ text: 'First, and more' }]));
+});
+
+async function openReflection(fields) {
+  const entry = await records.save({ type: 'mood', data: newEntry({ text: 'A long week' }, Date.now()) });
+  const data = { createdAt: new Date().toISOString(), sourceId: entry.id, summary: 'That is a lot.', ...fields };
+  const { id } = await records.save({ type: 'reflection', data });
+  await renderApp('/companion');
+  return () => records.get(id).data;
+}
+
+test('a feeling is put right in one tap, and the worry put first becomes the follow-up', async () => {
+  const stored = await openReflection({ feelings: ['sad'], offeredFeelings: ['tired'], worries: ['essay', 'rent'] });
+  await press('Tired', 'checkbox');
+  await press('Put first: rent');
+  await press('Keep as a follow-up');
+  expect(stored()).toMatchObject({ chosenFeelings: ['tired'], worries: ['rent', 'essay'] });
+  expect(records.list('followUp')).toMatchObject([{ data: { text: 'rent', fromJournal: true } }]);
+});
+
+test('a face saves after the reflection that was being answered is deleted', async () => {
+  await openReflection({ question: 'What comes first?' });
+  await press('Answer');
+  await press('Delete reflection');
+  await press('Good', 'radio');
+  expect(entries().at(-1)).toMatchObject({ mood: 4, replyTo: null });
+});
+
+test.each([
+  ['just now', 0, expect.any(String)],
+  ['an hour ago', 3_600_000, null],
+])('what is typed answers only a fresh question: one asked %s', async (_when, age, replyTo) => {
+  await openReflection({ question: 'What comes first?', createdAt: new Date(Date.now() - age).toISOString() });
+  await type('The essay');
+  await press('Save entry');
+  expect(entries().at(-1)).toMatchObject({ text: 'The essay', replyTo });
 });
 
 test('looking back draws a month that has moods', async () => {

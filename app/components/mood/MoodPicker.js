@@ -12,7 +12,7 @@ export function MoodPicker({ value, onChange, label, compact }) {
 
   function pick(mood) {
     haptics.tap();
-    onChange(mood === value ? null : mood);
+    return onChange(mood === value ? null : mood);
   }
 
   return (

@@ -1,12 +1,11 @@
 import { ENTRY_LIMIT } from '#domain/records/journal.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useRecord } from '../../../stores/records';
 import { Field, IconButton, Inline, Text, useColors, useFormat, useT } from '../../../ui';
 import { MoodPicker } from '../../mood';
 import { feelingWords } from '../words';
 import { DateSheet, FeelingsSheet } from './Sheets';
-import { changeDraft, useComposer } from './useComposer';
+import { useComposer } from './useComposer';
 
 /** Something that will be saved with the entry, and the way to take it off. */
 function Attached({ text, remove, onRemove }) {
@@ -20,14 +19,16 @@ function Attached({ text, remove, onRemove }) {
   );
 }
 
-/** Enter only ever starts a new line, so the one that confirms an IME's composition cannot send. */
-export function Composer({ inputRef, onSaved, onCrisis }) {
+/**
+ * Enter only ever starts a new line, so the one that confirms an IME's composition cannot send. `context` goes to
+ * `useComposer`.
+ */
+export function Composer({ inputRef, ...context }) {
   const t = useT();
   const format = useFormat();
   const colors = useColors();
   const { height } = useWindowDimensions();
-  const { draft, pickMood, canSend, send } = useComposer({ onSaved, onCrisis });
-  const question = useRecord(draft.replyTo)?.data.question;
+  const { draft, question, change, setText, setDate, pickMood, canSend, send } = useComposer(context);
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const needsMood = draft.feelings.length > 0 && !draft.mood && !draft.text.trim();
@@ -38,21 +39,21 @@ export function Composer({ inputRef, onSaved, onCrisis }) {
       style={[styles.composer, { borderColor: colors.border }]}
       contentContainerStyle={styles.content}
     >
-      {question && (
-        <Attached text={question} remove={t('journal.stopAnswering')} onRemove={() => changeDraft({ replyTo: null })} />
+      {Boolean(question) && (
+        <Attached text={question} remove={t('journal.stopAnswering')} onRemove={() => change({ replyTo: null })} />
       )}
       {draft.date && (
         <Attached
           text={t('journal.about', { day: format.day(draft.date) })}
           remove={t('journal.aboutToday')}
-          onRemove={() => changeDraft({ date: null })}
+          onRemove={() => setDate(null)}
         />
       )}
       {draft.feelings.length > 0 && (
         <Attached
           text={feelingWords(t, draft.feelings)}
           remove={t('journal.clearFeelings')}
-          onRemove={() => changeDraft({ feelings: [] })}
+          onRemove={() => change({ feelings: [] })}
         />
       )}
       <Inline spread gap={0}>
@@ -73,7 +74,7 @@ export function Composer({ inputRef, onSaved, onCrisis }) {
         lines={1}
         limit={ENTRY_LIMIT}
         value={draft.text}
-        onChange={(text) => changeDraft({ text })}
+        onChange={setText}
         inputStyle={{ maxHeight: Math.min(180, height / 4) }}
         right={
           <IconButton
@@ -86,8 +87,10 @@ export function Composer({ inputRef, onSaved, onCrisis }) {
           />
         }
       />
-      {sheet === 'feelings' && <FeelingsSheet draft={draft} onClose={close} />}
-      {sheet === 'date' && <DateSheet draft={draft} onClose={close} />}
+      {sheet === 'feelings' && (
+        <FeelingsSheet draft={draft} onChange={(feelings) => change({ feelings })} onClose={close} />
+      )}
+      {sheet === 'date' && <DateSheet draft={draft} onChange={setDate} onClose={close} />}
     </ScrollView>
   );
 }

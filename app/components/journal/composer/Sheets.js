@@ -2,19 +2,18 @@ import { addDays } from '#domain/dates.js';
 import { useState } from 'react';
 import { Button, Chip, DateField, Inline, Sheet, useFormat, useT, useToday } from '../../../ui';
 import { FeelingPicker } from '../../mood';
-import { changeDraft } from './useComposer';
 
-export function FeelingsSheet({ draft, onClose }) {
+export function FeelingsSheet({ draft, onChange, onClose }) {
   const t = useT();
   return (
     <Sheet title={t('journal.feelings')} onClose={onClose}>
-      <FeelingPicker mood={draft.mood} value={draft.feelings} onChange={(feelings) => changeDraft({ feelings })} />
+      <FeelingPicker mood={draft.mood} value={draft.feelings} onChange={onChange} />
       <Button label={t('common.done')} onPress={onClose} />
     </Sheet>
   );
 }
 
-export function DateSheet({ draft, onClose }) {
+export function DateSheet({ draft, onChange, onClose }) {
   const t = useT();
   const format = useFormat();
   const today = useToday();
@@ -23,7 +22,7 @@ export function DateSheet({ draft, onClose }) {
 
   function choose(day) {
     // Today is kept as no date, so that a draft which is finished after midnight falls on the day of its sending.
-    changeDraft({ date: day === today ? null : day });
+    onChange(day === today ? null : day);
     onClose();
   }
 

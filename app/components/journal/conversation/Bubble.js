@@ -4,6 +4,7 @@ import { useRecord } from '../../../stores/records';
 import { Inline, Tap, Text, useColors, useFormat, useT } from '../../../ui';
 import { MoodFace } from '../../mood';
 import { useSubjects } from '../../subjects';
+import { useQuestion } from '../reflection/useMemory';
 import { feelingWords, moodWord } from '../words';
 
 function AfterSession({ sessionId }) {
@@ -23,7 +24,7 @@ export function Bubble({ entry, open, onPress }) {
   const format = useFormat();
   const colors = useColors();
   const { text, mood, feelings, replyTo, sessionId } = entry.data;
-  const question = useRecord(replyTo)?.data.question;
+  const question = useQuestion(replyTo);
   const clock = entryClock(entry);
   // Any day without a change of the clocks will do to put `HH:mm` in the reader's words.
   const time = clock && format.time(`2001-01-15T${clock}`);
@@ -36,7 +37,7 @@ export function Bubble({ entry, open, onPress }) {
       onPress={onPress}
       style={[styles.bubble, { backgroundColor: colors.tint }]}
     >
-      {question && (
+      {Boolean(question) && (
         <View style={[styles.quote, { borderColor: colors.primary }]}>
           <Text variant="footnote" tone="secondary">
             {question}

@@ -1,9 +1,6 @@
 import { averageMood, journalDays } from '#domain/journal/entries.js';
-import { latestReflections } from '#domain/journal/thread.js';
-import noop from 'lodash/noop.js';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecords } from '../../../stores/records';
 import { List } from '../../../ui';
 import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
@@ -15,12 +12,9 @@ const keyOf = ({ day }) => day;
  * The journal as a chat that rests on its latest entry. `partial` says that days may lack some of their entries.
  * A row of the upturned list is a whole day, so that a screen reader meets its heading first, then its entries in order.
  */
-export function Conversation({ entries, partial, openId, on, footer, listRef }) {
-  const reflections = useRecords('reflection');
-  const reflectionOf = useMemo(() => latestReflections(reflections), [reflections]);
+export function Conversation({ entries, reflectionOf, partial, openId, on, footer, listRef }) {
   const days = useMemo(() => journalDays(entries), [entries]);
-
-  const place = useReveal({ listRef, days, openId, reflectionId: reflectionOf.get(openId)?.id });
+  const { frameRef, onScroll, reveal } = useReveal(listRef);
 
   const draw = ({ item }) => (
     <View>
@@ -35,28 +29,30 @@ export function Conversation({ entries, partial, openId, on, footer, listRef }) 
           reflection={reflectionOf.get(entry.id)}
           open={entry.id === openId}
           on={on}
-          place={place}
+          reveal={reveal}
         />
       ))}
     </View>
   );
 
   return (
-    <List
-      inverted
-      ref={listRef}
-      data={days}
-      keyExtractor={keyOf}
-      renderItem={draw}
-      initialNumToRender={5}
-      maxToRenderPerBatch={2}
-      ListHeaderComponent={footer}
-      refreshControl={undefined}
-      keyboardDismissMode="interactive"
-      onScrollToIndexFailed={noop}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <View ref={frameRef} collapsable={false} style={styles.list}>
+      <List
+        inverted
+        ref={listRef}
+        data={days}
+        keyExtractor={keyOf}
+        renderItem={draw}
+        initialNumToRender={5}
+        maxToRenderPerBatch={2}
+        ListHeaderComponent={footer}
+        refreshControl={undefined}
+        keyboardDismissMode="interactive"
+        onScroll={onScroll}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 

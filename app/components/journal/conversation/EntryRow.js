@@ -1,3 +1,4 @@
+import { hasNewFeelings } from '#domain/journal/heardFeelings.js';
 import { isOutdated } from '#domain/records/reflection.js';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,14 +25,15 @@ function Actions({ entry }) {
 }
 
 /** An entry and its reflection. Only the `open` one shows its actions and its whole reflection. */
-export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, place }) {
+export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, reveal }) {
   const toggle = () => on.open(open ? null : entry.id);
   const outdated = Boolean(reflection) && isOutdated(reflection.data, entry.data);
-  const sortable = Boolean(entry.data.text?.trim()) && (!reflection || outdated);
+  const sortable = Boolean(entry.data.text?.trim()) && (!reflection || outdated || hasNewFeelings(reflection.data));
   const concern = useConcern(open ? entry.data.text : '');
+  const quietOffer = concern && concern !== 'none' && <QuietOffer />;
 
   return (
-    <Stack gap={4} onLayout={(event) => place.entry(entry.id, event)} style={styles.row}>
+    <Stack gap={4} style={styles.row}>
       <Bubble entry={entry} open={open} onPress={toggle} />
       <RejectedMark record={entry} />
       {open && <Actions entry={entry} />}
@@ -39,16 +41,26 @@ export const EntryRow = memo(function EntryRow({ entry, reflection, open, on, pl
       {reflection && !open && <ReflectionPreview reflection={reflection} outdated={outdated} onPress={toggle} />}
       {reflection && open && (
         <Reflection
+          key={reflection.id}
+          entry={entry}
           reflection={reflection}
           outdated={outdated}
-          onLayout={place.reflection}
+          onShown={reveal}
           onAnswer={() => on.write({ replyTo: reflection.id })}
-        />
+        >
+          {quietOffer}
+        </Reflection>
       )}
       {sortable && concern && (
-        <SortButton entry={entry} shown={open} again={outdated} worrying={concern === 'clear'} onCrisis={on.crisis} />
+        <SortButton
+          entry={entry}
+          reflection={reflection}
+          shown={open}
+          worrying={concern === 'clear'}
+          onCrisis={on.crisis}
+        />
       )}
-      {concern && concern !== 'none' && <QuietOffer />}
+      {!reflection && quietOffer}
     </Stack>
   );
 });

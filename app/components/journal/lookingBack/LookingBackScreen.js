@@ -5,6 +5,7 @@ import { useRecords } from '../../../stores/records';
 import { Columns, Row, Screen, Section, useFormat, useLayout, useT, useToday } from '../../../ui';
 import { MoodFace } from '../../mood';
 import { PinGate } from '../../privacy';
+import { useReviewOf } from '../Filters';
 import { BesideStudy } from './BesideStudy';
 import { Feelings, Trend } from './Cards';
 import { MoodCalendar } from './MoodCalendar';
@@ -15,8 +16,10 @@ function Day({ day, entries, moods }) {
   const format = useFormat();
   const seconds = totalSeconds(sessionsInRange(useRecords('session'), { from: day, to: day }));
   const count = entries.filter((entry) => entryDay(entry) === day).length;
+  const review = useReviewOf(day);
   const facts = [
-    t('journal.entries', { count }),
+    (count > 0 || !review) && t('journal.entries', { count }),
+    review && t('review.title'),
     seconds && t('journal.back.studied', { time: format.duration(seconds) }),
   ];
   return (
@@ -35,7 +38,7 @@ function LookingBack() {
   const { wide } = useLayout();
   const [month, setMonth] = useState(useToday());
   const [day, setDay] = useState(null);
-  const { feelings, ...days } = useMoodMonth(month);
+  const { entries, feelings, moods, written } = useMoodMonth(month);
 
   function turn(next) {
     setMonth(next);
@@ -47,8 +50,15 @@ function LookingBack() {
       <Columns
         left={
           <>
-            <MoodCalendar {...days} month={month} onMonthChange={turn} selected={day} onSelect={setDay} />
-            {day && <Day day={day} {...days} />}
+            <MoodCalendar
+              moods={moods}
+              written={written}
+              month={month}
+              onMonthChange={turn}
+              selected={day}
+              onSelect={setDay}
+            />
+            {day && <Day day={day} entries={entries} moods={moods} />}
             <Trend month={month} />
           </>
         }

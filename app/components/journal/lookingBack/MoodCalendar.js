@@ -1,4 +1,3 @@
-import { entryDay } from '#domain/journal/entries.js';
 import { StyleSheet, View } from 'react-native';
 import { Icon, MonthGrid, useColors, useT } from '../../../ui';
 import { MoodFace } from '../../mood';
@@ -7,10 +6,9 @@ import { moodWord } from '../words';
 const FACE = 26;
 
 /** A face on each day that has a mood, and a page on one that has only words. Other days keep the place with a disc. */
-export function MoodCalendar({ entries, moods, ...props }) {
+export function MoodCalendar({ written, moods, ...props }) {
   const t = useT();
   const { card } = useColors();
-  const written = new Set(entries.map(entryDay));
 
   function describe(day) {
     const mood = moods[day];

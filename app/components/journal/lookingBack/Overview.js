@@ -9,10 +9,17 @@ import { useMoodMonth } from './useMoodMonth';
 export function Overview({ selected, onSelect }) {
   const today = useToday();
   const [month, setMonth] = useState(selected ?? today);
-  const { feelings, ...days } = useMoodMonth(month);
+  const { feelings, moods, written } = useMoodMonth(month);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <MoodCalendar {...days} month={month} onMonthChange={setMonth} selected={selected} onSelect={onSelect} />
+      <MoodCalendar
+        moods={moods}
+        written={written}
+        month={month}
+        onMonthChange={setMonth}
+        selected={selected}
+        onSelect={onSelect}
+      />
       <Trend month={month} />
       <Feelings feelings={feelings} />
     </ScrollView>

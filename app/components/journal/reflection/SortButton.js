@@ -2,29 +2,41 @@ import { reflectionRequestFor } from '#domain/journal/thread.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { records } from '../../../stores/records';
-import { Button, Stack, useT } from '../../../ui';
+import { Button, Stack, Text, useT } from '../../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../../ai';
 import { noteAnswer, saidOk } from '../../help';
+import { Speech } from './Speech';
 import { consent, ConsentSheet } from './Consent';
 
 /** "Help me sort this". It stays mounted while it is not `shown`, so that a request outlives a look at another entry. */
-export function SortButton({ entry, shown, again, worrying, onCrisis }) {
+export function SortButton({ entry, reflection, shown, worrying, onCrisis }) {
   const t = useT();
   // After an undone delete, the server must hear of the entry again before it will reflect on it.
   const task = useAiTask('reflect', { syncFirst: true });
   const [asking, setAsking] = useState(false);
+  // A reply that the server does not store, as to a language in which it cannot write.
+  const [passing, setPassing] = useState(null);
   const { text, replyTo } = entry.data;
   if (!shown && !task.busy && !task.problem) return null;
 
-  const label = t(again || replyTo ? 'journal.reflection.again' : 'journal.reflection.sort');
+  const label = t(reflection || replyTo ? 'journal.reflection.again' : 'journal.reflection.sort');
   // The device answers this one itself: offline, with no credits, and without sending anything.
   if (worrying) return <Button kind="outlined" label={label} onPress={() => onCrisis(text)} style={styles.offer} />;
 
   async function reflect() {
     setAsking(false);
-    const answer = await task.run({ ...reflectionRequestFor(entry, records.get), saidOk: saidOk(text) });
+    const answer = await task.run({ ...reflectionRequestFor(entry, records.get, reflection), saidOk: saidOk(text) });
     noteAnswer(text, answer?.result);
     if (answer?.result.crisis) onCrisis(text);
+    else if (answer && !answer.record) setPassing({ text, summary: answer.result.summary });
+  }
+
+  if (passing?.text === text) {
+    return (
+      <Speech role="status">
+        <Text>{passing.summary}</Text>
+      </Speech>
+    );
   }
 
   return (

@@ -1,0 +1,64 @@
+import { asksForFeeling, chosenAfterTap } from '#domain/journal/heardFeelings.js';
+import { feelingsOf } from '#domain/records/reflection.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { records } from '../../../stores/records';
+import { Button, ButtonRow, Chip, Inline, Sheet, Stack, Text, trySaving, useT } from '../../../ui';
+import { FeelingPicker } from '../../mood';
+
+function captionOf({ chosenFeelings }) {
+  if (!chosenFeelings) return 'journal.reflection.named';
+  return chosenFeelings.length > 0 ? 'journal.reflection.corrected' : 'journal.reflection.noFeeling';
+}
+
+/** The `feelings` that a reflection named or offers. The student's choice is saved on it, and leaves the entry as it is. */
+export function Feelings({ reflection, feelings, mood }) {
+  const t = useT();
+  const { id, data } = reflection;
+  const [picking, setPicking] = useState(false);
+  const close = () => setPicking(false);
+  const choose = (chosenFeelings) =>
+    trySaving(() => records.save({ type: 'reflection', id, data: { chosenFeelings } }));
+  const caption = (data.chosenFeelings || !asksForFeeling(data)) && t(captionOf(data));
+
+  return (
+    <Stack gap={6} style={styles.feelings}>
+      {caption && (
+        <Text aria-live="polite" variant="footnote" tone="secondary" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+      <Inline wrap gap={6} role="group" aria-label={t('journal.feelings')}>
+        {feelings.map((feeling) => (
+          <Chip
+            key={feeling}
+            label={t(`mood.feelings.${feeling}`)}
+            checked={feelingsOf(data).includes(feeling)}
+            onPress={() => choose(chosenAfterTap(data, feeling))}
+          />
+        ))}
+        <Chip label={t('journal.reflection.otherFeeling')} right="chevron-down" onPress={() => setPicking(true)} />
+      </Inline>
+      {picking && (
+        <Sheet
+          title={t('journal.feelings')}
+          onClose={close}
+          footer={
+            <ButtonRow inline>
+              <Button
+                kind="outlined"
+                label={t('journal.reflection.noneOfThese')}
+                onPress={() => choose([]).then(close)}
+              />
+              <Button label={t('common.done')} onPress={close} />
+            </ButtonRow>
+          }
+        >
+          <FeelingPicker mood={mood} value={data.chosenFeelings ?? []} onChange={choose} />
+        </Sheet>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ feelings: { paddingVertical: 6 }, caption: { paddingHorizontal: 4 } });
