@@ -9,7 +9,7 @@ import { removePreview, wantsPreview, writePreview } from './preview.js';
 import { createSortedLists } from './sortedLists.js';
 
 // As many as a slow phone reads between two frames or so.
-const BUCKETS_AT_A_TIME = 6;
+const BUCKETS_AT_A_TIME = 4;
 const PREVIEW_AFTER_MS = 500;
 
 /** The storage refused a write, nearly always because it is full. */
