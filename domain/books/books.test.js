@@ -6,6 +6,7 @@ import { indexSubjects } from '../subjects.js';
 import { sessionRecord, shelfOf, subjectRecord } from '../testing/sessions.js';
 import { addBookChanges, bookChanges, changesAfterSession, inState, readingAgain } from './changes.js';
 import { bookProgress, finishedIn, positionOf, shareRead, thoughtsOf } from './progress.js';
+import { indexShelf } from './shelf.js';
 
 process.env.TZ = 'UTC';
 
@@ -119,6 +120,26 @@ test('two devices that shelve the same titles offline end with one book each, an
       for (const session of sessions) assert.equal(shelf.of(session), shelf.named('Reading', session.data.thoughts));
     }),
     { seed: 1, numRuns: 300 },
+  );
+});
+
+test('a shelf that carries on from the last is the same as one made afresh', () => {
+  const data = fc.record(
+    { content: fc.constantFrom('Emma', 'Kokoro', ''), page: fc.nat(9), bookId: fc.constantFrom('emma', false) },
+    { requiredKeys: [] },
+  );
+  const fixed = { books: [record()], subjects: indexSubjects([]) };
+  const contents = ({ all }) => all.map(({ id, sessions }) => [id, sessions]);
+  fc.assert(
+    fc.property(fc.array(fc.tuple(data, fc.nat(4))), (steps) => {
+      let [sessions, shelf] = [[]];
+      steps.forEach(([fields, dropped], day) => {
+        sessions = [...sessions.filter((_, at) => dropped || at), read(day, fields)];
+        shelf = indexShelf({ ...fixed, sessions }, shelf);
+        assert.deepEqual(contents(shelf), contents(indexShelf({ ...fixed, sessions })));
+      });
+    }),
+    { seed: 1 },
   );
 });
 

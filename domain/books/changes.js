@@ -4,7 +4,8 @@ import { dayOf, toInstant } from '../dates.js';
 import { derivedId } from '../ids.js';
 import { BOOK_LIMITS } from '../records/book.js';
 import { nameKey } from '../text.js';
-import { bookIdFor, haveOtherAuthors, isTitleOf } from './shelf.js';
+import { haveOtherAuthors } from './catalogue.js';
+import { bookIdFor, isTitleOf } from './shelf.js';
 
 /** The changes that give a book these fields. A book that was only a title gets its record here. */
 export function bookChanges(book, fields) {

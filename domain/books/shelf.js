@@ -1,10 +1,9 @@
-import groupBy from 'lodash/groupBy.js';
-import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import sortBy from 'lodash/sortBy.js';
 import { derivedId } from '../ids.js';
 import { startOf } from '../sessions/range.js';
 import { nameKey } from '../text.js';
+import { createCatalogue } from './catalogue.js';
 
 /** A book whose state was never chosen is being read if it was opened this recently, and is otherwise set aside. */
 const STILL_READING_MS = 30 * 24 * 3_600_000;
@@ -31,36 +30,6 @@ export const colorFor = (title) =>
 /** The same on every device, so that two which shelve one title offline make one book. */
 export const bookIdFor = (subjectId, title) => derivedId('book', subjectId, nameKey(title));
 
-const titleKeys = new WeakMap();
-
-function titleKeyOf(session) {
-  return titleKeys.get(session) ?? titleKeys.set(session, nameKey(session.data.content ?? '')).get(session);
-}
-
-/** For each subject, its books by title and the last one in which a page was noted. */
-function createCatalogue(subjects) {
-  const placeFor = memoize(() => ({ byTitle: new Map(), lastPaged: null, lastPage: 0 }));
-  return memoize((subjectId) => placeFor(subjects.of(subjectId).id));
-}
-
-export const haveOtherAuthors = (a, b) => Boolean(a.author && b.author) && nameKey(a.author) !== nameKey(b.author);
-
-/** Records with one subject and title are one book, unless their authors differ. The later record's fields win. */
-function entriesOf(books, subjects) {
-  const keyOf = ({ data }) => `${subjects.of(data.subjectId).id} ${nameKey(data.title)}`;
-  return Object.values(groupBy(books, keyOf)).flatMap((namesakes) => {
-    const entries = [];
-    for (const record of namesakes.length > 1 ? sortBy(namesakes, 'updatedAt') : namesakes) {
-      let entry = entries.find(({ data }) => !haveOtherAuthors(data, record.data));
-      if (!entry) entries.push((entry = { records: [], data: { formerly: [] }, sessions: [] }));
-      const formerly = [...entry.data.formerly, ...(record.data.formerly ?? [])];
-      Object.assign(entry, { data: { ...entry.data, ...record.data, formerly }, editedAt: record.updatedAt });
-      entry.records.push(record);
-    }
-    return entries;
-  });
-}
-
 /** One session about "Vectors" makes no book. A page number or a second sitting does. */
 const looksLikeBook = ({ sessions }) =>
   sessions.length > 1 || Boolean(sessions[0].data.page || sessions[0].data.bookId);
@@ -79,7 +48,7 @@ function toBook({ records, data, editedAt, sessions }, now) {
     ...fields,
     color: COLORS.includes(fields.color) ? fields.color : colorFor(fields.title),
     records: records ?? [],
-    sessions,
+    sessions: [...sessions],
     usedAt: last?.data.startAt ?? editedAt,
     get id() {
       return id();
@@ -93,43 +62,23 @@ function toBook({ records, data, editedAt, sessions }, now) {
  *
  * A book is its record's fields with `id`, its `records` (none, until a title is first edited) and its `sessions`, the
  * oldest first. `all` has the last used first. `named` also finds a book that was `removed`.
+ *
+ * Given the `previous` shelf, which is then no longer to be used, a new session costs little.
  */
-export function indexShelf({ books, sessions, subjects, now = 0 }) {
-  const placeOf = createCatalogue(subjects);
-  const entries = entriesOf(books, subjects);
-  const byId = new Map(entries.flatMap((entry) => entry.records.map(({ id }) => [id, entry])));
-  const list = (entry, { subjectId, title }) => placeOf(subjectId).byTitle.set(nameKey(title), entry);
-  for (const entry of entries) entry.data.formerly.forEach((name) => list(entry, name));
-  for (const entry of entries) list(entry, entry.data);
+export function indexShelf({ books, sessions, subjects, now = 0 }, previous) {
+  const before = previous?.source;
+  const carriesOn =
+    before?.books === books &&
+    before.subjects === subjects &&
+    before.sessions.every((each, at) => each === sessions[at]);
+  const catalogue = carriesOn ? before.catalogue : createCatalogue(books, subjects);
+  sessions.slice(carriesOn ? before.sessions.length : 0).forEach(catalogue.add);
 
-  const carriedOn = new Map();
-
-  function entryOf(session, place = placeOf(session.data.subjectId)) {
-    const { bookId, content } = session.data;
-    if (bookId === false) return undefined;
-    return byId.get(bookId) ?? (content ? place.byTitle.get(titleKeyOf(session)) : carriedOn.get(session));
-  }
-
-  /** A title that is met for the first time gets an entry. A page typed alone carries on its subject's last book. */
-  function newEntryOf(session, place) {
-    if (titleKeyOf(session)) {
-      entries.push({ records: null, sessions: [] });
-      place.byTitle.set(titleKeyOf(session), entries.at(-1));
-    } else if (place.lastPaged && session.data.page >= place.lastPage) carriedOn.set(session, place.lastPaged);
-    return entryOf(session, place);
-  }
-
-  for (const session of sessions) {
-    const { bookId, subjectId, page } = session.data;
-    if (bookId === false) continue;
-    const place = placeOf(subjectId);
-    const entry = entryOf(session, place) ?? newEntryOf(session, place);
-    entry?.sessions.push(session);
-    if (entry && page) [place.lastPaged, place.lastPage] = [entry, page];
-  }
-
+  const { entries, byId, entryOf } = catalogue;
   const shelved = entries.filter((entry) => entry.records || looksLikeBook(entry));
-  for (const entry of shelved) entry.book = toBook(entry, now);
+  for (const entry of shelved) {
+    if (entry.book?.sessions.length !== entry.sessions.length) entry.book = toBook(entry, now);
+  }
   const all = shelved
     .map(({ book }) => book)
     .filter(({ removed }) => !removed)
@@ -141,7 +90,8 @@ export function indexShelf({ books, sessions, subjects, now = 0 }) {
     get: (id) => (id ? unlessRemoved(byId.get(id)?.book ?? all.find((book) => book.id === id)) : undefined),
     of: (session) => unlessRemoved(session && entryOf(session)?.book),
     hasRecord: (id) => byId.has(id),
-    named: (subjectId, title) => placeOf(subjectId).byTitle.get(nameKey(title))?.book,
+    named: (subjectId, title) => catalogue.named(subjectId, title)?.book,
+    source: { books, sessions, subjects, catalogue },
   };
 }
 
