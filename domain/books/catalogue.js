@@ -3,10 +3,12 @@ import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import { nameKey } from '../text.js';
 
-const titleKeys = new WeakMap();
+const keysByAccount = new WeakMap();
 
-function titleKeyOf(session) {
-  return titleKeys.get(session) ?? titleKeys.set(session, nameKey(session.data.content ?? '')).get(session);
+/** Gives the `nameKey` of a session's content. Each different content is folded once for as long as `subjects` lasts. */
+function titleKeysFor(subjects) {
+  const keys = keysByAccount.get(subjects) ?? keysByAccount.set(subjects, new Map()).get(subjects);
+  return ({ data }) => keys.get(data.content) ?? keys.set(data.content, nameKey(data.content ?? '')).get(data.content);
 }
 
 /** For each subject, its books by title and the last one in which a page was noted. */
@@ -38,6 +40,7 @@ function entriesOf(books, subjects) {
  * `records` for each other title. `add` takes sessions in order of their start.
  */
 export function createCatalogue(books, subjects) {
+  const titleKeyOf = titleKeysFor(subjects);
   const placeOf = createPlaces(subjects);
   const entries = entriesOf(books, subjects);
   const byId = new Map(entries.flatMap((entry) => entry.records.map(({ id }) => [id, entry])));
