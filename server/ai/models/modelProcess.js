@@ -14,7 +14,8 @@ export function modelProcess(role, threads) {
     maxWorkers: 1,
     // Only so that a list of processes says which is which.
     forkArgs: [role],
-    forkOpts: { serialization: 'advanced', execArgv: [] },
+    // With an arena for each thread, glibc keeps up to 200 MB that loading has freed.
+    forkOpts: { serialization: 'advanced', execArgv: [], env: { MALLOC_ARENA_MAX: '1', ...process.env } },
   });
   const queue = new PQueue({ concurrency: 1 });
   let path;
