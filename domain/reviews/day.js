@@ -14,10 +14,22 @@ export const reviewWords = ({ wentWell, improve, sessions = [] }) =>
 
 export const reviewIsEmpty = ({ wentWell, improve, mood }) => !mood && !wentWell?.trim() && !improve?.trim();
 
+export const reviewFingerprint = ({ wentWell = '', improve = '' }) => derivedId(wentWell.trim(), improve.trim());
+
+/** Whether a review's `words` are other than those that were organized. A summary from version 1.0 has only its time. */
+export const summaryIsOutdated = ({ fingerprint, createdAt }, words, review) =>
+  fingerprint ? fingerprint !== reviewFingerprint(words) : Date.parse(review?.updatedAt) > Date.parse(createdAt);
+
+const NOTHING =
+  /^(?:(?:nothing|none)(?:,? (?:much|really|special|today|at all|in particular))*|n\/?a|no|nope|(?:特に|とくに|別に|何も|なにも)?(?:なし|無し|ない|無い|ありません)(?:です)?)[\s.!。！]*$/i;
+
+/** Whether a line has no words, or only says that there is nothing to say. */
+export const saysNothing = (line = '') => !/[\p{L}\p{N}]/u.test(line) || NOTHING.test(line.trim());
+
 /** Whether there are any words to sort. A mood alone has none. */
 export const canOrganize = ({ wentWell, improve, sessions }) =>
-  [wentWell, improve, ...sessions.flatMap((session) => [session.content, ...notesOf(session)])].some((text) =>
-    /[\p{L}\p{N}]/u.test(text),
+  [wentWell, improve, ...sessions.flatMap((session) => [session.content, ...notesOf(session)])].some(
+    (text) => !saysNothing(text),
   );
 
 /**

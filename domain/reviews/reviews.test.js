@@ -4,7 +4,7 @@ import { indexShelf } from '../books/shelf.js';
 import { tickChange } from '../followUps.js';
 import { editedPlan } from '../plans/progress.js';
 import { studied, subjectId, subjectsNamed } from '../stats/testing/study.js';
-import { canOrganize, reviewId, reviewWords, sessionNotes } from './day.js';
+import { canOrganize, reviewFingerprint, reviewId, reviewWords, sessionNotes, summaryIsOutdated } from './day.js';
 import { summarizeWeek } from './week.js';
 
 process.env.TZ = 'Asia/Tokyo';
@@ -126,4 +126,12 @@ test('a week’s books count only its own pages and time, and a session’s stra
   assert.deepEqual(books, [
     { title: 'Emma', seconds: 3600, amount: 42, unit: 'pages', reading: true, finished: false },
   ]);
+});
+
+test('a summary is outdated by other words, or, when it has no fingerprint, by a later save', () => {
+  const summary = { fingerprint: reviewFingerprint({ wentWell: 'Read' }) };
+  assert.equal(summaryIsOutdated(summary, { wentWell: 'Read ', improve: '', mood: 2 }), false);
+  assert.equal(summaryIsOutdated(summary, { wentWell: '', improve: 'Read' }), true);
+  const savedAt = (updatedAt) => summaryIsOutdated({ createdAt: '2026-03-02T20:00:00Z' }, {}, { updatedAt });
+  assert.deepEqual(['2026-03-02T19:59:59Z', '2026-03-02T21:00:00Z'].map(savedAt), [false, true]);
 });

@@ -1,13 +1,20 @@
+import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { saysNothing } from '#domain/reviews/day.js';
 import { sentencesOf } from '#domain/sentences.js';
 import { nameKey } from '#domain/text.js';
 import { wording } from '../../wording.js';
-import { listFor } from './cues.js';
+import { readKinds } from './kinds.js';
+import { HOME, isWork, listFor } from './lists.js';
 
 const MOST_IN_A_LIST = 100;
+/** Keeps the longest day within the time limit. Lines past it are sorted by their grammar. */
+const MOST_LINES_READ = 150;
 const phrases = wording('organize');
 
-const TURN = /[,;]?\s(?:but|though|however|so(?= I\b)),?\s+|;\s+|(?:けど|けれども?|ので|(?<=[ただすいる])が)、\s*/i;
+/** Between two clauses that can each stand alone. "Everything but" and "but also" join none. */
+const TURN =
+  /(?:[,;]|(?<!thing|\ball|none))\s(?:but(?! also)|so(?= I\b)),?\s+|[,;]\s(?:though|however),?\s+|;\s+|(?:けど|けれども?|な?ので|(?<=[ただすいる])が)、\s*/i;
 const BULLET = /^(?:[-*•]\s+|[・●]\s*|\d+[.)]\s+)/;
 
 const tidy = (text) =>
@@ -17,32 +24,48 @@ const tidy = (text) =>
     .replace(/(?<![.。])[.。]$/, '')
     .replace(/^[a-z](?=[a-z']+\s)/, (letter) => letter.toUpperCase());
 
-/** A sentence is split at a "but" or a "so" only when its halves belong in different lists. */
-function sortSentence(sentence, field) {
-  const parts = sentence.split(TURN).map((text) => ({ text, list: listFor(text, field) }));
-  const mixed = parts.some(({ list }) => list !== parts[0].list);
-  return mixed ? parts : [{ text: sentence, list: parts[0].list }];
+const standsAlone = (clause) => /\S\s+\S|[\u3040-\u9fff]{3}/.test(clause);
+
+/** A field's sentences, each with the clauses that it could be split into. */
+const sentencesIn = (text, field) =>
+  sentencesOf(text)
+    .map((sentence) => ({ field, whole: tidy(sentence.text), clauses: sentence.text.split(TURN).map(tidy) }))
+    .filter(({ whole }) => !saysNothing(whole))
+    .map((sentence) => (sentence.clauses.every(standsAlone) ? sentence : { ...sentence, clauses: [sentence.whole] }));
+
+/** A sentence is split only where its clauses belong in different lists, and none is a setback that was overcome. */
+function sortSentence({ field, whole, clauses }, kinds) {
+  const parts = clauses.map((line) => ({ line, list: listFor(line, field, kinds.get(line)) }));
+  const [first, last] = [parts[0].list, parts.at(-1).list];
+  if (parts.every(({ list }) => list === first)) return [{ line: whole, list: first }];
+  if (first === 'tomorrow') return [{ line: whole, list: first }];
+  if (last === 'done' && first === 'open') return [{ line: whole, list: HOME[field] }];
+  return parts;
 }
 
-const sortText = (text, field) =>
-  sentencesOf(text)
-    .flatMap((sentence) => sortSentence(sentence.text, field))
-    .map((item) => ({ ...item, text: tidy(item.text) }))
-    .filter((item) => /[\p{L}\p{N}]/u.test(item.text));
-
 /** The student's own lines under done, open and tomorrow. */
-export function sortDay({ wentWell, improve, sessions }, language) {
-  const say = phrases(language);
-  const fromSessions = sessions.flatMap(({ subject, content, notes, followedUp = '' }) =>
+export async function sortDay({ wentWell, improve, sessions }, context) {
+  const say = phrases(context.language);
+  const review = [...sentencesIn(wentWell, 'wentWell'), ...sentencesIn(improve, 'improve')];
+  const notes = sessions.map((session) => sentencesIn(session.notes, 'notes'));
+  const lines = uniq([...review, ...notes.flat()].flatMap(({ clauses }) => clauses));
+  const kinds = await readKinds(lines.slice(0, MOST_LINES_READ), context);
+  const sort = (sentences) => sentences.flatMap((sentence) => sortSentence(sentence, kinds));
+
+  const fromSessions = sessions.flatMap(({ subject, content, followedUp = '' }, index) =>
     [
-      ...[content, ...followedUp.split('\n')].map((text) => ({ text: text.trim(), list: 'done' })),
-      ...sortText(notes, 'notes'),
+      ...[content, ...followedUp.split('\n')].map((line) => ({ line: line.trim(), list: 'done' })),
+      ...sort(notes[index]),
     ]
-      .filter(({ text }) => text)
-      .map(({ text, list }) => ({ list, text: subject ? say('inSubject', { subject, text }) : text })),
+      .filter(({ line }) => line)
+      .map((item) => ({ ...item, subject })),
   );
   const items = uniqBy(
-    [...sortText(wentWell, 'wentWell'), ...sortText(improve, 'improve'), ...fromSessions],
+    [...sort(review), ...fromSessions].map(({ line, list, subject }) => ({
+      list,
+      text: subject ? say('inSubject', { subject, text: line }) : line,
+      chances: kinds.get(line),
+    })),
     ({ text }) => nameKey(text),
   );
   const [done, open, tomorrow] = ['done', 'open', 'tomorrow'].map((name) =>
@@ -51,6 +74,7 @@ export function sortDay({ wentWell, improve, sessions }, language) {
       .map(({ text }) => text)
       .slice(0, MOST_IN_A_LIST),
   );
-  if (tomorrow.length === 0 && open.length > 0) tomorrow.push(say('startWith', { text: open[0] }));
+  const work = items.find(({ list, chances }) => list === 'open' && isWork(chances));
+  if (tomorrow.length === 0 && work) tomorrow.push(say('startWith', work));
   return { done, open, tomorrow };
 }

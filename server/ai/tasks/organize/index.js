@@ -3,7 +3,7 @@ import { costOf } from '#domain/quota.js';
 import { id, list, text } from '#domain/records/fields.js';
 import { REVIEW_LIMIT } from '#domain/records/review.js';
 import { SESSION_LIMITS } from '#domain/records/session.js';
-import { canOrganize, reviewWords, SESSIONS_IN_A_REVIEW } from '#domain/reviews/day.js';
+import { canOrganize, reviewFingerprint, reviewWords, SESSIONS_IN_A_REVIEW } from '#domain/reviews/day.js';
 import { invalidReply, refusal } from '../../errors.js';
 import { fields, listOf, words } from '../../replySchema.js';
 import { languageName } from '../../wording.js';
@@ -39,12 +39,15 @@ export default {
     if (!canOrganize(input)) throw refusal('nothing_to_organize', 'Write a line about the day first.');
   },
 
-  builtIn: (input, { language }) => ({ crisis: false, ...sortDay(input, language) }),
+  builtIn: async (input, context) => ({ crisis: false, ...(await sortDay(input, context)) }),
+
+  isFree: ({ done, open, tomorrow }) => done.length + open.length + tomorrow.length === 0,
 
   async connected({ wentWell, improve, sessions }, { ask, language }) {
     const sorted = await ask({
       instructions: `Sort a student's end-of-day review and session notes into done, still open, and tomorrow.
 A session's "followedUp" holds notes that the student has since ticked off: they are done.
+Only what they mean to do goes under tomorrow, never a worry. Leave out a line such as "nothing".
 Keep their own words where you can and add nothing that they did not write. Be brief and kind, and never scold.
 Write in ${languageName(language)}.`,
       data: { wentWell, improve, sessions },
@@ -62,9 +65,9 @@ Write in ${languageName(language)}.`,
     tomorrow: ['Try question 7 again'],
   }),
 
-  record: ({ reviewId }, { done, open, tomorrow, engine }) => ({
+  record: ({ reviewId, ...words }, { done, open, tomorrow, engine }) => ({
     type: 'reviewSummary',
-    data: { sourceId: reviewId, done, open, tomorrow, engine },
+    data: { sourceId: reviewId, fingerprint: reviewFingerprint(words), done, open, tomorrow, engine },
   }),
 
   sample: {
