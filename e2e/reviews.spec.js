@@ -51,6 +51,35 @@ test('a deleted review takes its summary along, and its day can be written and o
   await expect(list(page, 'Done')).toContainText('Second words');
 });
 
+test('an edit marks the summary outdated, and deleting it leaves no earlier one', async ({ page, student }) => {
+  const outdated = shown(page, /^Your review has changed/);
+  await page.goto('/review');
+  await field(page, 'What went well').fill('First words');
+  await organize(page).click();
+  await expect(list(page, 'Done')).toContainText('First words');
+  await expect(outdated).toBeHidden();
+  await field(page, 'What went well').fill('Second words');
+  await expect(outdated).toBeVisible();
+  await organize(page).click();
+  await expect(list(page, 'Done')).toContainText('Second words');
+  await expect(outdated).toBeHidden();
+
+  await button(page, 'Delete this summary').click();
+  await expect(list(page, 'Done')).toBeHidden();
+  await expect.poll(() => pull(student, 'reviewSummary')).toEqual([]);
+  await expect(field(page, 'What went well')).toHaveValue('Second words');
+});
+
+test('Back from a past review returns to the list', async ({ page, student }) => {
+  await push(student, [record('review', { date: '2026-03-02', wentWell: 'Old words' }, reviewId('2026-03-02'))]);
+  await page.goto('/review');
+  await button(page, 'Past reviews').click();
+  await button(page, /Old words/).click();
+  await expect(field(page, 'What went well')).toHaveValue('Old words');
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/review/past');
+});
+
 test('a review that suggests crisis is saved offline, and shows the message', async ({ page, context, student }) => {
   await openWithCrisisCheck(page, '/review');
   await field(page, 'What to improve').fill('しにたい');
@@ -113,6 +142,31 @@ test('a weekly report is sent totals and mood numbers, no text, and is there off
   await button(page, 'Back').click();
   await button(page, /^This week.*Made/).click();
   await expect(shown(page, /^Math went deepest/)).toBeVisible();
+});
+
+test('last week’s report has its books, its days, and the target from before an edit', async ({ page, student }) => {
+  await page.clock.setFixedTime('2026-03-11T18:00Z');
+  const english = subject('English');
+  const terms = { subjectId: english.id, weeklyTargetMin: 60, endDate: '2026-06-01' };
+  const plan = record('plan', { title: 'Reading', status: 'active', ...terms });
+  await push(student, [
+    english,
+    { ...plan, updatedAt: '2026-03-01T00:00:00Z' },
+    session(english, '2026-03-03T09:00Z', 45, { content: 'Emma', page: 30 }),
+    session(english, '2026-03-07T09:00Z', 20, { content: 'Emma', page: 42 }),
+  ]);
+  await page.goto(`/plans/${plan.id}`);
+  await page.getByRole('textbox', { name: /minutes/i }).fill('300');
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/plans');
+
+  await page.goto('/tools/weekly-report');
+  await button(page, /^Generate/).click();
+  await expect(shown(page, 'Reading: 1 h 5 min of 1 h. Target reached.')).toBeVisible();
+  await expect(shown(page, 'Emma: 42 pages in 1 h 5 min.')).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /^Minutes by day\. Mon: 0 min; Tue: 45 min;.*Sat: 20 min/ }),
+  ).toBeVisible();
 });
 
 test('a week with no sessions is refused for free', async ({ page }) => {

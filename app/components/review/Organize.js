@@ -1,6 +1,6 @@
-import { canOrganize, reviewWords, sessionNotes } from '#domain/reviews/day.js';
-import { useRecords } from '../../stores/records';
-import { Stack, Text, useT } from '../../ui';
+import { canOrganize, reviewWords, sessionNotes, summaryIsOutdated } from '#domain/reviews/day.js';
+import { records, useRecords } from '../../stores/records';
+import { Stack, Text, toast, trySaving, useT } from '../../ui';
 import { AiButton, QuotaBanner, useAiTask } from '../ai';
 import { checkConcern, noteAnswer, saidOk } from '../help';
 import { useSubjects } from '../subjects';
@@ -12,7 +12,8 @@ export function Organize({ form, sessions, onChecked, onCrisis, onResult }) {
   // The server drops a result whose review it believes deleted, so it has to hear of a review written anew.
   const task = useAiTask('organize', { syncFirst: true });
   const subjects = useSubjects();
-  const summary = useRecords('reviewSummary').findLast(({ data }) => data.sourceId === form.id);
+  const summaries = useRecords('reviewSummary').filter(({ data }) => data.sourceId === form.id);
+  const summary = summaries.at(-1);
   const { wentWell, improve } = form.values;
   const day = { wentWell, improve, sessions: sessionNotes(sessions, subjects, useRecords('followUp')) };
 
@@ -26,6 +27,12 @@ export function Organize({ form, sessions, onChecked, onCrisis, onResult }) {
     noteAnswer(words, answer?.result);
     if (answer?.result.crisis) onCrisis();
     else if (answer) onResult();
+  }
+
+  async function remove() {
+    // The earlier ones go too, or one of them would take its place.
+    const undo = await trySaving(() => records.remove(summaries.map(({ id }) => id)));
+    if (undo) toast(t('review.summaryDeleted'), { undo });
   }
 
   return (
@@ -43,7 +50,9 @@ export function Organize({ form, sessions, onChecked, onCrisis, onResult }) {
           {t('review.organizeDetail')}
         </Text>
       </Stack>
-      {summary && <Summary summary={summary} />}
+      {summary && (
+        <Summary summary={summary} outdated={summaryIsOutdated(summary.data, day, form.record)} onDelete={remove} />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { addDays, isDay } from '#domain/dates.js';
 import { REVIEW_LIMIT } from '#domain/records/review.js';
 import { reviewIsEmpty, reviewWords } from '#domain/reviews/day.js';
 import { sessionsInRange, totalSeconds } from '#domain/sessions/range.js';
-import { records, useRecords } from '../../stores/records';
+import { useRecords } from '../../stores/records';
 import {
   Button,
   Columns,
@@ -69,18 +69,18 @@ function Review({ date, onDate }) {
   // On a phone the result is drawn below the fold.
   const showResult = () => setTimeout(() => scroll.current?.scrollToEnd());
 
+  async function remove(message) {
+    const undo = await trySaving(form.remove);
+    if (undo) toast(message, { undo });
+  }
+
   async function save() {
+    if (reviewIsEmpty(form.values)) return remove(t('review.emptied'));
     const saved = await form.save();
     const words = reviewWords(form.values);
     setChecked(words);
     if ((await checkConcern(words)) === 'clear') setCrisis(true);
     else if (saved) toast(t('review.saved'));
-  }
-
-  async function remove() {
-    await form.discard();
-    const undo = await trySaving(() => records.remove(form.id));
-    if (undo) toast(t('review.deleted'), { undo });
   }
 
   const writing = (name) => (
@@ -99,11 +99,19 @@ function Review({ date, onDate }) {
       scrollRef={scroll}
       action={
         <>
-          {form.record && <IconButton icon="trash-outline" label={t('review.delete')} onPress={remove} />}
+          {form.record && (
+            <IconButton icon="trash-outline" label={t('review.delete')} onPress={() => remove(t('review.deleted'))} />
+          )}
           <IconButton icon="time-outline" label={t('review.past')} onPress={() => go('/review/past')} />
         </>
       }
-      footer={<Button label={t('common.save')} disabled={!form.record && reviewIsEmpty(form.values)} onPress={save} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={[form.record?.data ?? {}, form.values].every(reviewIsEmpty)}
+          onPress={save}
+        />
+      }
     >
       <DayHeading date={date} sessions={sessions} onDate={onDate} />
       <Columns

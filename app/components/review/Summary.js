@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Inline, Stack, Text, useT } from '../../ui';
+import { Button, Card, Icon, Inline, Notice, Stack, Text, useT } from '../../ui';
 import { AiFootnote } from '../ai';
 
 const LISTS = [
@@ -9,11 +9,14 @@ const LISTS = [
 ];
 
 /** A `reviewSummary` record. */
-export function Summary({ summary: { data } }) {
+export function Summary({ summary: { data }, outdated, onDelete }) {
   const t = useT();
+  const filled = LISTS.filter(({ name }) => data[name]?.length);
   return (
     <Stack>
-      {LISTS.filter(({ name }) => data[name]?.length).map(({ name, icon, tone }) => (
+      {outdated && <Notice tone="warning" message={t('review.outdated')} />}
+      {filled.length === 0 && <Notice message={t('review.nothingToSort')} />}
+      {filled.map(({ name, icon, tone }) => (
         <Card key={name} role="group" aria-label={t(`review.lists.${name}`)} tinted={name === 'tomorrow'}>
           <Text heading variant="headline">
             {t(`review.lists.${name}`)}
@@ -26,6 +29,7 @@ export function Summary({ summary: { data } }) {
           ))}
         </Card>
       ))}
+      <Button destructive kind="plain" label={t('review.deleteSummary')} onPress={onDelete} />
       <AiFootnote engine={data.engine} />
     </Stack>
   );

@@ -39,7 +39,7 @@ test('each day keeps its own draft, and text past the limit is kept and not save
   expect(screen.getByLabelText('What went well').props.value).toHaveLength(2001);
 });
 
-test('J7: organizing a review that suggests crisis saves it, shows the message and asks no AI', async () => {
+test('organizing a review that suggests crisis saves it, shows the message and asks no AI', async () => {
   await open();
   await type('What to improve', 'I want to die');
   await press('Organize with AI · 1 credit');
@@ -47,11 +47,35 @@ test('J7: organizing a review that suggests crisis saves it, shows the message a
   expect([stored().improve, posts]).toEqual(['I want to die', []]);
 });
 
-test.each([LINK, '/review/past'])('J5: while the journal is locked, %s shows no review', async (link) => {
-  await records.save({ type: 'review', id: reviewId(DATE), data: { date: DATE, wentWell: 'Private words' } });
-  await renderApp(link);
-  expect(showing('Private words')).toBeTruthy();
-  await act(() => setPin('2580'));
-  await act(async () => lockJournal());
-  expect(showing('Private words')).toBeNull();
+test.each([LINK, '/review/past', `/review/day?date=${DATE}`])(
+  'while the journal is locked, %s shows no review',
+  async (link) => {
+    await records.save({ type: 'review', id: reviewId(DATE), data: { date: DATE, wentWell: 'Private words' } });
+    await renderApp(link);
+    expect(showing('Private words')).toBeTruthy();
+    await act(() => setPin('2580'));
+    await act(async () => lockJournal());
+    expect(showing('Private words')).toBeNull();
+  },
+);
+
+const saveReview = (data) => records.save({ type: 'review', id: reviewId(DATE), data: { date: DATE, ...data } });
+
+test('saving a review that was emptied deletes it, and Undo brings its words back', async () => {
+  await saveReview({ wentWell: 'Read a chapter' });
+  await open();
+  await type('What went well', ' ');
+  await press('Save');
+  expect(stored()).toBeUndefined();
+  await press('Undo');
+  expect(showing('Read a chapter')).toBeTruthy();
+});
+
+test('an empty review is listed only for its summary', async () => {
+  await saveReview({ wentWell: '', improve: '', mood: null });
+  await renderApp('/review/past');
+  expect(showing('No reviews yet')).toBeTruthy();
+  const data = { sourceId: reviewId(DATE), createdAt: '2026-03-02T20:00:00Z', done: ['Math: Vectors'] };
+  await act(() => records.save({ type: 'reviewSummary', data }));
+  expect(showing('Math: Vectors')).toBeTruthy();
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import pick from 'lodash/pick.js';
 import { useEffect } from 'react';
 import { review } from '#domain/records/review.js';
@@ -32,9 +33,11 @@ export function useReviewForm(date) {
   });
 
   const { setValues } = form;
+  // The same day may have been typed in on a screen in front of this one.
+  const focused = useIsFocused();
   useEffect(
     () => void setValues({ ...valuesOf(record), ...draft(draftName).get() }, false),
-    [record, draftName, setValues],
+    [record, draftName, setValues, focused],
   );
 
   const set = (fields) => form.set({ ...fields, opened: form.values.opened });
@@ -45,6 +48,13 @@ export function useReviewForm(date) {
     return records.get(id) !== before;
   }
 
+  /** Resolves to the function that undoes it. */
+  async function remove() {
+    const { opened } = form.values;
+    await form.discard();
+    return records.remove(id, { opened });
+  }
+
   return {
     id,
     record,
@@ -52,6 +62,6 @@ export function useReviewForm(date) {
     field: (name) => ({ ...form.field(name), onChange: (value) => set({ [name]: value }) }),
     set,
     save,
-    discard: form.discard,
+    remove,
   };
 }
