@@ -1,50 +1,89 @@
-import sumBy from 'lodash/sumBy.js';
+import difference from 'lodash/difference.js';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
+import MiniSearch from 'minisearch';
+import { stemmer } from 'stemmer';
 import { searchKey } from './text.js';
 
-const TITLE_WEIGHT = 3;
-const PART_WEIGHT = 0.6;
+const TITLE_WEIGHT = 2;
+const ACTION_WEIGHT = 0.3;
 /** A tool that fits far worse than the best one is noise. */
-const SHARE_OF_BEST = 0.4;
+const SHARE_OF_BEST = 0.3;
+/** With `b` at 0, a tool loses nothing by having many keywords. */
+const RANKING = { k: 1.2, b: 0, d: 0 };
 
 const FILLER = new Set(
-  'a an and are can do does for from how i in is it me my of on or see the to up want what when where which with'.split(
-    ' ',
+  `a am an and app are at be can could did do does find for from get go have how i in is it make many me much my of on open or
+  out please see set should show that the there this to up use want was what when where which why will with you`.split(
+    /\s+/,
   ),
 );
-const ENDING = /^(s|es|d|ed|ing|er|est)$/;
+/** What is to be done says less than what it is done to: "delete a deck" is about decks. */
+const ACTION = /^=?(?:add|chang|delet|edit|new|remov|追加|削除|設定|変更|編集)e?$/;
+const JAPANESE = /[\u3040-\u9fff]+/g;
+const JAPANESE_WORD = /[\u4e00-\u9fff]{2,}|[ァ-ー]{2,}/g;
 
-const wordsOf = (key) => (key.match(/[a-z0-9]+/g) ?? []).filter((word) => !FILLER.has(word));
-const isLatin = (key) => !/[\u3040-\u9fff]/.test(key);
+/** The stemmer leaves "quizzes" as "quizz". */
+const stemOf = (word) => stemmer(word).replace(/zz$/, 'z');
+const wordsOf = (key) => key.replace(/'\w*/g, '').match(/[a-z0-9]+/g) ?? [];
 
-const isFormOf = (word, stem) =>
-  [stem, stem.replace(/e$/, '')].some((base) => word.startsWith(base) && ENDING.test(word.slice(base.length)));
-
-function wordFit(word, typedWords) {
-  if (typedWords.some((typed) => typed === word || isFormOf(typed, word) || isFormOf(word, typed))) return 1;
-  // The last word may still be being typed.
-  const last = typedWords.at(-1);
-  return last?.length >= 2 && word.startsWith(last) ? PART_WEIGHT : 0;
+/** Each word as typed, its stem, and the stems of each pair, so that "log out" is more than a "log". */
+function englishTerms(key) {
+  const words = wordsOf(key);
+  const pairs = words.slice(1).map((word, index) => [words[index], word]);
+  const telling = [...words.map((word) => [word]), ...pairs].filter((run) => !run.every((word) => FILLER.has(word)));
+  return telling.flatMap((run) => [run.map(stemOf).join('_'), ...(run.length === 1 ? [`=${run[0]}`] : [])]);
 }
 
-/** How well a query holds a phrase. Japanese has no spaces to split on, so it is matched as it stands. */
-function fit(phrase, query) {
-  if (!isLatin(phrase)) return query.key.includes(phrase) ? 1 : phrase.includes(query.key) ? PART_WEIGHT : 0;
-  const fits = wordsOf(phrase).map((word) => wordFit(word, query.words));
-  const found = sumBy(fits);
-  return fits.every(Boolean) ? found : found === query.words.length ? found / fits.length : 0;
+/** Japanese has no spaces, so a query is read as the longest `known` terms that it contains. */
+function japaneseTerms(key, known) {
+  const inside = known.filter((term) => key.includes(term));
+  return inside.filter((term) => !inside.some((other) => other !== term && other.includes(term)));
 }
 
-/** The `{titles, keywords}` tools that fit some keywords or a question, in English or Japanese, the best first. */
-export function findTools(tools, text) {
-  const key = searchKey(text).trim();
-  if (!key) return [];
-  const query = { key, words: wordsOf(key) };
-  const score = (phrases) => sumBy([...new Set(phrases.map(searchKey))], (phrase) => fit(phrase, query));
+/** A longer Japanese term says more, as a pair of English words does. */
+const weightOf = (term) => (ACTION.test(term) ? ACTION_WEIGHT : term.match(JAPANESE) ? term.length : 1);
 
-  const scored = tools.map((tool) => ({ tool, score: TITLE_WEIGHT * score(tool.titles) + score(tool.keywords) }));
-  const best = Math.max(...scored.map((entry) => entry.score));
-  return scored
-    .filter((entry) => entry.score > 0 && entry.score >= best * SHARE_OF_BEST)
-    .sort((a, b) => b.score - a.score)
-    .map(({ tool }) => tool);
+const termsOf = (phrases) =>
+  uniq(phrases.map(searchKey).flatMap((key) => [...englishTerms(key), ...(key.match(JAPANESE) ?? [])]));
+
+/**
+ * Indexes `{titles, keywords}` tools. The function that it gives takes keywords or a question, in English or Japanese,
+ * and gives the tools that fit, the best first.
+ */
+export function createToolSearch(tools) {
+  const entries = tools.map(({ titles, keywords }, id) => {
+    const title = termsOf(titles);
+    const words = termsOf([...keywords, ...titles.flatMap((each) => each.match(JAPANESE_WORD) ?? [])]);
+    return { id, title, words: difference(words, title) };
+  });
+  const known = new Set(entries.flatMap(({ title, words }) => [...title, ...words]));
+  const knownJapanese = [...known].filter((term) => term.match(JAPANESE));
+  const index = new MiniSearch({ fields: ['title', 'words'], tokenize: (terms) => terms.split(',') });
+  index.addAll(entries);
+
+  /** A word that the index lacks may be misspelt or, at the query's end, still being typed. */
+  function guesses(key) {
+    const words = wordsOf(key);
+    const unknown = (word) => word.length > 1 && !FILLER.has(word) && !known.has(stemOf(word));
+    return words.filter(unknown).map((word) => {
+      const begun = word === words.at(-1) && [...known].some((term) => term.startsWith(`=${word}`));
+      return { queries: [`=${word}`], prefix: begun, fuzzy: !begun && Math.min(2, Math.floor((word.length - 1) / 4)) };
+    });
+  }
+
+  return (text) => {
+    const key = searchKey(text).trim();
+    const japanese = japaneseTerms(key, knownJapanese);
+    const begun = japanese.length
+      ? []
+      : (key.match(JAPANESE) ?? []).flatMap((run) => knownJapanese.filter((term) => term.includes(run)));
+    const found = index.search(
+      { queries: [...uniq([...englishTerms(key), ...japanese, ...begun]), ...guesses(key)] },
+      { boost: { title: TITLE_WEIGHT }, boostTerm: weightOf, bm25: RANKING },
+    );
+    const fitting = found.filter(({ score }) => score >= found[0].score * SHARE_OF_BEST).map(({ id }) => tools[id]);
+    const lacksQuery = (field) => (tool) => !tool[field].some((phrase) => searchKey(phrase) === key);
+    return sortBy(fitting, [lacksQuery('titles'), lacksQuery('keywords')]);
+  };
 }

@@ -8,6 +8,7 @@ export default [
   {
     path: '/tools/questions/saved',
     title: 'questions.saved',
+    search: 'savedSets',
     load: () => require('./SavedSetsScreen').SavedSetsScreen,
   },
   {
