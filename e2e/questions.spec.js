@@ -1,4 +1,4 @@
-import { button, expect, pull, shown, test } from './support/index.js';
+import { button, expect, pull, push, record, shown, test } from './support/index.js';
 
 const choose = (page, group, name) =>
   page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true }).click();
@@ -51,4 +51,17 @@ test('a chart question draws its chart, with every value in its text alternative
   await choose(page, 'Number of questions', '1');
   await button(page, /^Generate/).click();
   await expect(page.getByRole('img', { name: /\. (\w{3}: \d+; ){5}\w{3}: \d+$/ })).toBeVisible();
+});
+
+test('chart labels that would collide give way to numbers and a legend', async ({ page, student }) => {
+  const labels = ['Photosynthesis', 'Respiration', 'Transpiration', 'Fermentation', 'Germination', 'Pollination'];
+  const chart = { kind: 'bar', title: 'Pages', points: labels.map((label, at) => ({ label, value: 10 + at })) };
+  const items = [
+    { stem: 'Which is longest?', options: labels.slice(4), answer: labels[5], explanation: '15 pages.', chart },
+  ];
+  const set = record('questionSet', { subject: 'Biology', style: 'school', difficulty: 1, items });
+  await push(student, [set]);
+  await page.goto(`/tools/questions/${set.id}`);
+  await expect(page.getByRole('img', { name: /^Pages/ })).toHaveText('101112131415123456');
+  await expect(page.getByRole('listitem').first()).toHaveText('1Photosynthesis10');
 });

@@ -27,14 +27,25 @@ export function examStyleOf(style) {
   return /entrance|入試|受験/.test(nameKey(style)) ? 'entrance' : 'school';
 }
 
-const keysOf = ({ term, meaning }) => uniq([term, ...meaning.split(/[,;、，；/\n]/)].map(nameKey).filter(Boolean));
+/** The pieces of a card's meaning: its senses, and any label such as "noun". */
+export const sensesOf = ({ meaning }) =>
+  uniq(
+    meaning
+      .split(/[,;、，；/\n]/)
+      .map(nameKey)
+      .filter(Boolean),
+  );
 
-/** Cards that share a term or a sense with another are left out, as either could then be the right option. */
+/**
+ * The cards that no other could pass for: the term is the card's alone, and so is some piece of the meaning. A copy of a
+ * card, also one with its sides reversed, counts once.
+ */
 function unambiguous(cards) {
-  const distinct = uniqBy(cards, ({ term, meaning }) => `${nameKey(term)}\n${nameKey(meaning)}`);
-  const keyed = distinct.map((card) => ({ card, keys: uniq([...keysOf(card), nameKey(card.meaning)]) }));
-  const uses = countBy(keyed.flatMap(({ keys }) => keys));
-  return keyed.filter(({ keys }) => keys.every((key) => uses[key] === 1)).map(({ card }) => card);
+  const distinct = uniqBy(cards, ({ term, meaning }) => [term, meaning].map(nameKey).sort().join('\n'));
+  const keyed = distinct.map((card) => ({ card, term: nameKey(card.term), senses: sensesOf(card) }));
+  const uses = countBy(keyed.flatMap(({ term, senses }) => uniq([term, ...senses])));
+  const isOwn = (key) => uses[key] === 1;
+  return keyed.filter(({ term, senses }) => isOwn(term) && senses.some(isOwn)).map(({ card }) => card);
 }
 
 function fromCards(decks, cards) {

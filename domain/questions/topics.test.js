@@ -33,17 +33,17 @@ test('a deck named like a topic is what is asked about, once it has enough cards
   assert.deepEqual([topicWith(FIVE), topicWith(FIVE.slice(1))], ['cards', 'reading']);
 });
 
-test('cards that could pass for one another are left out, and a plain copy counts once', () => {
+test('cards that could pass for one another are left out, and a plain or reversed copy counts once', () => {
   const alike = [
     ['big', 'large, important'],
     ['major', 'Important'],
     ['run', '走る'],
     ['Run', '経営する'],
   ];
-  const { cards } = topicOf('Verbs', cardsIn('verbs', [...FIVE, ...alike, FIVE[1]]));
+  const { cards } = topicOf('Verbs', cardsIn('verbs', [...FIVE, ...alike, FIVE[1], FIVE[2].toReversed()]));
   assert.deepEqual(
     cards.map(({ term }) => term),
-    FIVE.map(([term]) => term),
+    [...FIVE.map(([term]) => term), 'big'],
   );
 });
 
@@ -54,4 +54,12 @@ test('any words name an exam style', () => {
     'entrance',
     'school',
   ]);
+});
+
+test('meanings may share a label or a word, however it is set apart', () => {
+  for (const label of ['noun ', 'noun\n', 'noun, ', 'n.; ', '名詞、', 'an animal / ']) {
+    const pairs = Object.entries({ cat: '猫', dog: '犬', bird: '鳥', fish: '魚', cow: '牛' });
+    const labelled = pairs.map(([term, meaning]) => [term, label + meaning]);
+    assert.equal(topicOf('Verbs', cardsIn('verbs', labelled)).cards?.length, 5, label);
+  }
 });

@@ -1,5 +1,8 @@
-import { View } from 'react-native';
-import { Text } from '../Text';
+import { useWindowDimensions, View } from 'react-native';
+import { useTextScale } from '../layout';
+import { Text, TYPE } from '../Text';
+
+const LARGEST_SCALE = 1.3;
 
 export const textOf = ({ text, value }) => text ?? String(value);
 
@@ -14,4 +17,10 @@ export function Figure({ label, data, style, children, ...props }) {
 }
 
 /** Words inside a chart, where room is fixed. What they say is also in the text alternative. */
-export const ChartText = (props) => <Text tabular variant="footnote" tone="secondary" maxScale={1.3} {...props} />;
+export const ChartText = (props) => (
+  <Text tabular variant="footnote" tone="secondary" maxScale={LARGEST_SCALE} {...props} />
+);
+
+/** The size of a ChartText's letters. */
+export const useChartEm = () =>
+  TYPE.footnote.size * Math.min(LARGEST_SCALE, useTextScale() * useWindowDimensions().fontScale);

@@ -1,17 +1,21 @@
 import chunk from 'lodash/chunk.js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
+import { Stack } from '../Card';
 import { useColors } from '../theme';
-import { ChartText, Figure, textOf } from './Figure';
-import { percent, roundTop } from './geometry';
+import { ChartText, Figure, textOf, useChartEm } from './Figure';
+import { fitsIn, percent, roundTop } from './geometry';
+import { Legend } from './Legend';
 
 const MOST_LABELS = 8;
 const LABEL_BOX = 40;
 const TICK_BOX = 24;
+const LABEL_GAP = 2;
 
-/** Every label when they are few. Otherwise those of the two `ends`, or one for each quarter. */
-function Labels({ data, ends }) {
-  if (data.length > MOST_LABELS && ends) {
+/** Every label, or when they are `crowded` those of the two `ends`, or one for each quarter. */
+function Labels({ data, crowded, ends }) {
+  if (crowded && ends && data.length > 1) {
     return (
       <View style={[styles.labels, styles.ends]}>
         <ChartText>{data[0].label}</ChartText>
@@ -19,11 +23,11 @@ function Labels({ data, ends }) {
       </View>
     );
   }
-  const groups = chunk(data, data.length > MOST_LABELS ? Math.ceil(data.length / 4) : 1);
+  const groups = chunk(data, crowded ? Math.ceil(data.length / 4) : 1);
   return (
     <View style={styles.labels}>
       {groups.map((group, index) => (
-        <ChartText key={index} center={groups.length === data.length} style={{ flex: group.length }}>
+        <ChartText key={index} numberOfLines={2} center={groups.length === data.length} style={{ flex: group.length }}>
           {group[0].label}
         </ChartText>
       ))}
@@ -34,10 +38,17 @@ function Labels({ data, ends }) {
 /**
  * What bar and line charts share: the scale, the labels and the text alternative. `draw` gets the entries that have a
  * value, each with its `index` and its `x` and `y` as fractions of the plot. `showValues` writes each value at its mark
- * in place of a scale, and `tick` words the scale.
+ * in place of a scale, and `tick` words the scale. With `showValues` every entry can be read: where words would collide,
+ * the marks are numbered, and a legend gives their labels and values.
  */
 export function Plot({ label, data, min = 0, max, height = 160, showValues, tick = String, ends, draw }) {
   const { border } = useColors();
+  const em = useChartEm();
+  const [width, setWidth] = useState(280);
+  const room = (width / data.length - LABEL_GAP) / em;
+  const crowded = data.length > MOST_LABELS || !data.every((entry) => fitsIn(entry.label, room, 2));
+  const valuesFit = data.every((entry) => fitsIn(textOf(entry), room, 1));
+  const numbered = showValues && (crowded || !valuesFit) && data.map((entry, at) => ({ ...entry, number: at + 1 }));
   const present = data.map((entry, index) => ({ ...entry, index })).filter(({ value }) => value != null);
   const highest = Math.max(min + 1, ...present.map(({ value }) => value));
   const top = max ?? (showValues ? highest : roundTop(highest));
@@ -50,7 +61,7 @@ export function Plot({ label, data, min = 0, max, height = 160, showValues, tick
   const [margin, canvas] = [6, height + 12];
   const yAt = (fraction) => margin + fraction * height;
 
-  return (
+  const figure = (
     <Figure label={label} data={present.filter(({ quiet }) => !quiet)} style={styles.figure}>
       {!showValues && (
         <View style={[styles.scale, { height: height + TICK_BOX, marginTop: margin - TICK_BOX / 2 }]}>
@@ -61,7 +72,10 @@ export function Plot({ label, data, min = 0, max, height = 160, showValues, tick
           ))}
         </View>
       )}
-      <View style={[styles.plot, showValues && styles.headroom]}>
+      <View
+        style={[styles.plot, showValues && styles.headroom]}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
+      >
         <Svg width="100%" height={canvas}>
           {(showValues ? [1] : [0, 0.5, 1]).map((level) => (
             <Line key={level} x1="0" x2="100%" y1={yAt(level)} y2={yAt(level)} stroke={border} />
@@ -69,6 +83,7 @@ export function Plot({ label, data, min = 0, max, height = 160, showValues, tick
           {draw(marks, yAt)}
         </Svg>
         {showValues &&
+          valuesFit &&
           marks.map((mark) => (
             <View
               key={mark.index}
@@ -83,9 +98,20 @@ export function Plot({ label, data, min = 0, max, height = 160, showValues, tick
               </ChartText>
             </View>
           ))}
-        <Labels data={data} ends={ends} />
+        {numbered ? (
+          <Labels data={numbered.map(({ number }) => ({ label: String(number) }))} />
+        ) : (
+          <Labels data={data} crowded={crowded} ends={ends} />
+        )}
       </View>
     </Figure>
+  );
+  if (!showValues) return figure;
+  return (
+    <Stack>
+      {figure}
+      {numbered && <Legend rows={numbered} />}
+    </Stack>
   );
 }
 

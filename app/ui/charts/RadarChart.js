@@ -7,7 +7,7 @@ import { useTextScale } from '../layout';
 import { Text, TYPE } from '../Text';
 import { useColors } from '../theme';
 import { Figure } from './Figure';
-import { around, emsOf, percent } from './geometry';
+import { around, fitsIn, percent } from './geometry';
 import { Badge, BADGE, Legend } from './Legend';
 
 // Sizes are in units of the drawing, which is 100 high. Names need room at the sides, and numbers do not.
@@ -38,11 +38,7 @@ function boxAt(turn) {
   };
 }
 
-function fits(name, { width, lines }, emsPerUnit) {
-  const room = width * emsPerUnit;
-  const words = name.split(' ');
-  return emsOf(name) <= room || (words.length <= lines && words.every((word) => emsOf(word) <= room));
-}
+const fits = (name, { width, lines }, emsPerUnit) => fitsIn(name, width * emsPerUnit, lines);
 
 function Name({ box, children }) {
   const across = (units) => percent(units / WIDTHS.named);

@@ -23,6 +23,12 @@ export function slicePath(from, to, radius) {
 /** Roughly how many ems a text takes. Kana, kanji and emoji are about twice as wide as Latin letters. */
 export const emsOf = (text) => [...text].reduce((ems, letter) => ems + (letter > '\u2E7F' ? 1 : 0.58), 0);
 
+/** Whether a label fits a box of `ems` by `lines`, broken only at its spaces. */
+export function fitsIn(label, ems, lines) {
+  const words = label.split(' ');
+  return emsOf(label) <= ems || (words.length <= lines && words.every((word) => emsOf(word) <= ems));
+}
+
 /** Where a value stands, 0 to 1, within its half of an axis that is cut at `split`. A half with no width gives 0.5. */
 export function withinHalf(value, split, values) {
   const [from, to] = value >= split ? [split, Math.max(...values)] : [Math.min(...values), split];

@@ -104,3 +104,20 @@ test('cards: a hard set blanks the whole term out of its example, and takes any 
     see: 'Which term means “見る”?',
   });
 });
+
+test('a card that shares a sense with the answer is no wrong option while others will do', () => {
+  const meanings = {
+    big: 'large, important',
+    major: 'chief, important',
+    red: '赤',
+    blue: '青',
+    wet: 'damp',
+    dry: 'arid',
+  };
+  const cards = Object.entries(meanings).map(([term, meaning]) => ({ term, meaning: `adj.\n${meaning}` }));
+  const paper = { topic: 'cards', cards, style: 'school', difficulty: 3, count: 6, language: 'en' };
+  for (const seed of ['a', 'b', 'c']) {
+    const { options } = makeQuestions({ ...paper, seed }).find(({ answer }) => answer === 'big');
+    assert.deepEqual([options.length, options.includes('major')], [4, false]);
+  }
+});

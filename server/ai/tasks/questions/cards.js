@@ -1,8 +1,12 @@
+import countBy from 'lodash/countBy.js';
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import sortBy from 'lodash/sortBy.js';
+import { sensesOf } from '#domain/questions/topics.js';
 
 const BLANK = '______';
 const MOST_OPTIONS = 5;
+/** A piece of a meaning that more cards share than this is a label, such as "noun". */
+const MOST_SYNONYMS = 3;
 
 /** The first example that holds the term as a whole word, with the term blanked out. */
 function blanked({ term, examples }) {
@@ -10,9 +14,17 @@ function blanked({ term, examples }) {
   return examples?.find((example) => example.match(word))?.replace(word, BLANK);
 }
 
+/** The cards that make the best wrong options come first: none close in meaning, and those of the same deck. */
+function rivalsOf(card, cards) {
+  const uses = countBy(cards.flatMap(sensesOf));
+  const senses = sensesOf(card).filter((sense) => uses[sense] <= MOST_SYNONYMS);
+  const isClose = (other) => sensesOf(other).some((sense) => senses.includes(sense));
+  return sortBy(cards, [isClose, ({ deckId }) => deckId !== card.deckId]);
+}
+
 function ask(card, side, { cards, difficulty, say }) {
   const sentence = side === 'term' && difficulty >= 4 && blanked(card);
-  const others = sortBy(cards, ({ deckId }) => deckId !== card.deckId).slice(0, MOST_OPTIONS);
+  const others = rivalsOf(card, cards).slice(0, MOST_OPTIONS);
   const { term, meaning, reading, examples } = card;
   return {
     key: sentence ? 'cardBlank' : { meaning: 'cardMeaning', term: 'cardTerm' }[side],
