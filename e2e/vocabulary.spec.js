@@ -1,4 +1,5 @@
-import { button, expect, pull, shown, test } from './support/index.js';
+import { newCard } from '#domain/vocabulary/schedule.js';
+import { button, expect, pull, push, record, shown, SMALL_PHONE, test } from './support/index.js';
 
 async function makeDeck(page) {
   await page.goto('/vocabulary');
@@ -8,7 +9,7 @@ async function makeDeck(page) {
   await button(page, 'Save').click();
 }
 
-test('acceptance 12: a card answered Again is due tomorrow, with its ease down by 0.2', async ({ page, student }) => {
+test('a card answered Again is due tomorrow, with its ease down by 0.2', async ({ page, student }) => {
   await page.clock.setFixedTime('2026-03-11T23:30Z');
   await makeDeck(page);
   await button(page, 'Add card').click();
@@ -55,4 +56,41 @@ test('a pasted list names its bad line, survives a reload, and goes with its dec
   await button(page, 'Undo').click();
   await expect(button(page, /Kanji.*2 cards/)).toBeVisible();
   await expect.poll(() => pull(student, 'card')).toHaveLength(2);
+});
+
+async function reviewCards(page, student, ...cards) {
+  const deck = record('deck', { name: 'Words', language: 'English' });
+  await push(student, [deck, ...cards.map((fields, index) => record('card', newCard(deck.id, fields, index)))]);
+  await page.goto('/vocabulary/review');
+  await button(page, 'Show answer').click();
+}
+
+test('answers can be undone one by one, from the last card too', async ({ page, student }) => {
+  await reviewCards(page, student, { term: 'cat', meaning: '猫' }, { term: 'dog', meaning: '犬' });
+  const stored = async () =>
+    (await pull(student, 'card')).map(({ data }) => [data.ease, data.intervalDays, data.dueAt]).sort();
+  const before = await stored();
+  await button(page, 'Again, 1 day').click();
+  await button(page, 'Show answer').click();
+  await button(page, 'Easy, 4 days').click();
+  await expect.poll(stored).not.toEqual(before);
+  for (const meaning of ['犬', '猫']) {
+    await button(page, 'Undo the last answer').click();
+    await expect(shown(page, meaning)).toBeVisible();
+  }
+  await expect(shown(page, '2 to go')).toBeVisible();
+  await expect.poll(stored).toEqual(before);
+});
+
+test.describe('at 200% on a small phone', () => {
+  test.use({ viewport: SMALL_PHONE, settings: { textScale: 200 } });
+
+  test('Show answer brings the answer into view', async ({ page, student }) => {
+    await reviewCards(page, student, {
+      term: 'to make a promise to someone',
+      reading: 'やくそく',
+      meaning: '約束する',
+    });
+    await expect(shown(page, '約束する')).toBeInViewport({ ratio: 1 });
+  });
 });

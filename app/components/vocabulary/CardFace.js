@@ -20,7 +20,7 @@ function Lines({ title, lines }) {
 }
 
 /** A card's term and, once it is `turned`, everything else. The reading is on the back, as it is part of the answer. */
-export function CardFace({ card, turned }) {
+export function CardFace({ card, turned, onBackLayout }) {
   const t = useT();
   const { cramped } = useLayout();
   const { deckId, term, reading, meaning, examples, collocations } = card;
@@ -36,15 +36,11 @@ export function CardFace({ card, turned }) {
         <Text center variant={cramped || textLength(term) > LONGEST_LARGE_TERM ? 'title' : 'large'}>
           {term}
         </Text>
-        {turned && reading ? (
-          <Text center tone="secondary">
-            {reading}
-          </Text>
-        ) : null}
       </Card>
       {turned && (
-        <Card style={styles.back}>
+        <Card style={styles.back} onLayout={onBackLayout}>
           <Stack gap={4}>
+            {reading ? <Text tone="secondary">{reading}</Text> : null}
             <Text variant="headline">{answer}</Text>
             {remarks.length > 0 && <Text>{remarks.join('\n')}</Text>}
           </Stack>
