@@ -8,7 +8,7 @@ const chart = (page, name) => page.getByRole('img', { name });
 
 test.beforeEach(({ page }) => page.clock.setFixedTime('2026-03-11T18:00Z'));
 
-test('acceptance 1: a new account sees "No sessions yet" on every tab', async ({ page }) => {
+test('a new account sees "No sessions yet" on every tab', async ({ page }) => {
   await page.goto('/stats');
   for (const name of TABS) {
     await openTab(page, name);
@@ -18,7 +18,7 @@ test('acceptance 1: a new account sees "No sessions yet" on every tab', async ({
   await expect(page).toHaveURL('/stats/matrix');
 });
 
-test('acceptance 4: 60 min of Math and 30 of English show as 67% and 33%', async ({ page, student }) => {
+test('60 min of Math and 30 of English show as 67% and 33%', async ({ page, student }) => {
   await push(student, [
     math,
     english,
@@ -30,7 +30,7 @@ test('acceptance 4: 60 min of Math and 30 of English show as 67% and 33%', async
   await expect(page.getByRole('listitem')).toHaveText(['Math1 h · 67%', 'English30 min · 33%']);
 });
 
-test('S9: a late Sunday session is on Sunday, in hour 23, in the week that ends', async ({ page, student }) => {
+test('a late Sunday session is on Sunday, in hour 23, in the week that ends', async ({ page, student }) => {
   await push(student, [math, session(math, '2026-03-08T23:40Z', 40, { content: 'Vectors' })]);
   await page.goto('/stats/calendar');
   await button(page, 'Sunday, March 8, 2026, 40 min').click();
@@ -64,4 +64,19 @@ test('a custom range carries over to the radar and the matrix', async ({ page, s
   await expect(chart(page, 'Time and depth')).toHaveAccessibleName(
     'Time and depth. Short and deep: Art; Long and deep: Math; Long and light: English',
   );
+});
+
+test('a week that spans two months shows all its days', async ({ page, student }) => {
+  await push(student, [
+    math,
+    session(math, '2026-02-24T09:00Z', 25, { content: 'Vectors' }),
+    session(math, '2026-03-01T09:00Z', 40),
+  ]);
+  await page.goto('/stats/calendar');
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await button(page, 'Previous week').click();
+  await button(page, 'Previous week').click();
+  await button(page, 'Tuesday, February 24, 2026, 25 min').click();
+  await expect(shown(page, /Vectors/)).toBeVisible();
+  await expect(button(page, 'Sunday, March 1, 2026, 40 min')).toBeEnabled();
 });
