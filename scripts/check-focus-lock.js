@@ -50,7 +50,7 @@ function checkPrebuild() {
   const files = run('git', ['ls-files', '-z', '--cached', '--others', '--exclude-standard']).split('\0');
   for (const file of files.filter(Boolean)) cpSync(join(root, file), join(copy, file));
   symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
-  run('npx', ['expo', 'prebuild', '--platform', 'android', '--no-install'], copy);
+  run('npx', ['expo', 'prebuild', '--no-install'], copy);
 
   const manifest = read('android/app/src/main/AndroidManifest.xml', copy);
   const asked = matches(manifest, /<uses-permission(?![^>]*tools:node="remove")[^>]*permission\.(\w+)"/g);
@@ -60,13 +60,16 @@ function checkPrebuild() {
   );
   const linked = run('npx', ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'], copy);
   assert.match(linked, /app\.readingtimer\.focuslock\.FocusLockModule/);
+  assert.match(manifest, /default_notification_icon/);
+  assert.match(read('ios/ReadingTimer/Info.plist', copy), /UIApplicationSceneManifest/);
+  assert.doesNotMatch(read('ios/ReadingTimer/ReadingTimer.entitlements', copy), /aps-environment/);
 }
 
 const checks = {
   'Kotlin style': () => run('ktlint', [`${MODULE}/**/*.kt`]),
   'The decision to go home': testDecision,
   'What the service may read and do': checkPromises,
-  "Prebuild links the module and asks for no permission that it doesn't need": checkPrebuild,
+  "Prebuild links the module, adopts iOS's scenes, and asks for nothing that the app doesn't need": checkPrebuild,
 };
 
 try {

@@ -22,7 +22,15 @@ if (!address) {
 const app = await openServer(readConfig({ ...process.env, HOST: address }));
 await listen(app);
 
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const require = createRequire(import.meta.url);
+const [sdk] = require('expo/package.json').version.split('.');
+console.log(`
+The phone needs Expo Go for SDK ${sdk}, and the one in its store may be for another.
+  Android: open https://expo.dev/go on the phone and choose SDK ${sdk}.
+  iPhone or iPad: open https://sign.expo.dev, choose SDK ${sdk}, and follow its steps with your Apple ID.
+`);
+
+const expoCli = require.resolve('expo/bin/cli');
 const expo = spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {
   stdio: 'inherit',
   env: { ...process.env, EXPO_PUBLIC_SERVER_URL: app.listeningOrigin, REACT_NATIVE_PACKAGER_HOSTNAME: address },

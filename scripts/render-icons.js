@@ -24,6 +24,11 @@ const ICONS = {
     svg: svgOf(ground + placed('translate(32 32) scale(0.68)', emblem), POSE_BOX),
   },
   'assets/splash.png': { side: 1024, svg: svgOf(reading, POSE_BOX) },
+  // Android draws only the outline of a notification's icon.
+  'assets/notification-icon.png': {
+    side: 96,
+    svg: svgOf(line('M100 20A80 80 0 1 1 20 100M100 58V104L130 122', '#FFFFFF', 18), POSE_BOX),
+  },
   'assets/favicon.png': { side: 96, svg: svgOf(face, [28, 4, 144, 144]) },
   'public/icons/192.png': { side: 192, svg: svgOf(ground + emblem, POSE_BOX) },
   'public/icons/512.png': { side: 512, svg: svgOf(ground + emblem, POSE_BOX) },

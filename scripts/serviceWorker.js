@@ -23,6 +23,7 @@ export const writeServiceWorker = (folder) =>
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\.\w+$/,
     swDest: join(folder, 'sw.js'),
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    importScripts: ['alerts.js'],
     directoryIndex: null,
     runtimeCaching: [{ urlPattern: isAppLink, handler: openPage }],
     inlineWorkboxRuntime: true,

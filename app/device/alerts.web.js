@@ -7,6 +7,11 @@ export const alertsMayBeLate = false;
 // Safari on iOS has no Notification outside an installed app.
 export const askForAlerts = async () => (await window.Notification?.requestPermission()) === 'granted';
 
+// A page can open none of the browser's settings, and its tab's title shows the running timer.
+export const openAlertSettings = null;
+export const RUNNING = 'running';
+export const setRunningNotice = async () => {};
+
 export const prepareAlerts = async () => {};
 
 function nextTimeOf(clock) {
@@ -19,7 +24,7 @@ async function show(id, alert) {
   if (window.Notification?.permission !== 'granted') return;
   // The tag makes one alert of the several that several tabs would show.
   const worker = await navigator.serviceWorker.ready;
-  await worker.showNotification(alert.title, { body: alert.body, tag: id, renotify: true, icon: '/favicon.ico' });
+  await worker.showNotification(alert.title, { body: alert.body, tag: id, renotify: true, icon: '/icons/192.png' });
 }
 
 /** A browser can only alert while a tab of the app is open. */

@@ -24,8 +24,14 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6, LOW: 4 },
+  AndroidImportance: { HIGH: 6, DEFAULT: 5, LOW: 4 },
   SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily' },
+  DEFAULT_ACTION_IDENTIFIER: 'default',
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(async () => {}),
+  deleteNotificationChannelAsync: jest.fn(async () => {}),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => {}),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -33,6 +39,10 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(async () => {}),
   cancelScheduledNotificationAsync: jest.fn(async () => {}),
   dismissNotificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-quick-actions', () => ({
+  setItems: jest.fn(async () => {}),
+  addListener: jest.fn(() => ({ remove() {} })),
 }));
 // Only Metro has `require.context`.
 jest.mock('../ui/strings', () => ({ stringsOf: (language) => require(`../../assets/locales/${language}.json`) }));

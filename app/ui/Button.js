@@ -26,7 +26,7 @@ export function Button({ label, name, icon, kind = 'filled', destructive, large,
     >
       {busy && <ActivityIndicator aria-hidden size={16} color={colors[tone]} />}
       {icon && !busy && !cramped && <Icon name={icon} size={large ? 22 : 18} tone={tone} />}
-      <Text center tone={tone} variant={kind === 'plain' ? 'body' : 'headline'}>
+      <Text control center tone={tone} variant={kind === 'plain' ? 'body' : 'headline'}>
         {label}
       </Text>
     </Tap>

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from './layout';
+import { withLiveRegion } from './live';
 import { GUTTER, RADIUS, useColors } from './theme';
 
 const OnCard = createContext(false);
@@ -15,13 +16,17 @@ export function Card({ tinted, style, children, ...props }) {
   const colors = useColors();
   return (
     <View style={[styles.card, { backgroundColor: tinted ? colors.tint : colors.card }, style]} {...props}>
-      <OnCard value>{children}</OnCard>
+      <OnCard value>{withLiveRegion(props, children)}</OnCard>
     </View>
   );
 }
 
 /** Children one under another. */
-export const Stack = ({ gap = 12, style, ...props }) => <View style={[{ gap }, style]} {...props} />;
+export const Stack = ({ gap = 12, style, children, ...props }) => (
+  <View style={[{ gap }, style]} {...props}>
+    {withLiveRegion(props, children)}
+  </View>
+);
 
 /** Children on one line. `wrap` lets them flow on to more, and `spread` pushes them apart. */
 export const Inline = ({ gap = 8, wrap, spread, style, ...props }) => (

@@ -1,6 +1,8 @@
 import { Modal, StyleSheet, View } from 'react-native';
 import { useColors } from './theme';
 
+export const BehindOverlays = ({ children }) => children;
+
 // react-native-web's modal traps the focus and closes on Escape, which Paper's does not.
 export function Overlay({ label, onClose, children }) {
   const { scrim } = useColors();

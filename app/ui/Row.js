@@ -19,7 +19,7 @@ export function Row({ title, detail, value, icon, left, right, aside, to, onPres
   const press = to ? () => go(to) : onPress;
   const Box = press ? Tap : View;
   const shownValue = value != null && (
-    <Text tabular tone="secondary" style={!cramped && styles.value}>
+    <Text control tabular tone="secondary" style={!cramped && styles.value}>
       {value}
     </Text>
   );
@@ -32,7 +32,7 @@ export function Row({ title, detail, value, icon, left, right, aside, to, onPres
     >
       {icon ? !cramped && <Icon name={icon} tone={tone} /> : left}
       <View style={styles.words}>
-        <Text tone={tone} numberOfLines={titleLines}>
+        <Text control tone={tone} numberOfLines={titleLines}>
           {title}
         </Text>
         {detail ? (

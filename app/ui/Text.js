@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTextScale } from './layout';
+import { useReadOut } from './live';
 import { useColors } from './theme';
 
 export const TYPE = {
@@ -14,6 +15,10 @@ export const TYPE = {
   caption: { size: 11, weight: '500', leading: 1.3 },
 };
 
+/** Only what is there to be read shrinks all the way to 50%. Captions, headings and a `control`'s label stop here. */
+const SMALLEST = 12;
+const READING = [TYPE.display, TYPE.large, TYPE.title, TYPE.body];
+
 const InText = createContext(false);
 
 /**
@@ -21,11 +26,14 @@ const InText = createContext(false);
  * Inside another Text it keeps the outer size and colour unless it names its own. `maxScale` is only for text in a
  * box that cannot grow, such as a calendar cell.
  */
-export function Text({ variant, tone, bold, center, tabular, heading, maxScale, style, children, ...props }) {
+export function Text({ variant, tone, bold, center, tabular, heading, maxScale, control, style, children, ...props }) {
   const colors = useColors();
   const scale = Math.min(useTextScale(), maxScale ?? Infinity);
   const nested = useContext(InText);
   const type = TYPE[variant] ?? (nested ? null : TYPE.body);
+  const fontSize =
+    type && Math.max(type.size * scale, control || !READING.includes(type) ? Math.min(type.size, SMALLEST) : 0);
+  const readOutProps = useReadOut(props, children);
   const color = colors[tone] ?? (nested ? null : colors.text);
 
   return (
@@ -34,7 +42,7 @@ export function Text({ variant, tone, bold, center, tabular, heading, maxScale, 
       aria-level={heading ? 2 : undefined}
       maxFontSizeMultiplier={maxScale ? maxScale / scale : undefined}
       style={[
-        type && { fontSize: type.size * scale, lineHeight: type.size * scale * type.leading, fontWeight: type.weight },
+        type && { fontSize, lineHeight: fontSize * type.leading, fontWeight: type.weight },
         color && { color },
         bold && styles.bold,
         center && styles.center,
@@ -42,7 +50,7 @@ export function Text({ variant, tone, bold, center, tabular, heading, maxScale, 
         styles.fit,
         style,
       ]}
-      {...props}
+      {...readOutProps}
     >
       {nested || typeof children === 'string' ? children : <InText value>{children}</InText>}
     </NativeText>

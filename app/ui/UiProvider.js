@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { useSetting } from '../stores/settings';
 import { TextScale } from './layout';
 import { MessageHost } from './messages';
+import { BehindOverlays } from './Overlay';
 import { SpotCover } from './secondTap';
 import { Palette, PALETTES, paperTheme } from './theme';
 
@@ -14,7 +15,7 @@ export function UiProvider({ children }) {
     <Palette value={colors}>
       <TextScale value={useSetting('textScale') / 100}>
         <PaperProvider theme={theme}>
-          {children}
+          <BehindOverlays>{children}</BehindOverlays>
           <MessageHost />
         </PaperProvider>
         <SpotCover />

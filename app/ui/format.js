@@ -22,7 +22,11 @@ const formats = memoize((language) => {
   const t = translator(language);
   const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
   const hourCycle = getCalendars()[0]?.uses24hourClock ? 'h23' : undefined;
-  const formatter = memoize((style) => new Intl.DateTimeFormat(locale, { ...STYLES[style], hourCycle }));
+  // A formatter keeps the time zone that it was made in.
+  const formatter = memoize(
+    (style) => new Intl.DateTimeFormat(locale, { ...STYLES[style], hourCycle }),
+    (style) => `${style} ${new Date().getTimezoneOffset()}`,
+  );
   const ofDay = (style) => (day) => formatter(style).format(timeAt(day, '12:00'));
 
   return {

@@ -71,6 +71,12 @@ export function go(link, { replace } = {}) {
   }
 }
 
+/** `action`, put off until the screens are there to go to: the app may be starting because of it. */
+export const whenNavigable = (action) => (value) => {
+  if (navigationRef.isReady()) return void setTimeout(action, 0, value);
+  const stop = navigationRef.addListener('ready', () => (stop(), setTimeout(action, 0, value)));
+};
+
 export const goBack = () => navigationRef.goBack();
 
 const onNavigate = (listener) => navigationRef.addListener('state', listener);

@@ -10,6 +10,7 @@ import { haptics } from '../../device/haptics';
 import { newId } from '../../device/newId';
 import { currentAccountKey } from '../../stores/account';
 import { records } from '../../stores/records';
+import { announce, translate } from '../../ui';
 import { dropCancel, queueCancel } from './cancels';
 import { useQuotaUpdate } from './useQuota';
 
@@ -91,7 +92,10 @@ export function useAiTask(path, { syncFirst, shared } = {}) {
         call.setUnanswered(null);
         reset();
       }
-      if (!answer?.result.crisis) haptics.success();
+      if (!answer?.result.crisis) {
+        haptics.success();
+        announce(translate('ai.resultReady'));
+      }
       return answer;
     } catch (failure) {
       if (request.controller.signal.aborted) return undefined;

@@ -60,6 +60,8 @@ test('a time limit schedules its alert', async () => {
   await renderApp('/timer');
   await tap('switch', /Time limit/);
   await press('Start');
-  const [{ identifier, trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  const [{ identifier, trigger }] = Notifications.scheduleNotificationAsync.mock.calls.find(
+    ([{ trigger }]) => trigger?.date,
+  );
   expect([identifier, trigger.date - storedTimer.get().sessionStart]).toEqual(['timeUp', 60 * MINUTE]);
 });

@@ -3,6 +3,7 @@ import { nextRound, pause, resume } from '#domain/timer/timer.js';
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { openAlertSettings } from '../../device/alerts';
 import { onSpaceBar } from '../../device/page';
 import { useDraft } from '../../stores/drafts';
 import { useTimer } from '../../stores/timer';
@@ -18,6 +19,7 @@ import {
   Palette,
   PALETTES,
   Screen,
+  trySaving,
   useColors,
   useLayout,
   useT,
@@ -110,7 +112,17 @@ export function RunningTimer({ timer }) {
   );
   const notes = (
     <>
-      {alertNotice && <Notice icon="notifications-off-outline" message={t(`timer.alertNotices.${alertNotice}`)} />}
+      {alertNotice && (
+        <Notice icon="notifications-off-outline" message={t(`timer.alertNotices.${alertNotice}`)}>
+          {openAlertSettings && (
+            <Button
+              kind="outlined"
+              label={t('timer.openSettings')}
+              onPress={() => trySaving(() => openAlertSettings(alertNotice))}
+            />
+          )}
+        </Notice>
+      )}
       {subjectId ? <SubjectMemory subjectId={subjectId} bookId={book?.id} /> : null}
       <Jottings />
     </>

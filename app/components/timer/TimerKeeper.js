@@ -12,6 +12,7 @@ import { runClock, storedTimer, useTimer } from '../../stores/timer';
 import { useT } from '../../ui';
 import { faceOf } from './Digits';
 import { phaseOf } from './phase';
+import { useLockScreen } from './useLockScreen';
 
 /** Keeps one alert scheduled, `at` a time or `daily`, for as long as it is wanted. */
 function useAlert(id, { at, daily }) {
@@ -69,6 +70,7 @@ export function TimerKeeper() {
     lastPhase.current = phase;
   }, [phase]);
   useAlerts(stored);
+  useLockScreen(stored);
 
   return <TabTitle />;
 }

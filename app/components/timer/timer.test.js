@@ -41,10 +41,9 @@ async function relaunch(minutes) {
 }
 
 const scheduled = () =>
-  Notifications.scheduleNotificationAsync.mock.calls.map(([{ identifier, trigger }]) => [
-    identifier,
-    (trigger.date - START) / MINUTE,
-  ]);
+  Notifications.scheduleNotificationAsync.mock.calls
+    .filter(([{ identifier }]) => identifier !== 'running')
+    .map(([{ identifier, trigger }]) => [identifier, (trigger.date - START) / MINUTE]);
 
 let disk;
 beforeEach(async () => {
@@ -92,7 +91,9 @@ test('the reminders are scheduled only once they are turned on', async () => {
   expect(scheduled()).toEqual([]);
   await act(() => settings.merge({ longTimerAlert: true, dailyReminder: '19:30' }));
   expect(scheduled()[0]).toEqual(['longRun', 180]);
-  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].trigger).toMatchObject({
+  expect(
+    Notifications.scheduleNotificationAsync.mock.calls.find(([{ identifier }]) => identifier === 'daily')[0].trigger,
+  ).toMatchObject({
     type: 'daily',
     hour: 19,
     minute: 30,
