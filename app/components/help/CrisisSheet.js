@@ -1,3 +1,4 @@
+import { LANGUAGES } from '#domain/languages.js';
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useLanguage } from '../../stores/language';
@@ -6,7 +7,7 @@ import { Companion } from '../companion';
 import { sayOk } from './concern';
 import { HelpLines } from './HelpLines';
 
-const OTHER = { en: 'ja', ja: 'en' };
+const after = (language) => LANGUAGES[(LANGUAGES.indexOf(language) + 1) % LANGUAGES.length];
 
 /** Undefined where the script does not tell, as with kanji alone. */
 function languageOf(text) {
@@ -47,9 +48,9 @@ export function CrisisSheet({ text, onClose, onOk = onClose }) {
         {!cramped && <Companion pose="listening" size={56} />}
         <Button
           kind="plain"
-          lang={OTHER[language]}
-          label={translator(OTHER[language])('help.crisis.readIn')}
-          onPress={() => setLanguage(OTHER[language])}
+          lang={after(language)}
+          label={translator(after(language))('help.crisis.readIn')}
+          onPress={() => setLanguage(after(language))}
         />
       </Stack>
       <Stack lang={language} gap={14}>
