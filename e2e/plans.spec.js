@@ -6,7 +6,7 @@ const plan = (title, endDate) =>
 
 test.beforeEach(({ page }) => page.clock.setFixedTime('2026-03-11T18:00Z'));
 
-test('acceptance 5: a plan for 120 min a week with 30 min logged shows 25%', async ({ page, student }) => {
+test('a plan for 120 min a week with 30 min logged shows 25%', async ({ page, student }) => {
   await push(student, [english, session(english, '2026-03-09T09:00Z', 30), session(english, '2026-03-08T09:00Z', 50)]);
   await page.goto('/plans');
   await button(page, 'New plan').click();

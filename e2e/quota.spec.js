@@ -16,10 +16,7 @@ async function openReports(page) {
   await expect(shown(page, '30 min in 1 session')).toBeVisible();
 }
 
-test('acceptance 6: at 0 credits Generate offers an ad, and a completed ad gives 1 credit', async ({
-  page,
-  student,
-}) => {
+test('at 0 credits Generate offers an ad, and a completed ad gives 1 credit', async ({ page, student }) => {
   await openReports(page);
   await generate(page).click();
   await expect(shown(page, 'There are not enough credits for this.')).toBeVisible();
@@ -33,7 +30,7 @@ test('acceptance 6: at 0 credits Generate offers an ad, and a completed ad gives
   expect(await creditsOf(student)).toBe(0);
 });
 
-test('acceptance 8: a timeout shows "Try again" and leaves the credits alone', async ({ page, student }) => {
+test('a timeout shows "Try again" and leaves the credits alone', async ({ page, student }) => {
   test.slow();
   await subscribe(student);
   const ids = [];

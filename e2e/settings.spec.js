@@ -28,10 +28,7 @@ const clippedTexts = (page) =>
       .map((text) => text.textContent),
   );
 
-test('acceptance 9: at 200% the reading and card text double, and nothing clips on a tablet', async ({
-  page,
-  student,
-}) => {
+test('at 200% the reading and card text double, and nothing clips on a tablet', async ({ page, student }) => {
   const [term, entry] = [
     'pneumonoultramicroscopicsilicovolcanoconiosis',
     'I read two chapters on the train and lost track of the stops.',

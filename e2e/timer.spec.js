@@ -22,7 +22,7 @@ async function save(page, student) {
   return (await pull(student, 'session')).map(({ data }) => data);
 }
 
-test('acceptance 2: ten minutes, saved as Math at depth 3, show in the list and on the calendar', async ({ page }) => {
+test('ten minutes, saved as Math at depth 3, show in the list and on the calendar', async ({ page }) => {
   const wait = await openAt(page, '2026-03-04T10:00:00Z', '/');
   await button(page, 'Start').click();
   await wait(10);
@@ -44,7 +44,7 @@ test('acceptance 2: ten minutes, saved as Math at depth 3, show in the list and 
   await expect(button(page, /Math.*Steady.*10 min/)).toBeVisible();
 });
 
-test('acceptance 3: Stop after 30 s asks "Too short — discard?"', async ({ page }) => {
+test('Stop after 30 s asks "Too short — discard?"', async ({ page }) => {
   const wait = await startIn(page, 'Direct');
   await wait(0.5);
   await button(page, 'Stop').click();

@@ -24,7 +24,7 @@ function NameSheet({ onDrawn, onClose }) {
 
 beforeEach(() => setUpDevice());
 
-test('U1: a field in a sheet is never handed the text from before the last key', async () => {
+test('a field in a sheet is never handed the text from before the last key', async () => {
   const drawn = [];
   render(<NameSheet onDrawn={(value) => drawn.push(value)} />, { wrapper: UiProvider });
   for (const text of ['す', 'すう', '数'])

@@ -11,7 +11,7 @@ const text = fc.string({ unit: fc.constantFrom('a', 'is', ' ', ' ', '.', '\n', '
 const sentencesOf = (essay, edits) =>
   correctedSentences(essay, correctionsIn(essay, edits)).map(({ start, end }) => essay.slice(start, end));
 
-test('E1: only "has" is marked after two emoji', () => {
+test('only "has" is marked after two emoji', () => {
   const essay = 'Hello. 😀😀 I has a pen.';
   const pieces = markedPieces(essay, { corrections: correctionsIn(essay, [['has', 'have']]) });
   assert.deepEqual(

@@ -50,7 +50,7 @@ beforeEach(async () => {
   await setUpDevice();
 });
 
-test('acceptance 10: after a yes, picking a browser and giving permission, the lock is on and blocks it', async () => {
+test('after a yes, picking a browser and giving permission, the lock is on and blocks it', async () => {
   await renderApp('/settings/focus-lock');
   await screen.findByText('Off');
   await press('Turn on focus lock');
@@ -80,7 +80,7 @@ test('declining the disclosure turns nothing on', async () => {
   expect(screen.queryByText('Open accessibility settings')).toBeNull();
 });
 
-test('F1: on Android 13 a missing permission comes with the steps to allow restricted settings', async () => {
+test('on Android 13 a missing permission comes with the steps to allow restricted settings', async () => {
   phone.enabled = true;
   await renderApp('/settings/focus-lock');
   await screen.findByText('Needs permission');

@@ -38,7 +38,7 @@ test('editing a card keeps its schedule, and too many lines are an error beside 
   await waitFor(() => expect(records.get(seen.id).data).toMatchObject({ ...seen.data, examples: ['A gentle voice.'] }));
 });
 
-test('D5: with storage full, pasting says so and keeps the text', async () => {
+test('with storage full, pasting says so and keeps the text', async () => {
   const disk = await setUpDevice({ records: [deck] });
   await renderApp(`/vocabulary/${deck.id}/paste`);
   fireEvent.changeText(screen.getByLabelText('Terms and meanings'), 'cat, 猫');

@@ -15,7 +15,7 @@ const grade = (user, fields, headers) => user.post('/ai/essay', { requestId: ran
 test('the built-in engine', async (t) => {
   const { server, user } = await setUp(t, RICH);
 
-  await t.test('E1: only "has" is marked after two emoji', async () => {
+  await t.test('only "has" is marked after two emoji', async () => {
     const essay = `${CLEAN.short.essay} 😀😀 I has a pen.`;
     const { corrections, revision, engine } = (await grade(user, { ...CLEAN.short, essay })).body.result;
     assert.deepEqual(
@@ -25,7 +25,7 @@ test('the built-in engine', async (t) => {
     assert.deepEqual([revision, engine], [essay.replace('I has', 'I have'), 'built-in']);
   });
 
-  await t.test('E2: the same essay twice is the same grade, charged and stored once', async () => {
+  await t.test('the same essay twice is the same grade, charged and stored once', async () => {
     const student = await server.signUp();
     const [first, second] = [await grade(student, FAULTY.story), await grade(student, FAULTY.story)];
     assert.deepEqual(second.body, first.body);
