@@ -15,9 +15,9 @@ export function Material({ texts, chart }) {
         <Card tinted>
           <Text variant="headline">{chart.title}</Text>
           {chart.kind === 'line' ? (
-            <LineChart showValues label={chart.title} points={chart.points} />
+            <LineChart showValues everyLabel label={chart.title} points={chart.points} />
           ) : (
-            <BarChart showValues label={chart.title} bars={chart.points} />
+            <BarChart showValues everyLabel label={chart.title} bars={chart.points} />
           )}
         </Card>
       )}

@@ -38,17 +38,17 @@ function Labels({ data, crowded, ends }) {
 /**
  * What bar and line charts share: the scale, the labels and the text alternative. `draw` gets the entries that have a
  * value, each with its `index` and its `x` and `y` as fractions of the plot. `showValues` writes each value at its mark
- * in place of a scale, and `tick` words the scale. With `showValues` every entry can be read: where words would collide,
+ * in place of a scale, and `tick` words the scale. With `everyLabel` too, no entry goes : where: where words would collide,
  * the marks are numbered, and a legend gives their labels and values.
  */
-export function Plot({ label, data, min = 0, max, height = 160, showValues, tick = String, ends, draw }) {
+export function Plot({ label, data, min = 0, max, height = 160, showValues, everyLabel, tick = String, ends, draw }) {
   const { border } = useColors();
   const em = useChartEm();
   const [width, setWidth] = useState(280);
   const room = (width / data.length - LABEL_GAP) / em;
   const crowded = data.length > MOST_LABELS || !data.every((entry) => fitsIn(entry.label, room, 2));
   const valuesFit = data.every((entry) => fitsIn(textOf(entry), room, 1));
-  const numbered = showValues && (crowded || !valuesFit) && data.map((entry, at) => ({ ...entry, number: at + 1 }));
+  const numbered = everyLabel && (crowded || !valuesFit) && data.map((entry, at) => ({ ...entry, number: at + 1 }));
   const present = data.map((entry, index) => ({ ...entry, index })).filter(({ value }) => value != null);
   const highest = Math.max(min + 1, ...present.map(({ value }) => value));
   const top = max ?? (showValues ? highest : roundTop(highest));
@@ -83,7 +83,7 @@ export function Plot({ label, data, min = 0, max, height = 160, showValues, tick
           {draw(marks, yAt)}
         </Svg>
         {showValues &&
-          valuesFit &&
+          (valuesFit || !numbered) &&
           marks.map((mark) => (
             <View
               key={mark.index}
@@ -106,7 +106,7 @@ export function Plot({ label, data, min = 0, max, height = 160, showValues, tick
       </View>
     </Figure>
   );
-  if (!showValues) return figure;
+  if (!everyLabel) return figure;
   return (
     <Stack>
       {figure}
