@@ -38,7 +38,7 @@ function Labels({ data, crowded, ends }) {
 /**
  * What bar and line charts share: the scale, the labels and the text alternative. `draw` gets the entries that have a
  * value, each with its `index` and its `x` and `y` as fractions of the plot. `showValues` writes each value at its mark
- * in place of a scale, and `tick` words the scale. With `everyLabel` too, no entry goes : where: where words would collide,
+ * in place of a scale, and `tick` words the scale. With `everyLabel` too, no entry goes unnamed: where words would collide,
  * the marks are numbered, and a legend gives their labels and values.
  */
 export function Plot({ label, data, min = 0, max, height = 160, showValues, everyLabel, tick = String, ends, draw }) {

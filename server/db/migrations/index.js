@@ -4,6 +4,7 @@ import * as ai from './003-ai.js';
 import * as syncHistory from './004-sync-history.js';
 import * as accountStates from './005-account-states.js';
 import * as followUps from './006-follow-ups.js';
+import * as reportIndex from './006-report-index.js';
 
 /** Each runs once, in name order, on SQLite and PostgreSQL alike. Times are `bigint` milliseconds. */
 export const migrations = {
@@ -13,4 +14,5 @@ export const migrations = {
   '004-sync-history': syncHistory,
   '005-account-states': accountStates,
   '006-follow-ups': followUps,
+  '006-report-index': reportIndex,
 };
