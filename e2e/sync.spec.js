@@ -171,6 +171,21 @@ test('a corrupt bucket is set aside and its records are pulled again', async ({ 
   expect((await storedTexts(page, student))[key]).toBe('[{"rec');
 });
 
+test('a link to an old record opens once a large store has loaded behind its preview', async ({
+  page,
+  context,
+  student,
+}) => {
+  const oldest = earlier(9000, 'The oldest');
+  await push(student, [math, oldest, ...times(2500, (index) => earlier(index + 2, `Chapter ${index}.`))]);
+  await openHome(page);
+  const reader = await context.newPage();
+  await expect.poll(async () => (await storedTexts(reader, student)).preview).toContain('Chapter 0.');
+  await page.route('**/sync*', (route) => route.abort());
+  await page.goto(`/sessions/${oldest.id}`);
+  await expect(field(page, 'Content')).toHaveValue('The oldest');
+});
+
 test('a browser’s store of the first release opens and syncs', async ({ page, student }) => {
   await storedTexts(page, student, fixture.texts);
   await page.goto('/');
