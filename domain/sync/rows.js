@@ -63,8 +63,8 @@ export function undeletedRow(removed, tombstone, updatedAt) {
 /** A fresh row with the stamps that it keeps from now on, so that sending it twice is the same as sending it once. */
 export function stampedRow({ record, history, unsent: { own, base, after, times } }, clock) {
   const final = (updatedAt) => finalStamp({ updatedAt, after }, clock);
-  const edited = mapValues(times, final);
-  const updatedAt = latest(final(record.updatedAt), ...Object.values(edited));
+  const edited = times && mapValues(times, final);
+  const updatedAt = latest(final(record.updatedAt), ...Object.values(edited ?? {}));
   return {
     record: updatedAt === record.updatedAt ? record : { ...record, updatedAt },
     history: times ? cappedHistory({ ...history, edited: { ...history.edited, ...edited } }, updatedAt) : history,
@@ -81,8 +81,9 @@ export const isWaiting = (row) => Boolean(row.unsent) && !row.record.rejected;
 
 export function changeOf({ record, history, unsent }, device) {
   const { type, id, updatedAt, deleted, data } = record;
-  const origin = unsent.own && device ? { device, base: unsent.base } : { history: historyOf({ history, updatedAt }) };
-  return { type, id, updatedAt, deleted, data, ...origin };
+  return unsent.own && device
+    ? { type, id, updatedAt, deleted, data, device, base: unsent.base }
+    : { type, id, updatedAt, deleted, data, history: historyOf({ history, updatedAt }) };
 }
 
 /** Whether the row's record is still this one, with no edit since. */

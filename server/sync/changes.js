@@ -39,7 +39,7 @@ export function readChanges(changes, now) {
     const updatedAt = clampStamp(change.updatedAt, now);
     read.clamped ||= updatedAt !== change.updatedAt;
     const history = change.history ? cappedHistory(change.history, updatedAt) : undefined;
-    read.versions.push({ ...toVersion({ ...change, updatedAt, history }), base: change.base });
+    read.versions.push(toVersion({ ...change, updatedAt, history }));
   }
   return read;
 }

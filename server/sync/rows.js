@@ -5,13 +5,14 @@ import { hash } from 'node:crypto';
 export const recordsOf = (db, userId) => db.selectFrom('records').where('user_id', '=', userId);
 
 /** A tombstone keeps no data of what it replaces. */
-export function toVersion({ type, id, updatedAt, deleted, data, device, history }) {
-  const content = deleted ? { deleted: true, data: {} } : { deleted: false, data };
-  const json = JSON.stringify(content.data);
+export function toVersion({ type, id, updatedAt, deleted: isDeleted, data: given, device, base, history }) {
+  const deleted = Boolean(isDeleted);
+  const data = deleted ? {} : given;
+  const json = JSON.stringify(data);
   const historyJson = history ? JSON.stringify(history) : null;
   const digest = hash('sha256', json, 'base64url').slice(0, 22);
   const bytes = Buffer.byteLength(json) + (historyJson?.length ?? 0);
-  return { type, id, updatedAt, device, history, ...content, json, historyJson, digest, bytes };
+  return { type, id, updatedAt, deleted, data, device, base, history, json, historyJson, digest, bytes };
 }
 
 export const RECORD_COLUMNS = ['type', 'id', 'updated_at', 'deleted', 'data'];
