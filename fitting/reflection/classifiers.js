@@ -10,10 +10,10 @@ const FOLDS = 5;
 
 /** The size of a step in each regression, and how many passes it makes over the rows. */
 const SETTINGS = {
-  situation: { words: [0.8, 3], meaning: [2, 5], fluency: [1.5, 5] },
-  side: { words: [0.25, 3], meaning: [0.7, 6], fluency: [0.6, 6] },
-  feeling: { words: [0.35, 3], meaning: [0.6, 5], fluency: [0.6, 6] },
-  answer: { words: [0.6, 6], meaning: [2, 12], fluency: [1.5, 10] },
+  situation: { words: [0.35, 6], meaning: [2, 6], fluency: [2, 6] },
+  side: { words: [0.08, 8], meaning: [1, 15], fluency: [0.4, 15] },
+  feeling: { words: [0.1, 10], meaning: [0.35, 14], fluency: [0.5, 8] },
+  answer: { words: [0.25, 12], meaning: [1.5, 14], fluency: [1.5, 12] },
   part: { words: [0.4, 6], meaning: [2, 12] },
 };
 

@@ -11,7 +11,7 @@ import { fitAll } from './classifiers.js';
 import { readExamples, readLemotif } from './examples.js';
 
 /** The large model is slow and has only one weight to fit, so it reads a sample. */
-const LARGE_MODEL_ROWS = 200;
+const LARGE_MODEL_ROWS = 150;
 
 const SOURCES = [
   'Lemotif (Li and Parikh 2019), labelled by its writers, MIT licence',

@@ -4,7 +4,7 @@ import { WEIGHT_SCALE, softmax } from '../../server/ai/tasks/reflect/reading/cla
 
 const FEWEST_USES = 3;
 const DECAY = 0.002;
-const SMALLEST_STORED = 3;
+const SMALLEST_STORED = 2;
 const NEGLIGIBLE_ERROR = 0.001;
 
 const stored = (weight) => Math.round(weight * WEIGHT_SCALE);

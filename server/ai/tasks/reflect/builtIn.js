@@ -1,8 +1,9 @@
 import omit from 'lodash/omit.js';
 import { replyToAnswer } from './conversation.js';
 import { firstReply, isUnderstood, stayBeside } from './firstReply.js';
-import { readHistory, recallsFor } from './memory.js';
-import { phrasePicker } from './phrases.js';
+import { readHistory } from './memory/history.js';
+import { recallsFor } from './memory/recalls.js';
+import { drawFrom, phrasePicker } from './phrases.js';
 import { readEntry } from './reading/index.js';
 import { worriesIn } from './reading/worries.js';
 import { bookOf, kindOf } from './situations.js';
@@ -12,11 +13,9 @@ export const EMPTY_REPLY = { feelings: [], inHands: [], outOfHands: [], question
 /** `say` never gives what was said lately. `sayAgain` does when nothing else is left, for what cannot be left out. */
 function voiceFor({ text, thread }, language, history, now) {
   const seed = `${now} ${text}`;
-  const say = phrasePicker(
-    seed,
-    [history.said, ...thread.flatMap(({ question, step }) => [question, step])].join('\n'),
-  );
-  return { book: bookOf(language), seed, say, sayAgain: (phrases) => say(phrases) ?? phrasePicker(seed)(phrases) };
+  const said = [history.said, ...thread.flatMap(({ question, step }) => [question, step])].join('\n');
+  const say = phrasePicker(said, history.isOff && seed);
+  return { book: bookOf(language), seed, say, sayAgain: (phrases) => say(phrases) ?? drawFrom(phrases, seed) };
 }
 
 async function readWithWorries(input, language, context) {

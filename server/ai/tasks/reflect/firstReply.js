@@ -3,8 +3,11 @@ import maxBy from 'lodash/maxBy.js';
 import { isHard, isPleasant } from '#domain/journal/feelings.js';
 import { isGoodMood, isLowMood } from './mood.js';
 import { quoteOf, sayFirst, stepFrom } from './phrases.js';
+import { sideOf, totalOf } from './reading/chances.js';
 import { sidesIn } from './reading/sides.js';
 import { kindOf, pageOf } from './situations.js';
+
+const SHORTEST_QUOTE = 12;
 
 /** The wording that fits a reading, the closest first. Later pages take over when the earlier have all been said. */
 export function pagesFor({ tone, situation, feelings }, book) {
@@ -14,10 +17,13 @@ export function pagesFor({ tone, situation, feelings }, book) {
   return [page, book.feelings[feelings.find(isHard)], book.hard];
 }
 
-/** Of several sentences, the one that shows the first feeling most. A single one is not read back to its writer. */
-function keyQuote({ sentences, tone, feelings: [feeling] }, { book, say }) {
-  const agreeing = sentences.filter((sentence) => sentence.tone === tone && quoteOf(sentence.text));
-  const key = maxBy(agreeing, ({ chances }) => chances.feelings[feeling]);
+/** With no situation to speak to, the sentence that shows the tone most. A word or two is not worth reading back. */
+function keyQuote(entry, { book, say }) {
+  const { sentences, tone } = entry;
+  const agreeing = (sentences.length > 0 ? sentences : [entry]).filter(
+    (sentence) => sentence.tone === tone && quoteOf(sentence.text)?.length >= SHORTEST_QUOTE,
+  );
+  const key = maxBy(agreeing, ({ chances }) => totalOf(chances.feelings, (feeling) => sideOf(feeling) === tone));
   return key && say(book.quote, { quote: quoteOf(key.text) });
 }
 

@@ -16,17 +16,18 @@ export function quoteOf(text) {
 }
 
 /**
- * Chooses among ways of saying a thing: the same for one seed, and varied between seeds. `say(phrases, values)` leaves
- * out a phrase when one of its slots has no value or the text `said` has it, and gives undefined when none is left.
+ * Chooses among ways of saying a thing. `say(phrases, values)` leaves out a phrase when one of its slots has no value
+ * or the text `said` has it, and gives undefined when none is left. It takes the first, which is the best, or with a
+ * `seed` any: that is for when it cannot know what it has said before.
  */
 export const phrasePicker =
-  (seed, said = '') =>
+  (said, seed) =>
   (phrases = [], values = {}) => {
     const usable = phrases
       .filter((phrase) => slotsOf(phrase).every((name) => values[name]))
       .map((phrase) => fill(punctuate(phrase, values), values))
       .filter((phrase) => !said.includes(phrase));
-    return drawFrom(usable, `${seed} ${phrases[0]}`);
+    return seed ? drawFrom(usable, `${seed} ${phrases[0]}`) : usable[0];
   };
 
 export const drawFrom = (choices, seed) =>

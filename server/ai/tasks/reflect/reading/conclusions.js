@@ -9,11 +9,9 @@ import { ranked, sideOf, totalOf } from './chances.js';
 
 /** The chance that each claim needs. Cheer at a bad day is the worst mistake, so it needs the most. */
 export const SURE = {
-  hard: 0.8,
-  pleasant: 0.86,
-  /** Less is enough where the word lists agree, and still less where they are all that there is to go by. */
-  hinted: { hard: 0.7, pleasant: 0.78 },
-  hintedAlone: { hard: 0.5, pleasant: 0.55 },
+  /** Of a side, and of one that the word lists are on too. Without the models it would ask too often at these. */
+  side: { hard: [0.8, 0.68], pleasant: [0.86, 0.75] },
+  sideByWordsAlone: { hard: [0.76, 0.5], pleasant: [0.74, 0.52] },
   /** For the hard side of an entry that calls a feeling of each side by name. */
   mixed: 0.2,
   despiteEnding: 0.92,
@@ -22,6 +20,7 @@ export const SURE = {
   feeling: 0.15,
   secondFeeling: 0.25,
   situation: 0.5,
+  good: 0.4,
   care: 0.6,
   unsaidDeath: 0.85,
   choice: 0.5,
@@ -45,7 +44,7 @@ function toneOf(feelings, { picked, named, hinted, isWordsOnly, ending, mood, ma
   if (picked.length > 0) return mayCheer && hard < SURE.hard ? 'pleasant' : undefined;
   if (hard + pleasant < SURE.felt) return undefined;
   const lean = hard / (hard + pleasant);
-  const needed = (side) => (hinted === side ? SURE[isWordsOnly ? 'hintedAlone' : 'hinted'] : SURE)[side];
+  const needed = (side) => (isWordsOnly ? SURE.sideByWordsAlone : SURE.side)[side][hinted === side ? 1 : 0];
   if (named.some(isHard) && named.some(isPleasant) && lean >= SURE.mixed) return 'hard';
   // An entry that ends on the other side has turned, and its last word is not to be overruled.
   if (lean >= needed('hard')) return ending === 'pleasant' && lean < SURE.despiteEnding ? undefined : 'hard';
@@ -64,13 +63,15 @@ function situationOf(situations, tone, { graveTopic }) {
   // The other side's situations are half ruled out: a tone says little for a situation that was unlikely anyway.
   const rest = totalOf(situations, (name) => Boolean(kindOf(name)) && !isOnSide(name));
   const isUnsaidDeath = best === 'loss' && graveTopic !== 'loss';
-  const needed = (isUnsaidDeath && SURE.unsaidDeath) || (kindOf(best) === 'care' ? SURE.care : SURE.situation);
+  const needed = (isUnsaidDeath && SURE.unsaidDeath) || (SURE[kindOf(best)] ?? SURE.situation);
   return situations[best] / (1 - rest / 2) >= needed ? best : undefined;
 }
 
 /** The student's picks, or else the likeliest feeling of the tone, and another if it is likely or called by name. */
 function feelingsOf(chances, tone, { picked, named, mood }) {
-  const own = named.filter((feeling) => chances[feeling] > 0.02 && !(isLowMood(mood) && isPleasant(feeling)));
+  // A feeling word may be someone else's, or about the past. One of the other side is bound to get less of a chance.
+  const isOwn = (feeling) => chances[feeling] > (sideOf(feeling) === tone ? 0.05 : 0.02);
+  const own = named.filter((feeling) => isOwn(feeling) && !(isLowMood(mood) && isPleasant(feeling)));
   const byTone = (list) => [...list.filter((feeling) => sideOf(feeling) === tone), ...list];
   if (picked.length > 0) return uniq(byTone([...picked, ...own]));
   if (!tone) return [];

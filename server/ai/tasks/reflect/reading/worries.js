@@ -36,8 +36,9 @@ export async function worriesIn(entry, context) {
   const parts = uniqBy(partsOf(entry.text), (part) => part.toLowerCase()).slice(0, MOST_PARTS);
   if (parts.length < 2 || entry.tone === 'pleasant') return [];
 
-  const matters = (await passagesOf(parts, context)).filter((part) => chancesOf('part', part).matter > 0.5);
-  const troubles = matters.map((part) => readPassage(part)).filter(({ tone }) => tone === 'hard');
+  const isMatter = (part) => chancesOf('part', part).matter > 0.5 || ['life', 'care'].includes(kindOf(part.situation));
+  const matters = (await passagesOf(parts, context)).map((part) => readPassage(part)).filter(isMatter);
+  const troubles = matters.filter(({ tone }) => tone === 'hard');
   const apart = uniq(troubles.map(({ chances }) => ranked(chances.situations).find(kindOf))).length;
   const { workload } = entry.chances.situations;
   const isList =

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MEMORY_ID } from '#domain/journal/memory.js';
-import { liveRecords, setUp } from '../../testing/calls.js';
+import { liveRecords, setUp } from '../../../testing/calls.js';
 
 const WORRY = 'I am worried about the chemistry exam';
 const HELPED = 'tried it and it really helped, the zebra notebook especially';
@@ -29,7 +29,7 @@ async function journal(t) {
   return { user, server, push, write, send, reflect };
 }
 
-test('a repeated worry is noticed, and the last step is asked after once', async (t) => {
+test('a repeated worry is noticed, and its last step is asked after', async (t) => {
   const { reflect } = await journal(t);
   const first = await reflect(WORRY, 5);
   const second = await reflect(WORRY, 2);
@@ -55,6 +55,12 @@ test('what helped is recalled, and is forgotten everywhere with its entry', asyn
   for (const id of [answerId, first.request.entryId]) await push({ type: 'mood', id, deleted: true });
   const left = [await send(second.request), await reflect(WORRY, 0), await liveRecords(user, 'reflection')];
   assert.doesNotMatch(JSON.stringify(left), new RegExp(`zebra|${dateOf(5)}\\b|${dateOf(4)}\\b`));
+});
+
+test('an entry that showed a sign of crisis is never brought up again', async (t) => {
+  const { write, reflect } = await journal(t);
+  await write('So worried about the chemistry exam that I want to die', 3);
+  assert.deepEqual((await reflect(WORRY, 0)).record.data.recalls, []);
 });
 
 test('with memory off, by the request or by the account, nothing earlier is drawn on', async (t) => {
