@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual.js';
+import mapValues from 'lodash/mapValues.js';
 import union from 'lodash/union.js';
 import { RECORD_TYPES } from '../records/index.js';
 
@@ -35,6 +36,14 @@ export function partsOf(type, a, b) {
   );
   return [...new Map(parts.map((part) => [part.name, part])).values()];
 }
+
+/** Every part that a record has, or that its type's schema allows. */
+export const allPartsOf = ({ type, data }) =>
+  partsOf(
+    type,
+    data,
+    mapValues(RECORD_TYPES[type].schema.fields, () => null),
+  );
 
 export const changedParts = (type, before, after) =>
   partsOf(type, before, after).filter((part) => differsIn(part, before, after));

@@ -1,8 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
-import { RECORD_TYPES } from '../records/index.js';
 import { cappedHistory, historyOf, marksOf, sinceOf, textFieldsOf, withSeen } from './history.js';
-import { changedParts, isSame, partOf, partsOf } from './parts.js';
+import { allPartsOf, changedParts, isSame, partOf } from './parts.js';
 import { finalStamp, latest } from './stamps.js';
 
 // A device keeps each record in a row, `{record, history?, unsent?}`. `unsent` is there until the server has taken it.
@@ -39,13 +38,7 @@ export function editedRow(previous, record) {
   if (record.deleted) return { record, history: { seen: history.seen ?? [] }, unsent: { fresh: true, after } };
 
   // What is made again after a delete must also overwrite the fields that it leaves blank.
-  const parts = before.deleted
-    ? partsOf(
-        type,
-        data,
-        mapValues(RECORD_TYPES[type].schema.fields, () => null),
-      )
-    : changedParts(type, before.data, data);
+  const parts = before.deleted ? allPartsOf(record) : changedParts(type, before.data, data);
   const times = { ...earlierTimes, ...Object.fromEntries(parts.map(({ name }) => [name, updatedAt])) };
   return { record, history, unsent: { fresh: true, after, times } };
 }

@@ -1,6 +1,6 @@
 import { derivedId } from '#domain/ids.js';
-import { RECORD_TYPES } from '#domain/records/index.js';
 import { historyOf, marksOf, textFieldsOf, withSeen } from '#domain/sync/history.js';
+import { allPartsOf, isSame } from '#domain/sync/parts.js';
 
 // A change with no `history` does not say what it changed, and overwrites every field. Version 1.0 of the app sends
 // such changes with its `device` and, for these types, a hash of the texts that its edit started from, as `base`.
@@ -44,13 +44,19 @@ function hadSeen(change, stored, field) {
   return !stored.history?.edited?.[field];
 }
 
+/** The parts with a field that the sender does not know, and in which it has changed none that it does. */
+function partsLeftAlone(change, stored) {
+  const knows = (field) => knowsField(change, field);
+  const isAsStored = (field) => !knows(field) || isSame(change.data[field], stored.data[field]);
+  return allPartsOf(change).filter(({ fields }) => !fields.every(knows) && fields.every(isAsStored));
+}
+
 /** A change with the history that it is merged by. */
 export function withHistory(change, stored) {
   if (change.history) return change;
   const seen = textFieldsOf(stored).filter((field) => hadSeen(change, stored, field));
-  const unread = Object.keys(RECORD_TYPES[change.type].schema.fields).filter((field) => !knowsField(change, field));
-  const edited =
-    unread.length && !change.deleted ? Object.fromEntries(unread.map((field) => [field, LONG_AGO])) : undefined;
+  const untouched = change.deleted ? [] : partsLeftAlone(change, stored);
+  const edited = untouched.length ? Object.fromEntries(untouched.map(({ name }) => [name, LONG_AGO])) : undefined;
   return { ...change, history: withSeen({ ...historyOf(change), edited }, marksOf(stored, seen)) };
 }
 

@@ -66,6 +66,13 @@ for (const order of ['before', 'after']) {
   });
 }
 
+test('the old app’s edit holds for a field that moves together with a new one', async () => {
+  const shared = session({ fromPage: 10, page: 20, pausedSec: 60 });
+  const { one, old, step } = await bothApps(shared);
+  await step(old.save(shared, { page: 30, durationSec: 600 }));
+  assert.deepEqual(one.store.get(shared.id).data, { ...shared.data, page: 30, durationSec: 600 });
+});
+
 for (const [name, shared, text, edit] of [
   ['an entry', entry(), { text: 'Unseen' }, { mood: 1 }],
   ['a card', card({ id: randomUUID() }), { meaning: 'Unseen' }, { intervalDays: 3 }],
