@@ -1,4 +1,4 @@
-import sortBy from 'lodash/sortBy.js';
+import groupBy from 'lodash/groupBy.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { RECORD_TYPES } from '../records/index.js';
 import { byteLength, LIMITS } from './limits.js';
@@ -17,13 +17,15 @@ const isTypedUnderSource = (type) =>
  */
 export function sendingOrder(ids, recordOf) {
   function rankOf(id) {
-    const { type, deleted } = recordOf(id);
+    const { type, deleted, data } = recordOf(id);
     if (deleted && isTypedUnderSource(type)) return 0;
+    if (!data.sourceId) return 1;
     const chain = new Set();
     for (let next = id; next && !chain.has(next); next = recordOf(next)?.data.sourceId) chain.add(next);
     return chain.size;
   }
-  return sortBy([...ids].sort(), rankOf);
+  // Ranks are small whole numbers, which an object lists in ascending order.
+  return [].concat(...Object.values(groupBy([...ids].sort(), rankOf)));
 }
 
 /** The leading changes that fit in one push, by count and by size. */
