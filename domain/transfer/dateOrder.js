@@ -6,7 +6,7 @@ import { DATE_ORDERS, nextDate, readDate, toDay } from './writtenTimes.js';
  * How the dates that `dateOf` finds in rows are to be read: in the `order` under which the most are real and not in the
  * future. When several orders are as good there is also a `question`, and the `order` is the one `chosen`, if any.
  */
-export async function findDateOrder(rows, dateOf, { chosen, now, each }) {
+export async function findDateOrder(rows, dateOf, { chosen, now, latest, each }) {
   const counts = new Map();
   await each(
     rows,
@@ -18,7 +18,7 @@ export async function findDateOrder(rows, dateOf, { chosen, now, each }) {
   );
   const texts = [...counts.keys()];
   const readings = DATE_ORDERS.map((order) => ({ order, dates: [] }));
-  await each(texts, (text) => readings.forEach(({ order, dates }) => dates.push(readDate(text, order))));
+  await each(texts, (text) => readings.forEach(({ order, dates }) => dates.push(readDate(text, order, latest))));
 
   const fitting = readings.map(({ dates }) =>
     sum(dates.map((date, at) => (date <= nextDate(now) ? counts.get(texts[at]) : 0))),

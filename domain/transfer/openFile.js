@@ -44,6 +44,10 @@ const withoutFence = (text) => (text.startsWith('```') ? text.replace(/^```\w*$/
 const isDate = (cell) => DATE_ORDERS.some((order) => readDate(splitCell(cell).date, order) >= 0);
 const hasDate = (cells) => cells.length > 1 && cells.some((cell) => /\D/.test(cell.trim()) && isDate(cell));
 
+/** Headings of subjects and their totals, as in a summary report. The preview then says that the dates are missing. */
+const isSummaryHeader = (cells) =>
+  'subject' in sessionColumns(cells) && !missingColumn({ ...sessionColumns(cells), startDate: 0 });
+
 /** What a text holds: its `kind`, the `layout` of a table, and whether that is only a guess. */
 function recognise(name, text) {
   if (isJson(name) || /^\s*(?:\{\s*["}]|\[\s*[{\]])/.test(text)) return { kind: 'backup' };
@@ -51,8 +55,10 @@ function recognise(name, text) {
   if (isAnkiHeader(text.trimStart().split(/[\r\n]/, 1)[0])) return { kind: 'cards' };
   for (const [kind, isHeader] of Object.entries(TABLES)) {
     const layout = findLayout(heads, isHeader);
-    if (layout) return { kind, layout, isGuess: kind === 'sessions' && !guessLayout(heads, hasDate).hasData };
+    if (layout) return { kind, layout, isGuess: kind === 'sessions' && !/\d/.test(text) };
   }
+  const undated = findLayout(heads, isSummaryHeader);
+  if (undated) return { kind: 'sessions', layout: undated, isGuess: true };
   const layout = guessLayout(heads, hasDate);
   return { kind: layout.hasData && !findLayout(heads, isCardHeader) ? 'sessions' : 'cards', layout, isGuess: true };
 }
@@ -63,6 +69,7 @@ function recognise(name, text) {
  */
 export async function openFile({ name, size, bytes }, pacer, as) {
   if (size > limitMbOf(name) * 2 ** 20) return { problem: 'tooLarge', limit: limitMbOf(name) };
+  await pacer.pause({ stage: 'reading', fraction: 0 });
   const text = withoutFence(await decode(await bytes()));
   await pacer.pause({ stage: 'reading', fraction: 0 });
   if (isBlank(text)) return { problem: 'empty' };

@@ -25,6 +25,7 @@ test('says what a file is', async () => {
     'cards anki': '#separator:tab\ncat\t猫',
     'cards guess': 'cat\t猫\ndog\t犬',
     'sessions guess': 'When,What,How long\n2026-03-04,Math,45',
+    'sessions toggl guess': 'Project,Billable,Duration\nMath,No,01:00:00',
     backup: '{"format":"reading-timer","version":1,"records":{}}',
   };
   for (const [expected, text] of Object.entries(files)) {

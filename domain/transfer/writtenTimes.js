@@ -21,6 +21,8 @@ const OTHER_CLOCKS = [
   [/時半$/, '時30分'],
   [/(\d)時$/, '$1時00分'],
 ];
+const ORDINAL = /(\d)(?:st|nd|rd|th)/;
+const YEARLESS = /^(?:\d\d?月\d\d?日|\d\d?\/\d\d?|\d\d?[ -][a-z]{3,9}|[a-z]{3,9}\.?[ -]\d\d?)$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 // A spreadsheet that has lost a cell's format shows days since 30 December 1899.
 const SERIAL = /^(0|\d{5})(?:[.,](\d+))?$/;
@@ -72,8 +74,11 @@ export function splitCell(cell = '') {
   return { date: read ? usual.replace(CLOCK, ' ').trim() : text, clock: read };
 }
 
+/** Whether a date is only a month and a day, as a spreadsheet shows "3月4日", "3/4" or "4-Mar". */
+export const lacksYear = (text) => YEARLESS.test(text.replace(WEEKDAY, '').replace(ORDINAL, '$1').trim());
+
 function dateParts(text, order) {
-  const words = text.replace(WEEKDAY, '').replace(/(\d)(?:st|nd|rd|th)/, '$1');
+  const words = text.replace(WEEKDAY, '').replace(ORDINAL, '$1');
   const parts = COMPACT_DATE.exec(words)?.slice(1) ?? words.match(/\d+|[a-z]+/g) ?? [];
   if (parts.length !== 3) return null;
   const named = parts.findIndex((part) => part.length > 2 && MONTHS.some((month) => month.startsWith(part)));
@@ -87,8 +92,20 @@ function dateParts(text, order) {
   };
 }
 
-/** A written date as the milliseconds of its midnight in UTC, or NaN when no such date exists in that order. */
-export function readDate(text, order) {
+/** The last such date up to `latest`. Going back four years also finds a 29 February. */
+function readYearless(text, order, latest) {
+  const year = new Date(latest).getUTCFullYear();
+  const [monthAndDay, isDayFirst] = [text.replace(WEEKDAY, ''), order === 'dmy' && !text.includes('月')];
+  const dates = [0, 1, 2, 3, 4].map((back) => readDate(`${monthAndDay} ${year - back}`, isDayFirst ? 'dmy' : 'mdy'));
+  return dates.find((date) => date <= latest) ?? NaN;
+}
+
+/**
+ * A written date as the milliseconds of its midnight in UTC, or NaN when no such date exists in that order. One without
+ * a year is read only when the `latest` that it can be is given.
+ */
+export function readDate(text, order, latest) {
+  if (latest && lacksYear(text)) return readYearless(text, order, latest);
   const { year, month, day } = dateParts(text, order) ?? {};
   const date = new Date(Date.UTC(year, month, day));
   return year >= 1970 && date.getUTCMonth() === month && date.getUTCDate() === day ? date.getTime() : NaN;

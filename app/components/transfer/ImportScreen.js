@@ -1,3 +1,4 @@
+import { useSyncStatus } from '../../api/sync';
 import { Button, go, Notice, Row, Screen, Section, useT } from '../../ui';
 import { ExportSessionsSection } from './ExportSessionsSection';
 import { JobSheet } from './JobProgress';
@@ -18,10 +19,22 @@ export function ImportScreen() {
   const t = useT();
   const importing = useImport();
   const { plan, problem, row, limit, done, job, pick } = importing;
+  // Records that have yet to arrive would look new, and a backup's older versions would then replace them.
+  const isIncomplete = useSyncStatus(({ incomplete }) => incomplete);
   if (plan) return <Preview importing={importing} />;
 
   return (
-    <Screen footer={<Button icon="download-outline" label={t('transfer.choose')} onPress={pick} />}>
+    <Screen
+      footer={
+        <Button
+          icon="download-outline"
+          label={t('transfer.choose')}
+          busy={Boolean(job.progress)}
+          disabled={isIncomplete}
+          onPress={pick}
+        />
+      }
+    >
       {problem && (
         <Notice
           tone="error"
@@ -29,6 +42,7 @@ export function ImportScreen() {
           message={t(`transfer.problems.${problem}`, { row, limit })}
         />
       )}
+      {isIncomplete && <Notice message={t('transfer.waitForSync')} />}
       {done && <Done done={done} />}
       <Section title={t('transfer.importTitle')} note={t('transfer.importNote')}>
         {Object.entries(KINDS).map(([kind, { icon }]) => (

@@ -81,6 +81,7 @@ const HEADINGS = {
     'Note',
     'Comment',
     'Topic',
+    'Memo',
     'Task',
     '内容',
     '学習内容',

@@ -7,13 +7,13 @@ import { isId } from '../../records/fields.js';
 import { SESSION_LIMITS } from '../../records/session.js';
 import { endOf, startOf } from '../../sessions/range.js';
 import { nameKey, textLength } from '../../text.js';
-import { findDateOrder } from '../dateOrder.js';
 import { addChange, emptyPlan, reasonKnown, shorten, subjectFinder, takeRows } from '../plan.js';
 import { describeColumns, fieldsOf } from '../table.js';
 import { firstSubjectColumn, missingColumn, SESSION_FIELDS, sessionColumns } from './columns.js';
+import { findReading } from './findReading.js';
 import { createNamer, likeness } from './identity.js';
 import { readRow } from './readRow.js';
-import { bareLength, findUnit, hasRange, writtenDate } from './readSpan.js';
+import { hasRange } from './readSpan.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -72,21 +72,8 @@ function bookFinder(plan, shelf) {
   };
 }
 
-/** How the file writes dates and bare lengths, and the questions about them that it leaves open. */
-async function findReading(rows, columns, choices, now, { each }) {
-  const lengths = [];
-  function dateOf({ cells }) {
-    const fields = fieldsOf(cells, columns);
-    if (bareLength(fields) >= 0) lengths.push(bareLength(fields));
-    return writtenDate(fields);
-  }
-  const dates = await findDateOrder(rows, dateOf, { chosen: choices.order, now, each });
-  const units = findUnit(lengths, choices.unit);
-  return { order: dates.order, unit: units.unit, now, questions: [dates.question, units.question].filter(Boolean) };
-}
-
 /**
- * A sheet of sessions. `choices` may hold `columns`, `order`, `unit`, and `shortNames` for subjects that are too long.
+ * A sheet of sessions. `choices` may hold `columns`, `order`, `year`, `unit`, and `shortNames` for subjects that are too long.
  * The plan also has the `columns` and what is `missing` from them, the `shortened` names, and a summary of the sessions.
  */
 export async function planSessions({ header, rows }, choices, account, pacer) {
@@ -103,7 +90,7 @@ export async function planSessions({ header, rows }, choices, account, pacer) {
   if (plan.missing) return { ...plan, isReady: false };
   const reading = await findReading(rows, taken, choices, now, pacer);
   plan.questions = reading.questions;
-  if (plan.questions.some(({ name }) => !reading[name])) return { ...plan, isReady: false };
+  if (plan.questions.some(({ name }) => choices[name] === undefined)) return { ...plan, isReady: false };
 
   const recorded = await indexRecorded(account, pacer);
   const [subjectIdOf, bookIdOf] = [subjectFinder(plan, account), bookFinder(plan, account.shelf)];

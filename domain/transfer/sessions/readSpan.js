@@ -1,9 +1,8 @@
 import { parseMinutes, parseNumber } from '../../numbers.js';
-import { MAX_SESSION_SEC, MIN_SESSION_SEC } from '../../records/session.js';
 import { isBlank, parseCount } from '../table.js';
 import { nextDate, placeInTime, readDate, splitCell } from '../writtenTimes.js';
 
-const UNIT_SECONDS = { minutes: 60, hours: 3600, seconds: 1 };
+export const UNIT_SECONDS = { minutes: 60, hours: 3600, seconds: 1 };
 const ELAPSED = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
 // Without a date before it, "9:00-10:00" is a start and an end, not a time and its offset from UTC.
 const RANGE = /^\s*(\d{1,2}[:：.時]\d\d分?(?:\s?[ap]m)?)\s*[-–~〜～]\s*(\d{1,2}[:：.時]\d\d分?(?:\s?[ap]m)?)\s*$/i;
@@ -33,21 +32,6 @@ export function bareLength(fields) {
   return isOnlyLength && !hasSpan ? decimalIn(fields.duration) : NaN;
 }
 
-/** The unit in which bare lengths make sessions. When several units could, there is a `question`, as for dates. */
-export function findUnit(lengths, chosen) {
-  const isSession = (seconds) => seconds >= MIN_SESSION_SEC && seconds <= MAX_SESSION_SEC;
-  const units = Object.entries(UNIT_SECONDS).map(([value, seconds]) => ({
-    value,
-    fitting: lengths.filter((length) => isSession(length * seconds)),
-  }));
-  const most = Math.max(...units.map(({ fitting }) => fitting.length));
-  const likely = units.filter(({ fitting }) => fitting.length * 2 >= most);
-  if (!most || likely.length === 1) return { unit: lengths.length ? likely[0].value : undefined };
-  const [example] = likely.at(-1).fitting;
-  const options = likely.map(({ value }) => ({ value }));
-  return { unit: chosen, question: { name: 'unit', example: String(example), options } };
-}
-
 function timeCells({ exactStart, start = '', end = '' }) {
   const [range, from, to] = RANGE.exec(start) ?? [];
   if (!isBlank(exactStart)) return [exactStart, end];
@@ -74,18 +58,20 @@ const clocksChange = (from, to) =>
  * End minus start is trusted over the stated length, which a spreadsheet turns into a time of day. The exception is
  * the night on which clocks change, when a time with no offset does not say which 01:30 it is.
  */
-export function readSpan(fields, { order, unit }) {
+export function readSpan(fields, { order, unit, latest }) {
   const [start, end] = timeCells(fields).map((cell) => splitCell(cell));
   const dateCell = start.date && start.clock ? start : splitCell(fields.startDate);
   const startClock = start.clock || (!start.date && dateCell.clock);
   const endDateText = end.date || splitCell(fields.endDate).date;
-  const date = readDate(start.date || dateCell.date || (startClock ? '' : endDateText), order);
+  const date = readDate(start.date || dateCell.date || (startClock ? '' : endDateText), order, latest);
   if (Number.isNaN(date)) return null;
 
   const exact = Math.round(parseCount(fields.seconds));
   const stated = Number.isNaN(exact) ? statedSeconds(fields, unit) : exact;
   const impliedEndDate = end.clock?.ms < startClock?.ms ? nextDate(date) : date;
-  const ending = end.clock && placeInTime(endDateText ? readDate(endDateText, order) : impliedEndDate, end.clock);
+  const ending =
+    end.clock &&
+    placeInTime(endDateText ? readDate(endDateText, order, latest && nextDate(latest)) : impliedEndDate, end.clock);
 
   if (startClock) {
     const { time, written } = placeInTime(date, startClock);

@@ -104,14 +104,20 @@ test('a damaged file is refused whole, or each of its rows is added as a valid r
         const at = position % (text.length + 1);
         return text.slice(0, at) + piece + text.slice(at + length);
       }, original);
-      const result = await importFile(file, { order: 'dmy', unit: 'minutes', as: 'sessions' });
+      const result = await importFile(file, { order: 'dmy', year: 'last', unit: 'minutes', as: 'sessions' });
       if (result.problem) return assert.ok(['empty', 'notText', 'quotes'].includes(result.problem));
       if (result.missing) return assert.deepEqual(result.changes, []);
       assert.equal(result.added('session').length + result.skipped.length, result.file.rows.length);
       assert.deepEqual(
-        (await importFile(file, { order: 'dmy', unit: 'minutes', as: 'sessions', records: result.records })).added(
-          'session',
-        ),
+        (
+          await importFile(file, {
+            order: 'dmy',
+            year: 'last',
+            unit: 'minutes',
+            as: 'sessions',
+            records: result.records,
+          })
+        ).added('session'),
         [],
       );
     }),

@@ -116,3 +116,21 @@ test('unknown headings, or none, wait for the student’s columns', async () => 
     assert.deepEqual(await read(file, { columns: { startDate: 0, subject: 1, minutes: 2 } }), ['Kunst 03-04 12:00 45']);
   }
 });
+
+test('asks which twelve months dates with no year are in, and follows them over the new year', async () => {
+  const now = Date.parse('2027-01-06T20:00');
+  for (const [first, second] of [
+    ['12月30日(水)', '1月6日'],
+    ['12/30', '1/6'],
+    ['30-Dec', 'Jan 6th'],
+  ]) {
+    const file = `Date,Minutes\n${first},30\n${second},30`;
+    const { isReady, questions } = await importFile(file, { now });
+    assert.deepEqual([isReady, questions.map(({ options }) => options[0].day)], [false, ['2026-12-30']]);
+    const { added } = await importFile(file, { now, year: 'before' });
+    assert.deepEqual(
+      added('session').map(({ startAt }) => startAt.slice(0, 10)),
+      ['2025-12-30', '2026-01-06'],
+    );
+  }
+});
