@@ -24,14 +24,17 @@ async function openReply(page, student, fields) {
   await reflection(page).waitFor();
 }
 
-test('an unsure reply is free, claims no feeling, and can reflect again once one is tapped', async ({ page }) => {
+test('an unsure reply is free, claims no feeling, and reflects again on the one tapped', async ({ page, student }) => {
   await reflectOn(page, 'Four hours #unsure');
   await expect(shown(page, 'This reply was free.')).toBeVisible();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await expect(button(page, /Reflect again|Start 10|follow-up/)).toHaveCount(0);
+  expect((await student.get('/ai/quota')).body.creditsLeft).toBe(5);
 
   await feeling(page, 'Bored').click();
-  await expect(button(page, /^Reflect again/)).toBeVisible();
+  const asked = page.waitForRequest('**/ai/reflect');
+  await button(page, /^Reflect again/).click();
+  expect((await asked).postDataJSON()).toMatchObject({ chosenFeelings: ['bored'] });
 });
 
 test('only a feeling as the student put it right reaches Looking back', async ({ page, student }) => {

@@ -37,6 +37,13 @@ test('nothing is sent before the student has read what is sent and where', async
   expect(sent).toHaveLength(1);
 });
 
+test('a language that the companion cannot write gets a plain answer, for no credit', async ({ page, student }) => {
+  await reflectOn(page, 'Hoy no pude estudiar nada porque estaba muy cansada');
+  await expect(shown(page, /can’t write back in this language/)).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  expect((await student.get('/ai/quota')).body.creditsLeft).toBe(5);
+});
+
 test('under a very long entry, a reflection is shown from its beginning', async ({ page }) => {
   await reflectOn(page, `${STUCK} `.repeat(25).trim());
   await expect(sender(page)).toBeInViewport();

@@ -6,9 +6,9 @@ import { records } from '../../../stores/records';
 import { Button, ButtonRow, Chip, Inline, Sheet, Stack, Text, trySaving, useT } from '../../../ui';
 import { FeelingPicker } from '../../mood';
 
-function captionOf({ chosenFeelings }) {
-  if (!chosenFeelings) return 'journal.reflection.named';
-  return chosenFeelings.length > 0 ? 'journal.reflection.corrected' : 'journal.reflection.noFeeling';
+function captionOf(data) {
+  if (data.chosenFeelings) return data.chosenFeelings.length > 0 ? 'corrected' : 'noFeeling';
+  return asksForFeeling(data) ? 'offered' : 'named';
 }
 
 /** The `feelings` that a reflection named or offers. The student's choice is saved on it, and leaves the entry as it is. */
@@ -19,15 +19,12 @@ export function Feelings({ reflection, feelings, mood }) {
   const close = () => setPicking(false);
   const choose = (chosenFeelings) =>
     trySaving(() => records.save({ type: 'reflection', id, data: { chosenFeelings } }));
-  const caption = (data.chosenFeelings || !asksForFeeling(data)) && t(captionOf(data));
 
   return (
     <Stack gap={6} style={styles.feelings}>
-      {caption && (
-        <Text aria-live="polite" variant="footnote" tone="secondary" style={styles.caption}>
-          {caption}
-        </Text>
-      )}
+      <Text aria-live="polite" variant="footnote" tone="secondary" style={styles.caption}>
+        {t(`journal.reflection.${captionOf(data)}`)}
+      </Text>
       <Inline wrap gap={6} role="group" aria-label={t('journal.feelings')}>
         {feelings.map((feeling) => (
           <Chip

@@ -1,4 +1,4 @@
-import { asksForFeeling, feelingsToTap } from '#domain/journal/heardFeelings.js';
+import { feelingsToTap } from '#domain/journal/heardFeelings.js';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, IconButton, Inline, Stack, Tap, Text, useColors, useT } from '../../../ui';
@@ -60,9 +60,7 @@ export function Reflection({ entry, reflection, outdated, onAnswer, onShown, chi
     language,
     engine,
   } = reflection.data;
-  const asks = asksForFeeling(reflection.data);
   const toTap = feelingsToTap(entry.data, reflection.data);
-  const feelings = toTap.length > 0 && <Feelings reflection={reflection} feelings={toTap} mood={entry.data.mood} />;
 
   function placed() {
     if (!isShown.current) onShown(view);
@@ -93,10 +91,9 @@ export function Reflection({ entry, reflection, outdated, onAnswer, onShown, chi
           />
         </Speech>
       )}
-      {asks && feelings}
       <Step reflection={reflection} />
       {children}
-      {!asks && feelings}
+      {toTap.length > 0 && <Feelings reflection={reflection} feelings={toTap} mood={entry.data.mood} />}
       <Hands inHands={inHands} outOfHands={outOfHands} />
       <Stack gap={4} style={styles.notes}>
         {free && (

@@ -14,8 +14,7 @@ export function SortButton({ entry, reflection, shown, worrying, onCrisis }) {
   // After an undone delete, the server must hear of the entry again before it will reflect on it.
   const task = useAiTask('reflect', { syncFirst: true });
   const [asking, setAsking] = useState(false);
-  // A reply that the server does not store, as to a language in which it cannot write.
-  const [passing, setPassing] = useState(null);
+  const [asked, setAsked] = useState(null);
   const { text, replyTo } = entry.data;
   if (!shown && !task.busy && !task.problem) return null;
 
@@ -25,16 +24,19 @@ export function SortButton({ entry, reflection, shown, worrying, onCrisis }) {
 
   async function reflect() {
     setAsking(false);
+    setAsked({ text });
     const answer = await task.run({ ...reflectionRequestFor(entry, records.get, reflection), saidOk: saidOk(text) });
     noteAnswer(text, answer?.result);
     if (answer?.result.crisis) onCrisis(text);
-    else if (answer && !answer.record) setPassing({ text, summary: answer.result.summary });
+    else if (answer && !answer.record) setAsked({ text, summary: answer.result.summary });
   }
 
-  if (passing?.text === text) {
+  // To a language in which it cannot write, the companion only says so, and nothing is stored.
+  const apology = task.problem?.code === 'unsupported_language' ? task.problem.message : asked?.summary;
+  if (apology && asked?.text === text) {
     return (
       <Speech role="status">
-        <Text>{passing.summary}</Text>
+        <Text>{apology}</Text>
       </Speech>
     );
   }
