@@ -19,9 +19,11 @@ const EVENINGS = [
   [3, ['tired'], 'Long day, but I did twenty minutes anyway.'],
 ];
 
-const STUCK = [
-  'The mock exam is on Friday and I keep putting off the math. I feel anxious every time I open the book, so I scroll instead.',
-  'I finished the English essay today and I am proud of it, but I am too tired to start anything else.',
+/** Entries that get a reflection, by days ago. The last comes back to the first, so that the companion remembers it. */
+const REFLECTED = [
+  [5, 2, 'I keep putting off the math. I open the book, feel anxious, and do something else.'],
+  [1, 2, 'History essay, biology test, two cafe shifts. I don’t know where to start.'],
+  [0, 2, 'The mock exam is on Friday and I keep putting off the math. I feel anxious every time I open the book.'],
 ];
 
 export default async function journal({ now, newId, post }) {
@@ -35,13 +37,11 @@ export default async function journal({ now, newId, post }) {
       return entry(daysAgo % 3 ? { mood, feelings, text } : { mood }, evening(daysAgo, `21:${10 + (daysAgo % 45)}`));
     });
 
-  const reflected = [
-    entry({ mood: 4, text: STUCK[1] }, evening(1, '20:40')),
-    entry({ mood: 2, feelings: ['anxious'], text: STUCK[0] }, now - 60_000),
-  ];
-  await post('/sync', { changes: reflected.map((record) => ({ ...record, updatedAt: toInstant(now) })) });
-  for (const record of reflected)
+  for (const [daysAgo, mood, text] of REFLECTED) {
+    const record = entry({ mood, text }, daysAgo ? evening(daysAgo, '20:40') : now - 60_000);
+    await post('/sync', { changes: [{ ...record, updatedAt: toInstant(now) }] });
     await post('/ai/reflect', { requestId: newId(), ...reflectionRequestFor(record, () => undefined) });
+  }
 
   return earlier;
 }
