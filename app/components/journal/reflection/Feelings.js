@@ -2,9 +2,9 @@ import { asksForFeeling, chosenAfterTap } from '#domain/journal/heardFeelings.js
 import { feelingsOf } from '#domain/records/reflection.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { records } from '../../../stores/records';
-import { Button, ButtonRow, Chip, Inline, Sheet, Stack, Text, trySaving, useT } from '../../../ui';
+import { Button, ButtonRow, Chip, Inline, Sheet, Stack, Text, useT } from '../../../ui';
 import { FeelingPicker } from '../../mood';
+import { useChoice } from './useChoice';
 
 function captionOf(data) {
   if (data.chosenFeelings) return data.chosenFeelings.length > 0 ? 'corrected' : 'noFeeling';
@@ -14,11 +14,10 @@ function captionOf(data) {
 /** The `feelings` that a reflection named or offers. The student's choice is saved on it, and leaves the entry as it is. */
 export function Feelings({ reflection, feelings, mood }) {
   const t = useT();
-  const { id, data } = reflection;
+  const [data, save] = useChoice(reflection);
   const [picking, setPicking] = useState(false);
   const close = () => setPicking(false);
-  const choose = (chosenFeelings) =>
-    trySaving(() => records.save({ type: 'reflection', id, data: { chosenFeelings } }));
+  const choose = (chosenFeelings) => save({ chosenFeelings });
 
   return (
     <Stack gap={6} style={styles.feelings}>

@@ -1,8 +1,9 @@
 // The ways in which a reflection sorts an entry.
+import uniq from 'lodash/uniq.js';
+import without from 'lodash/without.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../../device/haptics';
-import { records } from '../../../stores/records';
 import {
   Icon,
   IconButton,
@@ -13,12 +14,12 @@ import {
   Tap,
   Text,
   TOUCH,
-  trySaving,
   useColors,
   useLayout,
   useT,
 } from '../../../ui';
 import { Speech } from './Speech';
+import { useChoice } from './useChoice';
 
 function Worry({ worry, place, onMove }) {
   const t = useT();
@@ -53,21 +54,23 @@ function Worry({ worry, place, onMove }) {
 }
 
 /** Several worries, in the student's own words, to put in order. */
-export function Worries({ reflection: { id, data } }) {
+export function Worries({ reflection }) {
   const t = useT();
+  const [data, choose] = useChoice(reflection);
+  const listed = uniq(data.worries);
 
-  function move(from, to) {
-    const worries = data.worries.filter((_worry, place) => place !== from);
-    worries.splice(to, 0, data.worries[from]);
+  function move(worry, place) {
+    const worries = without(listed, worry);
+    worries.splice(place, 0, worry);
     haptics.tap();
-    return trySaving(() => records.save({ type: 'reflection', id, data: { worries } }));
+    choose({ worries });
   }
 
   return (
     <Speech wide style={styles.sorted}>
       <Stack gap={4} role="list" aria-label={t('journal.reflection.worries')}>
-        {data.worries.map((worry, place) => (
-          <Worry key={place} worry={worry} place={place} onMove={(to) => move(place, to)} />
+        {listed.map((worry, place) => (
+          <Worry key={worry} worry={worry} place={place} onMove={(to) => move(worry, to)} />
         ))}
       </Stack>
       <Text variant="footnote" tone="secondary" style={styles.beneath}>
