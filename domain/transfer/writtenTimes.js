@@ -25,7 +25,8 @@ const ORDINAL = /(\d)(?:st|nd|rd|th)/;
 const YEARLESS = /^(?:\d\d?月\d\d?日|\d\d?\/\d\d?|\d\d?[ -][a-z]{3,9}|[a-z]{3,9}\.?[ -]\d\d?)$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 // A spreadsheet that has lost a cell's format shows days since 30 December 1899.
-const SERIAL = /^(0|\d{5})(?:[.,](\d+))?$/;
+// Of the parts of a day that two decimals can write, only 0.25 and 0.75 are likely, so 0.30 is half past midnight.
+const SERIAL = /^(?!0\.(?!25)[0-5]\d$)(0|\d{5})(?:[.,](\d+))?$/;
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
 const LONGEST = 80;

@@ -43,6 +43,7 @@ const SHEETS = {
   '時間 as a length': ['日付,開始,教科,時間\n2026年3月4日,午後2時,英語,1時間30分', '英語 03-04 14:00 90'],
   'a dot in a time': ['Date,Start,End,Subject\n2026-03-04,08.15,9.45,Art', 'Art 03-04 08:15 90'],
   'dots in a date and its time': ['Start;End;Subject\n24.03.2026 08.15;24.03.2026 09.00.00;Art', 'Art 03-24 08:15 45'],
+  'a dot just after midnight': ['Date,Start,Minutes,Subject\n2026-03-04,0.30,45,Art', 'Art 03-04 00:30 45'],
   'whole hours': ['Date,Start,End,Subject\n2026-03-04,9 am,1pm,Art', 'Art 03-04 09:00 240'],
   'a range in one cell': ['Date,Time,Subject\n2026-03-04,09:00-10:00,Art', 'Art 03-04 09:00 60'],
   'a bare length that can only be minutes': [
