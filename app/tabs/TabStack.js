@@ -1,10 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useDayStart } from '../stores/dayStart';
 import { useRecordsLoaded } from '../stores/records';
 import { Loading, useT } from '../ui';
 import { FaultBoundary } from '../ui/FaultBoundary';
-import { RouteInfo, Screen } from '../ui/Screen';
+import { BlankScreen, RouteInfo, Screen } from '../ui/Screen';
 
 const Stack = createStackNavigator();
 
@@ -23,8 +23,11 @@ const Waiting = () => (
   </Screen>
 );
 
-function Routed({ info, load, early, ...props }) {
-  const Shown = useRecordsLoaded() || early ? load() : Waiting;
+const Routed = memo(function Routed({ info, load, early, ...props }) {
+  const isLoaded = useRecordsLoaded();
+  // A tap is answered at once with a blank screen. React then draws the content in slices, between which it takes input.
+  const isDue = useDeferredValue(true, Boolean(early));
+  const Shown = !isDue ? BlankScreen : isLoaded || early ? load() : Waiting;
   // A screen starts afresh when days begin at another hour, as every total that it remembers is then stale.
   const dayStart = useDayStart();
   return (
@@ -34,7 +37,7 @@ function Routed({ info, load, early, ...props }) {
       </FaultBoundary>
     </RouteInfo>
   );
-}
+});
 
 /** One tab's stack. It opens on the tab's root, and can show any screen that is not another tab's root. */
 export function TabStack({ tab, tabs }) {

@@ -91,6 +91,19 @@ export function Screen({ title, action, ...page }) {
   );
 }
 
+/** A Screen's ground and header bar, for the moment before it is drawn. */
+export function BlankScreen() {
+  const { background, card, border } = useColors();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { backgroundColor: background }]}>
+      <View style={[styles.header, { paddingTop: top, backgroundColor: card, borderColor: border }]}>
+        <View style={styles.side} />
+      </View>
+    </View>
+  );
+}
+
 /** A FlatList with a Screen's margins and pull to refresh, for anything that can grow long. */
 export function List({ contentContainerStyle, wide, ...props }) {
   return (

@@ -4,6 +4,7 @@ const needingAccount = (screen) => require('./NeedsAccount').needingAccount(scre
 export const signedOutScreens = [
   {
     path: '/sign-in',
+    early: true,
     title: 'account.signIn.title',
     load: () => require('./SignInScreen').SignInScreen,
   },
