@@ -1,7 +1,8 @@
 import { addDays, dayOf, timeAt } from '#domain/dates.js';
 import { toMinutes } from '#domain/numbers.js';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import memoize from 'lodash/memoize.js';
+import { getLocales } from '../device/locales';
 import { useLanguage } from '../stores/language';
 import { translator } from './i18n';
 import { useToday } from './useToday';
@@ -21,10 +22,10 @@ const dayBefore = memoize((day) => addDays(day, -1));
 const formats = memoize((language) => {
   const t = translator(language);
   const locale = getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
-  const hourCycle = getCalendars()[0]?.uses24hourClock ? 'h23' : undefined;
+  const hourCycle = () => (getCalendars()[0]?.uses24hourClock ? 'h23' : undefined);
   // A formatter keeps the time zone that it was made in.
   const formatter = memoize(
-    (style) => new Intl.DateTimeFormat(locale, { ...STYLES[style], hourCycle }),
+    (style) => new Intl.DateTimeFormat(locale, { ...STYLES[style], hourCycle: hourCycle() }),
     (style) => `${style} ${new Date().getTimezoneOffset()}`,
   );
   const ofDay = (style) => (day) => formatter(style).format(timeAt(day, '12:00'));
