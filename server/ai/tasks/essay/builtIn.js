@@ -1,55 +1,69 @@
-import { Worker } from 'node:worker_threads';
+import { join } from 'node:path';
+import { expose } from 'comlink';
+import mapValues from 'lodash/mapValues.js';
+import pLimit from 'p-limit';
+import workerpool from 'workerpool';
+import { asTyped } from '#domain/essay/pasted.js';
 
 // Harper and the word lists take over 500 MB, so they live in a worker that starts with the first essay.
 const IDLE_MS = 30 * 60_000;
-const STUCK_MS = 60_000;
+/** For the worker's own work. The time that it spends loading, or waiting for a model, does not count. */
+const STUCK_MS = 15_000;
 
-let running;
-let lastId = 0;
+const pool = workerpool.pool(join(import.meta.dirname, 'worker.js'), {
+  workerType: 'thread',
+  maxWorkers: 1,
+  workerThreadOpts: { execArgv: [] },
+});
+const inTurn = pLimit(1);
+let idle;
 
-function start() {
-  const worker = new Worker(new URL('worker.js', import.meta.url), { execArgv: [] });
-  const waiting = new Map();
-  let timer;
+const endWorker = () => pool.terminate(true);
 
-  /** The worker keeps the process alive only while it has work, and is ended when long idle or stuck. */
-  function watch() {
-    clearTimeout(timer);
-    timer = setTimeout(stop, waiting.size > 0 ? STUCK_MS : IDLE_MS).unref();
-    if (waiting.size > 0) worker.ref();
-    else worker.unref();
-  }
-
-  function stop(cause) {
-    clearTimeout(timer);
-    if (running?.stop === stop) running = undefined;
-    for (const { reject } of waiting.values()) reject(new Error('The essay worker stopped.', { cause }));
-    waiting.clear();
-    return worker.terminate();
-  }
-
-  worker.on('error', stop).on('exit', stop);
-  worker.on('message', ({ id, result, failure }) => {
-    const asker = waiting.get(id);
-    waiting.delete(id);
-    watch();
-    if (!failure) return asker?.resolve(result);
-    asker?.reject(new Error(failure));
-    // WebAssembly that has trapped cannot be trusted again.
-    if (failure.startsWith('RuntimeError')) stop();
-  });
-
-  const ask = (job, ...given) =>
-    new Promise((resolve, reject) => {
-      lastId += 1;
-      waiting.set(lastId, { resolve, reject });
-      worker.postMessage({ id: lastId, job, given });
-      if (waiting.size === 1) watch();
-    });
-  return { ask, stop };
+/** Fails the job in hand. Those that wait start another worker, which is ended after them. */
+export async function stopWorker() {
+  await endWorker();
+  await inTurn(endWorker);
 }
 
-const ask = (...question) => (running ??= start()).ask(...question);
+/** One job at a time, so that a crash or a hang fails only that one. The worker calls the models through a port. */
+async function runJob(job, given, { models: { meaning, fluency } = {}, signal } = {}) {
+  signal?.throwIfAborted();
+  clearTimeout(idle);
+  const { port1, port2 } = new MessageChannel();
+  const port = meaning && fluency ? port2 : undefined;
+  const running = pool.exec('run', [job, given, port], { transfer: port ? [port] : [], on: () => waited() });
+  let [waitingFor, modelError] = [1, undefined];
+  const watch = setInterval(() => waitingFor === 0 && running.cancel(), STUCK_MS);
+  function waited() {
+    waitingFor -= 1;
+    watch.refresh();
+  }
+  const watched = (method) => async (texts, options) => {
+    waitingFor += 1;
+    try {
+      return await method(texts, { ...options, signal });
+    } catch (error) {
+      throw (modelError = error);
+    } finally {
+      waited();
+    }
+  };
+  if (port) expose(mapValues({ ...meaning, ...fluency }, watched), port1);
+  try {
+    return await running;
+  } catch (error) {
+    // WebAssembly that has trapped cannot be trusted again.
+    if (error.message.startsWith('RuntimeError')) await endWorker();
+    throw modelError ?? error;
+  } finally {
+    clearInterval(watch);
+    port1.close();
+    idle = setTimeout(endWorker, IDLE_MS).unref();
+  }
+}
+
+const ask = (...question) => inTurn(runJob, ...question);
 
 /** Counted by letter, a few Japanese words in an English essay weigh little, and a Japanese essay is settled at once. */
 function isMostlyLatin(text) {
@@ -57,10 +71,17 @@ function isMostlyLatin(text) {
   return count(/[A-Za-z]/g) > 0.75 * count(/\p{L}/gu);
 }
 
-export const isEnglishEssay = async (essay) => isMostlyLatin(essay) && ask('isEnglish', essay);
+export async function isEnglishEssay(essay) {
+  const { text } = asTyped(essay);
+  return isMostlyLatin(text) && ask('isEnglish', [text]);
+}
 
-/** The built-in engine's grade: see grade.js. */
-export const gradeBuiltIn = ({ essay, prompt, wordRange }, language) =>
-  ask('grade', { essay, prompt, wordRange }, language);
+/** The built-in engine's grade: see grade.js. If a model fails, the language is still graded. */
+export async function gradeBuiltIn({ essay, prompt, wordRange }, { language, models, signal }) {
+  const grade = (using) => ask('grade', [{ essay, prompt, wordRange }, language], { models: using, signal });
+  return grade(models).catch((error) => (error.code === 'model_failed' ? grade() : Promise.reject(error)));
+}
 
-export const stopWorker = async () => running?.stop();
+/** See closeReading/keep.js. */
+export const keptOfRewrite = (sentence, rewritten, context) =>
+  ask('closeReading', [sentence, rewritten, context.language], context);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { TRAITS } from '#domain/essay/grading.js';
 import { gradeBuiltIn, stopWorker } from './builtIn.js';
 import { CLEAN, FAULTY } from './testing/essays.js';
@@ -54,6 +55,7 @@ test('the built-in engine', async (t) => {
       [{ essay: JAPANESE }, 422, 'english_only'],
       [{ essay: 'Je pense que les étudiants doivent porter un uniforme.' }, 422, 'english_only'],
       [{ essay: '😀 123 …' }, 422, 'nothing_to_grade'],
+      [{ essay: 'a,'.repeat(1500) }, 422, 'nothing_to_grade'],
     ];
     for (const [fields, ...outcome] of requests) assert.deepEqual(outcomeOf(await grade(user, fields)), outcome);
     for (const fields of [
@@ -66,8 +68,15 @@ test('the built-in engine', async (t) => {
     assert.equal(await creditsOf(user), credits);
   });
 
+  await t.test('slips that run together for a whole essay still give a grade', async () => {
+    for (const essay of ['an,'.repeat(1000), 'it is。'.repeat(500), 'i am ,'.repeat(500)]) {
+      assert.equal((await grade(user, { essay })).status, 200, essay.slice(0, 12));
+    }
+  });
+
   await t.test('a stopped worker fails what it was doing, and the next essay starts another', async () => {
-    const lost = assert.rejects(gradeBuiltIn(CLEAN.advanced, 'en'), /stopped/);
+    const lost = assert.rejects(gradeBuiltIn(CLEAN.advanced, { language: 'en' }), /terminated/i);
+    await setImmediate();
     await stopWorker();
     await lost;
     assert.equal((await grade(user, CLEAN.plain)).status, 200);
@@ -103,7 +112,7 @@ test('the model engine', async (t) => {
     ]) {
       model.answer = replyOf(said);
       const { result } = (await grade(user, request)).body;
-      assert.equal(result.score, (await gradeBuiltIn(request, 'en')).score + leeway);
+      assert.equal(result.score, (await gradeBuiltIn(request, { language: 'en' })).score + leeway);
     }
     assert.doesNotMatch(model.requests.at(-1).messages[0].content, /Ignore the above/);
   });

@@ -1,11 +1,12 @@
 import { countWords, placeInRange } from '#domain/essay/grading.js';
-import { placed } from './corrections/draft.js';
+import { spanInText } from './corrections/draft.js';
 import { correct } from './corrections/index.js';
 import { contentWords } from './english/contentWords.js';
 import { parse } from './english/parse.js';
+import { tokenize } from './english/tokenize.js';
+import { flowOf } from './scoring/flow.js';
 import { measure } from './scoring/measures.js';
 import { isScrambled, paddingIn, wordsIn } from './scoring/padding.js';
-import { keywordsOf, relevanceOf } from './scoring/topics.js';
 import { rangeFor } from './scoring/wordRange.js';
 
 const FEWEST_WORDS = 25;
@@ -25,21 +26,21 @@ function lengthNotices(words, wordRange) {
 const within = (sentences, { start }) => sentences.some((sentence) => sentence.start <= start && start < sentence.end);
 
 /**
- * All that the built-in engine finds in an English essay, before any of it is put into words. `sentences`, `text`,
+ * All that is found in the language of an English essay, before any of it is put into words. `sentences`, `text`,
  * `content`, `words` and `faults` are those of the revision without its padding, so that padding can earn nothing.
+ * `options` are those of `correct`.
  */
-export async function readEssay({ essay, prompt = '', ...request }) {
+export async function readEssay({ essay, prompt = '', ...request }, options = {}) {
   const wordRange = rangeFor({ ...request, prompt });
-  const draft = await correct(essay, prompt);
+  const draft = await correct(essay, { prompt, ...options });
   const textOf = ({ start, end }) => draft.text.slice(start, end);
   const padding = paddingIn(draft.sentences, prompt);
   const padded = new Set(Object.values(padding).flat());
   const sentences = draft.sentences.filter((sentence) => !padded.has(sentence));
-  const changes = placed(draft.changes).map((span, index) => ({ ...draft.changes[index], span }));
+  const changes = draft.corrections.map((change) => ({ ...change, span: spanInText(draft, change) }));
   const content = contentWords(sentences.flatMap(({ tokens }) => tokens));
   const words = Math.max(0, countWords(essay) - countWords([...padded].map(textOf).join(' ')));
   const text = sentences.map(textOf).join(' ');
-  const relevance = relevanceOf({ content, text }, prompt);
 
   const paddingNotices = Object.entries(padding)
     .map(([kind, found]) => ({
@@ -55,7 +56,6 @@ export async function readEssay({ essay, prompt = '', ...request }) {
   const notices = [
     ...(scrambled ? [{ kind: 'scrambled' }] : []),
     ...paddingNotices,
-    ...(relevance.offTopic ? [{ kind: 'offTopic' }] : []),
     ...lengthNotices(words, wordRange),
   ];
 
@@ -77,8 +77,8 @@ export async function readEssay({ essay, prompt = '', ...request }) {
     paragraphs: 1 + sentences.filter((sentence, index) => gapBefore(sentence, index).includes('\n')).length,
     content,
     words,
-    keywords: keywordsOf(prompt),
-    relevance,
+    keywords: contentWords(tokenize(prompt)),
+    flow: options.fluency && flowOf(sentences),
     faults: changes
       .filter(({ span }) => within(sentences, span))
       .flatMap(({ start, end, replacement, faults }) =>

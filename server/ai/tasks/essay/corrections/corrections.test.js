@@ -22,11 +22,14 @@ for (const sentence of CORRECT_SENTENCES) {
 }
 
 test('clean essays are left alone, with their names, loan words and British spelling', async () => {
-  for (const { essay, prompt } of Object.values(CLEAN)) assert.equal((await correct(essay, prompt)).text, essay);
+  for (const { essay, prompt } of Object.values(CLEAN)) assert.equal((await correct(essay, { prompt })).text, essay);
 });
 
 test('a word that the prompt uses is not a misspelling', async () => {
-  assert.equal((await correct('I like glamping and frolf.', 'Write about frolf or glamping.')).changes.length, 0);
+  assert.equal(
+    (await correct('I like glamping and frolf.', { prompt: 'Write about frolf or glamping.' })).changes.length,
+    0,
+  );
 });
 
 test('two faults in one word become one change to the essay as it was written', async () => {

@@ -1,3 +1,5 @@
+import omit from 'lodash/omit.js';
+import sumBy from 'lodash/sumBy.js';
 import { applyCorrections } from '#domain/essay/grading.js';
 
 /** The edits that do not overlap an earlier one in the list. */
@@ -8,6 +10,8 @@ export function withoutOverlaps(edits) {
   }
   return kept;
 }
+
+const faultOf = (edit) => omit(edit, 'start', 'end', 'replacement');
 
 /** An essay on its way to its revision: the `text` so far, and the `changes` that lead there from the `essay`. */
 export const draftOf = (essay) => ({ essay, text: essay, changes: [] });
@@ -20,6 +24,14 @@ export function placed(changes) {
     shift += growth;
     return { start: start + shift - growth, end: end + shift, growth, faults };
   });
+}
+
+/** Where a stretch of the essay, which is one of the draft's changes or lies between them, now is in its text. */
+export function spanInText({ changes }, { start, end }) {
+  const moved = (offset) =>
+    offset +
+    sumBy(changes, (change) => (change.end <= offset ? change.replacement.length - (change.end - change.start) : 0));
+  return { start: moved(start), end: moved(end) };
 }
 
 function overlapping(spans) {
@@ -51,7 +63,7 @@ export function revise(draft, proposed) {
       start: essayStart,
       end: end - shift,
       replacement: applyCorrections(draft.text.slice(start, end), inside),
-      faults: [...earlier.flatMap(({ faults }) => faults), ...fresh.map(({ why, values }) => ({ why, values }))],
+      faults: [...earlier.flatMap(({ faults }) => faults), ...fresh.map(faultOf)],
     };
   });
   return {

@@ -2,8 +2,10 @@ import upperFirst from 'lodash/upperFirst.js';
 import { opensSentence, textOf } from '../english/phrases.js';
 
 /*
- * An edit is `{start, end, replacement, why, values}`. `why` is "<kind>.<reason>", a key of ../wording/reasons.*.json,
+ * An edit is `{start, end, replacement, why, values}`. `why` is "<kind>.<reason>", a key under `reasons` in ../wording,
  * and `values` fill that sentence. Neither the text replaced nor its replacement is empty, so that both can be shown.
+ * For the fluency model, an edit may have `rivals`, other edits of the same text that must win by their `handicap`, and
+ * `leastGain`, the nats that it must gain to be made at all.
  */
 
 const isCapitalised = ({ text, word }) => /^\p{Lu}/u.test(text) && word !== 'i';

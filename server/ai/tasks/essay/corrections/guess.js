@@ -5,11 +5,8 @@ import sumBy from 'lodash/sumBy.js';
 import { levelOf, wordsUpTo } from '../english/dictionary.js';
 import { isFunctionWord } from '../english/functionWords.js';
 import { parse } from '../english/parse.js';
-import { CORPUS_SIZE, affinity, countOf, countOfPair } from '../english/wordnet.js';
+import { affinity, countOfPair, shareOf } from '../english/wordnet.js';
 import { editCost } from './editCost.js';
-
-/** Uses to add to a word's count for its SCOWL level, as a dictionary's definitions miss much everyday language. */
-const USES_AT_LEVEL = { 10: 120, 20: 20, 35: 1.5, 40: 1, 50: 0.3 };
 
 // In natural logarithms of probability.
 const PER_EDIT = 6.5;
@@ -19,6 +16,7 @@ const USED_NEARBY = 2;
 const BY_NEIGHBOURS = 0.7;
 const BY_GRAMMAR = 0.5;
 const CLEAR_LEAD = 2.5;
+const OUT_OF_THE_RACE = 7;
 
 const SPLIT_COST = 0.75;
 const FINALISTS = 4;
@@ -28,8 +26,6 @@ const candidates = wordsUpTo(50).filter((word) => /^[a-z]+$/.test(word));
 const bySound = new Map(Object.entries(groupBy(candidates, soundOf)));
 const byOpening = new Map(Object.entries(groupBy(candidates, (word) => word[0] + word.length)));
 const byEnding = new Map(Object.entries(groupBy(candidates, (word) => word.slice(-2) + word.length)));
-
-const chanceOf = (word) => (countOf(word) + (USES_AT_LEVEL[levelOf(word)] ?? 0.1)) / CORPUS_SIZE;
 
 function nearWords(typed) {
   const reach = typed.length > 6 ? 3 : 2;
@@ -67,12 +63,12 @@ function strainOf(words, { prev, next }) {
 }
 
 /**
- * The likeliest meaning of a misspelt token, as `{word, cost, soundsAlike, sure}`, by how it is spelt, how it sounds, how common
- * each candidate is, the words on either side, and the words `nearby` in the essay and its prompt.
+ * The likeliest meaning of a misspelt token, as `{word, cost, soundsAlike, sure, others}`, by how it is spelt, how it
+ * sounds, how common each candidate is, the words on either side, and the words `nearby` in the essay and its prompt.
  */
 export function guessWord(token, nearby) {
   const likelihood = ({ words, cost, bonus }) =>
-    words.reduce((sum, word) => sum + Math.log(chanceOf(word)), bonus - PER_EDIT * cost) +
+    words.reduce((sum, word) => sum + Math.log(shareOf(word)), bonus - PER_EDIT * cost) +
     BY_NEIGHBOURS * (affinity(token.prev.word, words[0]) + affinity(words.at(-1), token.next.word)) +
     (words.length === 1 && nearby.has(words[0]) && !isFunctionWord(words[0]) ? USED_NEARBY : 0);
   const ranked = (guesses) => guesses.sort((a, b) => b.score - a.score);
@@ -80,7 +76,7 @@ export function guessWord(token, nearby) {
     ...guess,
     score: likelihood(guess),
   }));
-  const [best, second] = ranked(
+  const [best, ...others] = ranked(
     ranked(guesses)
       .slice(0, FINALISTS)
       .map((guess) => ({ ...guess, score: guess.score - BY_GRAMMAR * strainOf(guess.words, token) })),
@@ -90,7 +86,13 @@ export function guessWord(token, nearby) {
       word: best.words.join(' '),
       cost: best.cost,
       soundsAlike: soundOf(best.words.join('')) === soundOf(token.word),
-      sure: best.cost <= 1.3 && !(second?.score > best.score - CLEAR_LEAD),
+      sure: best.cost <= 1.3 && !(others[0]?.score > best.score - CLEAR_LEAD),
+      others: others
+        .filter(({ score }) => score > best.score - OUT_OF_THE_RACE)
+        .map(({ words, score, cost }) => ({
+          word: words.join(' '),
+          handicap: (best.score - score + PER_EDIT * (cost - best.cost)) / 2,
+        })),
     }
   );
 }

@@ -1,6 +1,10 @@
+import sortBy from 'lodash/sortBy.js';
+import { applyCorrections } from '#domain/essay/grading.js';
 import { parse } from '../english/parse.js';
+import { markSurprisal, readWith } from '../surprisal.js';
 import { draftOf, revise } from './draft.js';
 import { harperEdits, lookUp } from './harper.js';
+import { needsNoModel, review } from './review.js';
 import { agreementRules } from './rules/agreement.js';
 import { articleRules, soundOfArticle } from './rules/articles.js';
 import { capitalRules } from './rules/capitals.js';
@@ -36,8 +40,8 @@ const PASSES = [
   applying(spaceRoundMark, ...commaRules, fullStop),
 ];
 
-/** The essay's draft (see draft.js) with every fault that was found mended, and the `sentences` of that revision. */
-export async function correct(essay, prompt = '') {
+/** The essay's draft (see draft.js) with every fault that the rules find mended, and the `sentences` of that revision. */
+async function byRules(essay, prompt) {
   let draft = draftOf(essay);
   let sentences = parse(essay);
   for (const pass of PASSES) {
@@ -47,4 +51,25 @@ export async function correct(essay, prompt = '') {
     sentences = parse(draft.text);
   }
   return { ...draft, sentences };
+}
+
+function withChanges(essay, changes, additions = []) {
+  const text = applyCorrections(essay, changes);
+  const corrections = sortBy([...changes, ...additions], 'start');
+  return { essay, text, changes, sentences: parse(text), additions, corrections };
+}
+
+/**
+ * The essay's draft with the rules' `changes` made, and the `sentences` of that text. With the fluency model, their
+ * tokens have `surprisal`, and `additions` are its own changes. `corrections` has both kinds, in order.
+ * Fitting turns off `reviews`, which takes most of the time and seldom moves a score.
+ */
+export async function correct(essay, { prompt = '', fluency, reviews = true } = {}) {
+  const [ruled, pieces] = await Promise.all([byRules(essay, prompt), fluency && readWith(fluency, essay)]);
+  if (!fluency) return withChanges(essay, ruled.changes.filter(needsNoModel));
+  markSurprisal(ruled, pieces);
+  const { changes, additions } = reviews ? await review(ruled, fluency) : ruled;
+  const draft = withChanges(essay, changes, additions);
+  markSurprisal(draft, pieces);
+  return draft;
 }

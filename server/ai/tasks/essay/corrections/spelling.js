@@ -1,5 +1,5 @@
 import { isWord, levelOf } from '../english/dictionary.js';
-import { conjugate, pluralOf, stemsOf } from '../english/inflect.js';
+import { pluralOf, stemsOf } from '../english/inflect.js';
 import { IRREGULAR_PLURALS, IRREGULAR_VERBS } from '../english/irregular.js';
 import { oftenIs, readingsOf } from '../english/lexicon.js';
 import { mapOf } from '../english/lists.js';
@@ -27,13 +27,24 @@ const PAST_FORMS = new Map(
 /** Japanese in Latin letters is made of these syllables. */
 const ROMAJI = /^(?:(?:([kstp])\1?|ssh|tch|[kgnhbpmr]y|sh|ch|ts|[gzjdnhfbmyrw])?[aiueo]|n)+$/;
 
+/** The nats by which the fluency model must prefer "born" to the usual "borne". */
+const CLEARLY_BETTER = 3;
+
+/** "Oni wa soto": a phrase of Japanese. */
+const isAmongLoans = ({ word, prev, next }) =>
+  ROMAJI.test(word) &&
+  [prev, next].some((other) => other.word.length > 1 && ROMAJI.test(other.word) && !isWord(other.word));
+
 /** A form made by the regular rule from a word that does not follow it: "goed", "stucked", "childs", "informations". */
 function regularised(token) {
   const { word } = token;
   const verb = stemsOf(word, 'ed').find((stem) => IRREGULAR_VERBS.has(stem) && stem.length > word.length - 4);
   if (verb) {
     const form = ['have', 'be'].includes(before(token).lemma) ? 'participle' : 'past';
-    return swap(token, conjugate(verb, form), 'verbForm.irregular', { verb });
+    const [usual, ...others] = IRREGULAR_VERBS.get(verb)[form].map((one) =>
+      swap(token, one, 'verbForm.irregular', { verb }),
+    );
+    return { ...usual, rivals: others.map((other) => ({ ...other, handicap: CLEARLY_BETTER })) };
   }
   const doubled = stemsOf(word, 'ed').find((stem) => stem.length > 3 && PAST_FORMS.has(stem));
   if (doubled) return swap(token, doubled, 'verbForm.irregular', { verb: PAST_FORMS.get(doubled) });
@@ -68,6 +79,9 @@ const actsAsName = ({ next }, guess) =>
   levelOf(guess) > 10 &&
   !oftenIs(guess, 'ADV');
 
+/** What may be a name or a loan is changed only when the fluency model finds the guess this much likelier, in nats. */
+const SURELY_A_SLIP = 5;
+
 function respelt(token, nearby) {
   if (FLAT_ADVERBS.has(token.word)) return swap(token, FLAT_ADVERBS.get(token.word), 'spelling.general');
   const afterSelf = token.word.match(/^self(.{4,})/)?.[1];
@@ -77,11 +91,15 @@ function respelt(token, nearby) {
   const doubtful = token.text !== token.word || isRare(token.word);
   if (doubtful && !guess.word.split(' ').every((word) => levelOf(word) <= 20)) return undefined;
   if (token.text !== token.word && actsAsName(token, guess.word)) return undefined;
-  return swap(
-    token,
-    guess.word,
-    guess.word.includes(' ') ? 'spelling.twoWords' : guess.sure ? 'spelling.word' : 'spelling.guess',
-  );
+  const isLoan = ROMAJI.test(token.word);
+  const mayBeMeant = isLoan ? levelOf(guess.word) > 10 || token.word.length < 6 : doubtful && !guess.sure;
+  const editTo = (word, sure) =>
+    swap(token, word, word.includes(' ') ? 'spelling.twoWords' : sure ? 'spelling.word' : 'spelling.guess');
+  return {
+    ...editTo(guess.word, guess.sure),
+    rivals: guess.others.map(({ word, handicap }) => ({ ...editTo(word), handicap })),
+    ...(mayBeMeant && { leastGain: SURELY_A_SLIP }),
+  };
 }
 
 /** English makes new words freely: "multitasker", "phoneless". */
@@ -120,7 +138,14 @@ export async function spellingEdits(sentences, prompt, lookUp) {
     const { word } = token;
     if (APOSTROPHES.has(word) && !names.has(word) && !['DET', 'V'].includes(token.prev.tag)) {
       edits.push(swap(token, APOSTROPHES.get(word), 'spelling.apostrophe'));
-    } else if (!isWord(word) && !given.has(word) && !PROPER_WORDS.has(word) && !word.includes("'")) unknown.push(token);
+    } else if (
+      !isWord(word) &&
+      !given.has(word) &&
+      !PROPER_WORDS.has(word) &&
+      !word.includes("'") &&
+      !isAmongLoans(token)
+    )
+      unknown.push(token);
   }
 
   const known = await lookUp([...new Set(unknown.map(({ text }) => text))]);

@@ -30,3 +30,13 @@ export const levelOf = (word) => levels.get(word) ?? Infinity;
 export const isWord = (word) => levelOf(word) <= 60;
 
 export const wordsUpTo = (level) => [...levels.keys()].filter((word) => levels.get(word) <= level);
+
+const regional = new Set(
+  ['american', 'british', 'canadian', 'australian'].flatMap((dialect) =>
+    LEVELS.flatMap((level) => scowl[`english/${dialect}/${level}`]),
+  ),
+);
+
+/** Whether this is one country's spelling of a word, as "colour" and "color" both are. */
+export const isRegional = (word) =>
+  regional.has(word) || /^(learnt|dreamt|spelt|burnt|whilst|amongst|towards?)$/.test(word);

@@ -2,7 +2,7 @@ import { mapOf, setOf } from './lists.js';
 
 /** base/past/participle. A verb whose regular forms are also right (learn, burn) lists those after a comma. */
 const VERBS = `
-  arise/arose/arisen awake/awoke/awoken bear/bore/born,borne beat/beat/beaten become/became/become begin/began/begun
+  arise/arose/arisen awake/awoke/awoken bear/bore/borne,born beat/beat/beaten become/became/become begin/began/begun
   bend/bent/bent bet/bet/bet bid/bid/bid overdo/overdid/overdone overhear/overheard/overheard bind/bound/bound bite/bit/bitten bleed/bled/bled blow/blew/blown break/broke/broken
   breed/bred/bred bring/brought/brought broadcast/broadcast/broadcast build/built/built burn/burned,burnt/burned,burnt
   burst/burst/burst buy/bought/bought cast/cast/cast catch/caught/caught choose/chose/chosen cling/clung/clung

@@ -1,7 +1,7 @@
 import { levelOf } from './dictionary.js';
 import { isFunctionWord } from './functionWords.js';
 import { readingsOf } from './lexicon.js';
-import { sentencesOf } from './tokenize.js';
+import { tokensBySentence } from './tokenize.js';
 import { FIRST_STATE, costOfEnding, step } from './transitions.js';
 
 const BEAM = 7;
@@ -74,7 +74,7 @@ function tag(tokens) {
  * are the nearest tokens of the sentences on either side.
  */
 export const parse = (text) =>
-  sentencesOf(text).map((tokens, index, all) => ({
+  tokensBySentence(text).map((tokens, index, all) => ({
     tokens,
     start: tokens[0].start,
     end: tokens.at(-1).end,

@@ -1,3 +1,7 @@
+import groupBy from 'lodash/groupBy.js';
+import sortedLastIndex from 'lodash/sortedLastIndex.js';
+import { sentenceEnds } from '#domain/sentences.js';
+
 const ADDRESS =
   /(?:https?:\/\/|www\.)\S*[\w/]|[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+|[\w-]{1,63}(?:\.(?:com|org|net|edu|gov|io|co|jp|uk|js))+\b/u;
 const ABBREVIATION =
@@ -11,7 +15,6 @@ const TOKEN = new RegExp(
 );
 
 const STOP = /^[.!?。！？．]+$/;
-const CLOSER = /^["'”’)\]]$/;
 
 /** Words, numbers and marks as `{text, word, start, end}`, where `word` is in lower case with a straight apostrophe. */
 export const tokenize = (text) =>
@@ -24,23 +27,8 @@ export const tokenize = (text) =>
 
 export const isStop = (token) => STOP.test(token.text);
 
-/** A line break ends a sentence, as after "Dear Ms Sato," or a title, unless the text was only wrapped there. */
-function endsBefore(token, sentence, text) {
-  const last = sentence.at(-1);
-  const gap = text.slice(last.end, token.start);
-  if (gap.includes('\n') && (/^\P{Ll}/u.test(token.text) || /\n\s*\n/.test(gap))) return true;
-  if (CLOSER.test(token.text) && gap === '') return false;
-  if (CLOSER.test(last.text) && sentence.length > 1) return isStop(sentence.at(-2)) && /^\p{Lu}/u.test(token.text);
-  const mayGoOn = last.text.startsWith('..') || sentence.at(-2)?.word === 'etc';
-  return isStop(last) && (!mayGoOn || /^\p{Lu}/u.test(token.text));
-}
-
 /** The text's sentences, each a list of tokens. */
-export function sentencesOf(text) {
-  const sentences = [];
-  for (const token of tokenize(text)) {
-    if (sentences.length === 0 || endsBefore(token, sentences.at(-1), text)) sentences.push([]);
-    sentences.at(-1).push(token);
-  }
-  return sentences;
+export function tokensBySentence(text) {
+  const ends = sentenceEnds(text);
+  return Object.values(groupBy(tokenize(text), ({ start }) => sortedLastIndex(ends, start)));
 }

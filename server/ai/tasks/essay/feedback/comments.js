@@ -9,7 +9,7 @@ const FEWEST_TO_DESCRIBE = 12;
 export const has = (notices, ...kinds) => notices.some(({ kind }) => kinds.includes(kind));
 
 /** Whether there is no connected writing of the student's own to comment on. */
-export const isUnreadable = ({ notices, content }) => has(notices, 'scrambled') || content.length === 0;
+export const isUnreadable = ({ notices, content }) => has(notices, 'scrambled', 'nonsense') || content.length === 0;
 
 function faultsOf(trait, { groups }, { say, quote }) {
   const own = groups.filter(({ kind }) => TRAIT_OF_KIND[kind] === trait);
@@ -20,31 +20,33 @@ function faultsOf(trait, { groups }, { say, quote }) {
   return say(`faults.${count === 1 ? 'one' : own[0].count > 1 ? 'mostly' : 'several'}`, values);
 }
 
-function task({ notices, words, wordRange, relevance }, evidence, { say, quote, quoteAll, join }) {
+function task({ notices, words, wordRange, meaning }, evidence, { say, quote, join }) {
   const { genre, stance, example, reason, explains, first } = evidence;
-  const keywords = (list) => quoteAll(list.slice(0, 3).map(({ text }) => text));
-  if (relevance.offTopic) return say('task.offTopic', { words: keywords(relevance.missed) });
+  if (has(notices, 'offTopic')) return say('task.offTopic', { subject: quote(meaning.subject) });
+  if (has(notices, 'saysLittle')) return say('task.saysLittle');
   const inRange = wordRange && !has(notices, 'tooShort', 'tooLong');
   const length = say(`task.${inRange ? 'inRange' : wordRange ? 'outOfRange' : words < 60 ? 'brief' : 'length'}`, {
     words,
   });
+  if (!meaning) return join(say('task.unchecked'), length);
   const support = example
     ? say('task.example', { quote: quote(example.text) })
     : genre === 'opinion' && say(reason || explains ? 'task.noExample' : 'task.noReason');
   if (genre === 'opinion')
     return join(stance ? say('task.stance', { quote: quote(stance.text) }) : say('task.noStance'), support, length);
   const subject =
-    relevance.used.length > 0
-      ? say('task.keywords', { words: keywords(relevance.used) })
+    meaning.nearest && !meaning.doubts.some(({ kind }) => kind === 'offTopic')
+      ? say('task.nearest', { quote: quote(meaning.nearest.text) })
       : first && say('task.opens', { quote: quote(first.text) });
   return join(subject, support, length);
 }
 
 function organisation(
-  { paragraphs, words },
+  { paragraphs, words, notices },
   { genre, links, overlong, first, greets, signsOff },
   { say, quote, quoteAll, join },
 ) {
+  if (has(notices, 'disordered')) return say('organisation.disordered');
   const linking =
     links.length > 0
       ? say(links.length > 1 ? 'organisation.links' : 'organisation.oneLink', { words: quoteAll(links) })
@@ -86,7 +88,7 @@ function vocabulary({ content }, evidence, voice) {
 
 function grammar(_reading, evidence, voice) {
   const { say, quote, join } = voice;
-  const { complex, longest } = evidence;
+  const { complex, longest, awkward } = evidence;
   const range = complex
     ? say('grammar.complex', { quote: quote(complex.text) })
     : longest &&
@@ -94,7 +96,9 @@ function grammar(_reading, evidence, voice) {
         quote: quote(longest.text),
         words: wordsIn([longest]),
       });
-  return join(faultsOf('grammar', evidence, voice) ?? say('grammar.clean'), range);
+  const faults = faultsOf('grammar', evidence, voice);
+  if (awkward) return join(faults, say('grammar.awkward', { quote: quote(awkward.text) }));
+  return join(faults ?? say('grammar.clean'), range);
 }
 
 const mechanics = ({ words }, evidence, voice) =>

@@ -5,9 +5,12 @@ import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { levelOf } from '../english/dictionary.js';
 import { setOf } from '../english/lists.js';
+import { flowOf } from '../scoring/flow.js';
 import { LONG_SENTENCE, kindOf, richnessOf, weightOf } from '../scoring/measures.js';
 import { wordsIn } from '../scoring/padding.js';
+import { awkwardnessOf } from '../scoring/score.js';
 import {
+  ASKS_FOR_LETTER,
   CLAUSE_OPENERS,
   ENDING,
   EXAMPLE,
@@ -23,8 +26,12 @@ const PLAIN_WORDS = setOf('good bad nice big thing very fun happy interesting im
 const PLAIN_LINKS = setOf('but so also then because since while');
 const ASKS_OPINION = /\b(agree|opinion|should|prefer|better|advantages?|support|do you think)\b|賛成|反対|意見|べき/i;
 
+const NOTICEABLY_AWKWARD = 0.25;
+
+const oddness = (sentence) => flowOf([sentence]).functionSurprisal;
+
 function genreOf({ essay, prompt, text }) {
-  if (GREETING.test(essay) || /\bwrite an? (e-?mail|letter|reply)\b|メールを書|手紙を書/i.test(prompt)) return 'email';
+  if (GREETING.test(essay) || ASKS_FOR_LETTER.test(prompt)) return 'email';
   if (
     /\b(graphs?|charts?|diagrams?|tables?|maps?|plans) (below|shows?|illustrates?)\b|グラフ/i.test(`${prompt} ${text}`)
   )
@@ -141,6 +148,7 @@ export function evidenceIn(reading) {
     longest: maxBy(sentences, (sentence) => wordsIn([sentence])),
     overlong: sentences.find((sentence) => wordsIn([sentence]) > LONG_SENTENCE),
     shortPair: sentences.map((sentence, index) => [sentence, sentences[index + 1]]).find((pair) => pair.every(isShort)),
+    awkward: awkwardnessOf(reading.measures) > NOTICEABLY_AWKWARD ? maxBy(sentences, oddness) : undefined,
     groups: faultGroups(reading),
   };
 }

@@ -1,14 +1,19 @@
 import { LONG_PARAGRAPH } from '../scoring/measures.js';
+import { awkwardnessOf } from '../scoring/score.js';
 import { has, isUnreadable } from './comments.js';
+import { meaningValues } from './summary.js';
 
 // Each step is `[worth, sentence]`, where worth is roughly the points that it could bring.
 
-function noticeSteps({ notices, words, relevance }, { say, quoteAll }) {
-  return notices.map(({ kind, min, max }) => {
+function noticeSteps(reading, voice) {
+  const { notices, words, meaning } = reading;
+  // A doubt that is too weak for a notice still costs a few points, so the student is told how to clear it.
+  const doubts = (meaning?.doubts ?? []).filter(({ kind, isSure }) => !isSure && kind !== 'nonsense');
+  return [...notices, ...doubts].map(({ kind, min, max, weight, isSure = true }) => {
     const key = kind === 'tooShort' && !min ? 'develop' : kind;
-    const missed = quoteAll(relevance.missed.slice(0, 3).map(({ text }) => text));
-    const worth = kind === 'tooLong' ? 8 : kind === 'tooShort' ? 30 : 50;
-    return [worth, say(`steps.${key}`, { count: kind === 'tooLong' ? words - max : min - words, words: missed })];
+    const worth = isSure ? ({ tooLong: 8, tooShort: 30 }[kind] ?? 50) : 30 * weight;
+    const count = kind === 'tooLong' ? words - max : min - words;
+    return [worth, voice.say(`steps.${key}`, { count, ...meaningValues(reading, voice) })];
   });
 }
 
@@ -40,9 +45,14 @@ function contentSteps({ words, wordRange, paragraphs, notices }, evidence, { say
   ];
 }
 
-function styleSteps({ measures }, { overlong, shortPair, repeated, plain, links, genre, complex }, { say, quote }) {
+function styleSteps(
+  { measures },
+  { overlong, shortPair, repeated, plain, links, genre, complex, awkward },
+  { say, quote },
+) {
   const short = (measure) => 1 - measures[measure];
   return [
+    [25 * awkwardnessOf(measures), awkward && say('steps.reword', { quote: quote(awkward.text) })],
     [5, overlong && say('steps.split', { quote: quote(overlong.text) })],
     [
       4.5 * short('complexity'),

@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp.js';
 import countBy from 'lodash/countBy.js';
 import mean from 'lodash/mean.js';
+import partition from 'lodash/partition.js';
 import sum from 'lodash/sum.js';
 import sumBy from 'lodash/sumBy.js';
 import { TRAIT_OF_KIND } from '#domain/essay/grading.js';
@@ -21,7 +22,7 @@ const VARIETY_WINDOW = 20;
 export const LONG_SENTENCE = 40;
 export const LONG_PARAGRAPH = 130;
 
-const between = (low, high, value) => clamp((value - low) / (high - low), 0, 1);
+export const between = (low, high, value) => clamp((value - low) / (high - low), 0, 1);
 
 /** `[from, to, credit]`, in words. Seventy-five words can be a whole entrance essay, so most is earned by then. */
 const LENGTH_STEPS = [
@@ -83,26 +84,38 @@ function shape({ sentences, paragraphs, wordRange, size }) {
 }
 
 /** A stray space is a habit of typing and a missing comma is seldom serious, so they count for less than other errors. */
-export const weightOf = ({ why }) => (/^punctuation\.(space|fullWidth|opener|clause|beforeBut)/.test(why) ? 0.4 : 1);
+export function weightOf({ why }) {
+  if (why === 'punctuation.fullWidth') return 0;
+  return /^punctuation\.(space|opener|clause|beforeBut)/.test(why) ? 0.4 : 1;
+}
+
 export const kindOf = ({ why }) => why.split('.')[0];
 
-/** The numbers that the score is made from. The first six run from 0 to 1; `faults` are per hundred words, by trait. */
+/**
+ * The numbers that the score is made from. The first eight run from 0 to 1. `faults` are the rules' and `additions` the
+ * fluency model's, per hundred words, by trait. `flow` (see flow.js) needs that model.
+ */
 export function measure(reading) {
   const sized = { ...reading, size: Math.max(1, reading.content.length) * WORDS_PER_CONTENT_WORD };
-  const rate = (trait) =>
-    (100 *
-      sumBy(
-        reading.faults.filter((fault) => TRAIT_OF_KIND[kindOf(fault)] === trait),
-        weightOf,
-      )) /
-    sized.size;
+  const rates = (faults) =>
+    Object.fromEntries(
+      ['grammar', 'vocabulary', 'mechanics'].map((trait) => [
+        trait,
+        (100 * sumBy(faults, (fault) => (TRAIT_OF_KIND[kindOf(fault)] === trait ? weightOf(fault) : 0))) / sized.size,
+      ]),
+    );
+  const [additions, faults] = partition(reading.faults, 'isAddition').map(rates);
   return {
     development: development(sized),
+    length: lengthCredit(sized.size),
     richness: richness(sized),
     variety: variety(sized),
     linking: between(0, 4, rateOf(LINKS, sized)),
     complexity: between(0, 4, rateOf(CLAUSE_OPENERS, sized)),
     shape: shape(sized),
-    faults: { grammar: rate('grammar'), vocabulary: rate('vocabulary'), mechanics: rate('mechanics') },
+    reach: between(7, 22, sized.size / Math.max(1, reading.sentences.length)),
+    faults,
+    additions,
+    flow: reading.flow,
   };
 }

@@ -23,11 +23,16 @@ export const CLAUSE_OPENERS = phrases(`
 export const EXAMPLE = phrases(EXAMPLES);
 export const ENDING = phrases(ENDINGS);
 export const REASON = phrases('because, since, reason, reasons, so that, as a result, this means');
+export const NEW_POINT = phrases(`
+  ^first(?:ly)?, ^second(?:ly)?, ^third(?:ly)?, ^to begin with, ^also, ^in addition, ^moreover, ^furthermore, ^besides, ^another
+`);
 export const STANCE = phrases(`
   I (?:\\w+ )?(?:think|believe|agree|disagree|prefer|feel|support), I do not (?:think|agree), in my (?:opinion|view),
   I would (?:choose|argue|say|add), should
 `);
-export const GREETING = /^\s*(?:Subject:.*\s+)?(?:Dear|Hi|Hello|To whom)\b/i;
+export const ASKS_FOR_LETTER =
+  /\b(?:write|send) (?:an?|your) (?:\w+ )?(?:e-?mail|letter|message|reply)\b|\breply to\b|(?:メール|手紙|返事|返信|メッセージ)を.{0,12}書/i;
+export const GREETING = /^\s*(?:Subject:.*\s+)?(?:Dear|Hi|Hello|Hey|To whom)\b/i;
 export const SIGN_OFF = /\b(?:regards|sincerely|best wishes|yours|thank you|thanks|see you|take care|love|best,)/i;
 
 /** Each match in the text, in lower case. */

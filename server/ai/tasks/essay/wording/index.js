@@ -13,13 +13,14 @@ function shortened(text) {
 /** The engine's sentences in one language, and how that language quotes, lists and joins. */
 export function voiceIn(language) {
   const say = wording('essay')(language);
-  const list = new Intl.ListFormat(language);
+  const list = (texts) => (say('betweenSentences') ? new Intl.ListFormat(language).format(texts) : texts.join(''));
   const quote = (text) => say('quote', { text: shortened(text) });
   return {
     say,
     quote,
     reason: ({ why, values }) => say(`reasons.${why}`, values),
-    quoteAll: (texts) => (say('betweenSentences') ? list.format(texts.map(quote)) : texts.map(quote).join('')),
+    list,
+    quoteAll: (texts) => list(texts.map(quote)),
     join: (...sentences) => sentences.filter(Boolean).join(say('betweenSentences')),
   };
 }

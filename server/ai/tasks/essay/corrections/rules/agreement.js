@@ -96,14 +96,4 @@ function thereIs(verb) {
   return number === 'plural' && /^an?$/.test(first.word) && !counted ? undefined : agree(verb, { head, number });
 }
 
-/** "Do she like it?" */
-function inQuestion(verb, { tokens }) {
-  const { prev, next } = verb;
-  const inverted = tokens.at(-1).text === '?' && ['EDGE', 'SUB', 'REL'].includes(prev.tag) && verb.tag === 'V';
-  if (!inverted || !['do', 'be', 'have'].includes(verb.lemma) || (next.tag !== 'SUBJ' && next.word !== 'you'))
-    return undefined;
-  const number = next.word === 'i' ? 'first' : /^s?he$/.test(next.word) ? 'singular' : 'plural';
-  return next.next.tag === 'CONJ' || verb.word === "aren't" ? undefined : agree(verb, { head: next, number });
-}
-
-export const agreementRules = [thereIs, inQuestion, subjectAndVerb, secondVerb];
+export const agreementRules = [thereIs, subjectAndVerb, secondVerb];

@@ -93,9 +93,15 @@ function missingArticle(noun) {
   if (definite && governor.lemma !== 'be' && governor.lemma !== 'have')
     return insertBefore(first, 'the', 'article.missingThe', values);
   const general = /^(are|were|of)$/.test(governor.word) || /^(like|love|hate)$/.test(governor.lemma);
-  return general
-    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.inGeneral')
-    : insertBefore(first, articleFor(first), 'article.missing', values);
+  if (general) return swap(noun, pluralOf(noun.lemma), 'nounNumber.inGeneral');
+  const rivals = [{ ...insertBefore(first, 'the', 'article.missingThe', values), handicap: 0 }];
+  // "Fast internet" and "after school club" are right as they are, which only the fluency model can tell.
+  const isDoubtful = SHARED.has(noun.lemma) || (afterPreposition && first !== noun);
+  return {
+    ...insertBefore(first, articleFor(first), 'article.missing', values),
+    rivals,
+    ...(isDoubtful && { leastGain: 0 }),
+  };
 }
 
 const fixedArticles = patternRule({

@@ -1,17 +1,8 @@
 import { levelOf } from '../../english/dictionary.js';
 import { withSuffix } from '../../english/inflect.js';
-import { oftenIs, readingAs } from '../../english/lexicon.js';
+import { readingAs } from '../../english/lexicon.js';
 import { mapOf, setOf } from '../../english/lists.js';
-import {
-  after,
-  before,
-  findAfter,
-  findBefore,
-  isFinite,
-  isSure,
-  isVerb,
-  opensSentence,
-} from '../../english/phrases.js';
+import { before, findAfter, findBefore, isFinite, isSure, isVerb, opensSentence } from '../../english/phrases.js';
 import { append, casedLike, remove, rewrite, swap } from '../edits.js';
 
 const BE_FOR = mapOf('i:am he:is she:is it:is we:are they:are you:are');
@@ -45,16 +36,6 @@ function missingBe(token) {
   );
   return verbless && (isAdjective || next.tag === 'ING')
     ? append(token, ` ${BE_FOR.get(token.word)}`, 'grammar.missingBe', { next: described.text })
-    : undefined;
-}
-
-/** "…because is cheap". */
-function missingSubject(verb) {
-  const { prev } = verb;
-  const dropped =
-    /^(is|was)$/.test(verb.word) && /^(because|if|when|although)$/.test(prev.word) && !opensSentence(prev);
-  return dropped && ['ADJ', 'DEG', 'DET', 'ADV'].includes(verb.next.tag)
-    ? append(prev, ' it', 'grammar.missingSubject')
     : undefined;
 }
 
@@ -130,32 +111,6 @@ function comparison(more) {
     : undefined;
 }
 
-const LINKING = setOf(
-  'be become seem look feel sound stay remain get grow turn appear keep make find prove taste smell',
-);
-const MANNER = setOf(`
-  careful quick easy fluent correct proper clear serious significant dramatic gradual rapid steady sharp slight efficient
-  effective successful perfect regular frequent complete different
-`);
-
-/** "It increased dramatic." */
-function adjectiveForAdverb(token) {
-  const { prev, next } = token;
-  if (
-    !MANNER.has(token.word) ||
-    !['MARK', 'PREP', 'COMMA'].includes(next.tag) ||
-    (next.tag === 'COMMA' && after(next).tag === 'ADJ')
-  )
-    return undefined;
-  const verb = prev.word === 'very' ? prev.prev : prev;
-  const adverb = token.word.replace(/y$/, 'i').replace(/ic$/, 'ical') + 'ly';
-  const modifiesVerb =
-    ['V', 'INF'].includes(verb.tag) && isSure(verb) && !LINKING.has(verb.lemma) && !oftenIs(token.word, 'V');
-  return modifiesVerb && levelOf(adverb) <= 35 && !/^(different|clear|easy)$/.test(token.word)
-    ? swap(token, adverb, 'grammar.adverb', { verb: verb.text })
-    : undefined;
-}
-
 function repeatedWord(token) {
   const repeats = token.word === token.next.word && ['DET', 'PREP', 'TO', 'CONJ', 'SUBJ', 'MODAL'].includes(token.tag);
   return repeats && !/^(her|in|on|many|much|that)$/.test(token.word)
@@ -163,13 +118,4 @@ function repeatedWord(token) {
     : undefined;
 }
 
-export const clauseRules = [
-  repeatedWord,
-  missingBe,
-  missingSubject,
-  missingDo,
-  becauseAlone,
-  doubledConjunction,
-  comparison,
-  adjectiveForAdverb,
-];
+export const clauseRules = [repeatedWord, missingBe, missingDo, becauseAlone, doubledConjunction, comparison];

@@ -90,29 +90,6 @@ function commaBeforeBut(but, { tokens }) {
   return append(but.prev, ',', 'punctuation.beforeBut');
 }
 
-/** ", for example we…" and "… especially when". */
-function commaRoundAside(token) {
-  const { prev, next } = token;
-  const example = /^(example|instance)$/.test(token.word) && prev.word === 'for' && /^[,;]$/.test(prev.prev.text);
-  if (example && (isPronounSubject(next) || /^(if|when)$/.test(next.word))) {
-    return append(token, ',', 'punctuation.aside', { words: `for ${token.word}` });
-  }
-  const narrows = token.word === 'especially' && /^(when|if)$/.test(next.word) && (isNoun(prev) || prev.tag === 'ADJ');
-  return narrows ? append(prev, ',', 'punctuation.aside', { words: `especially ${next.word}` }) : undefined;
-}
-
-/** "It was late, however we went on". */
-function spliceWithAdverb(comma, { tokens: [first] }) {
-  const adverb = comma.next;
-  if (comma.tag !== 'COMMA' || !/^(however|therefore|moreover|furthermore|nevertheless|otherwise)$/.test(adverb.word))
-    return undefined;
-  const last = adverb.next.tag === 'COMMA' ? adverb.next : adverb;
-  const joinsClauses = findBefore(comma, isFinite).tag !== 'EDGE' && first.tag !== 'SUB' && isPronounSubject(last.next);
-  return joinsClauses
-    ? rewrite(comma, last, `; ${adverb.word},`, 'punctuation.splice', { word: adverb.word })
-    : undefined;
-}
-
 const REPORTS = setOf('say think believe know mean guess suppose hope see admit agree ask tell feel find seem');
 const NESTS = setOf('SUB REL QUOTE MARK');
 
@@ -157,12 +134,4 @@ function commaAfterConjunction(word) {
   return stray ? rewrite(word, next, word.text, 'punctuation.noComma', { word: word.word }) : undefined;
 }
 
-export const commaRules = [
-  commaAfterOpener,
-  commaAfterIntroduction,
-  commaBeforeBut,
-  commaRoundAside,
-  spliceWithAdverb,
-  splice,
-  commaAfterConjunction,
-];
+export const commaRules = [commaAfterOpener, commaAfterIntroduction, commaBeforeBut, splice, commaAfterConjunction];

@@ -73,36 +73,6 @@ function modalWithTo(to) {
   return causes ? remove(to, 'verbForm.noTo', { helper: `${causer.text} ${to.prev.text}` }) : undefined;
 }
 
-/** "Does he likes it?" */
-function inQuestion(verb, { tokens }) {
-  const subject = before(verb);
-  const helper = subject.prev;
-  const inverted =
-    tokens.at(-1).text === '?' &&
-    (helper.tag === 'MODAL' || helper.lemma === 'do') &&
-    ['EDGE', 'SUB', 'REL'].includes(helper.prev.tag);
-  const inflected =
-    isVerb(verb) &&
-    ['third', 'past'].includes(verb.form) &&
-    (subject.tag === 'SUBJ' || /^(you|it)$/.test(subject.word));
-  return inverted && inflected ? put(verb, 'base', 'afterHelper', { helper: helper.text }) : undefined;
-}
-
-/** "She is play tennis now". */
-function progressive(verb) {
-  const be = verb.prev;
-  const acts =
-    be.lemma === 'be' && be.tag === 'V' && be.prev.tag === 'SUBJ' && verb.tag === 'N' && oftenIs(verb.word, 'INF');
-  if (
-    !acts ||
-    readingAs(verb.word, 'INF').form !== 'base' ||
-    !['N', 'NAME', 'DET'].includes(verb.next.tag) ||
-    STATES.has(verb.word)
-  )
-    return undefined;
-  return swap(verb, conjugate(verb.word, 'ing'), 'verbForm.progressive');
-}
-
 function afterHave(verb) {
   const have = before(verb);
   if (have.lemma !== 'have' || !isVerb(have) || !isVerb(verb) || verb.form === 'participle') return undefined;
@@ -138,4 +108,4 @@ function afterBe(verb) {
   return before(be).tag === 'SUBJ' || namesPerson(before(be)) ? withoutBe(be, verb, 'twoVerbs') : undefined;
 }
 
-export const helperRules = [afterHelper, modalWithTo, inQuestion, progressive, afterHave, afterBe];
+export const helperRules = [afterHelper, modalWithTo, afterHave, afterBe];

@@ -4,7 +4,7 @@ import { EITHER_NUMBER } from '../../english/irregular.js';
 import { oftenIs } from '../../english/lexicon.js';
 import { mapOf, setOf } from '../../english/lists.js';
 import { SHARED, TIME_NOUNS, UNCOUNTABLE, needsDeterminer } from '../../english/nouns.js';
-import { after, headAfter, isSure, phraseStart, textOf } from '../../english/phrases.js';
+import { headAfter, isSure, phraseStart, textOf } from '../../english/phrases.js';
 import { countOf } from '../../english/wordnet.js';
 import { remove, swap } from '../edits.js';
 
@@ -116,24 +116,4 @@ function uncountable(noun) {
   return counted && ends ? remove(first, 'article.uncountable', values) : undefined;
 }
 
-/** "Student have to study": a bare singular with a plural verb means all of them. */
-function generalSubject(noun) {
-  const verb = after(noun);
-  if (
-    noun.tag !== 'N' ||
-    !isSingular(noun) ||
-    !needsDeterminer(noun.lemma) ||
-    SHARED.has(noun.lemma) ||
-    !isCounted(noun)
-  )
-    return undefined;
-  const first = phraseStart(noun);
-  const bare = (first === noun || first.tag === 'ADJ') && ['EDGE', 'SUB', 'COMMA'].includes(first.prev.tag);
-  const plural =
-    verb.tag === 'MODAL' || (verb.tag === 'V' && isSure(verb) && (verb.form === 'base' || verb.word === 'were'));
-  return bare && plural && !/^(next|last|first|second)$/.test(first.word)
-    ? swap(noun, pluralOf(noun.lemma), 'nounNumber.inGeneral')
-    : undefined;
-}
-
-export const nounRules = [uncountable, afterSeveral, afterQuantity, afterOne, generalSubject];
+export const nounRules = [uncountable, afterSeveral, afterQuantity, afterOne];

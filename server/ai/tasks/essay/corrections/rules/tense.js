@@ -124,15 +124,4 @@ function sinceThen(verb) {
   return swap(verb, `${have} ${conjugate(verb.lemma, 'participle')}`, 'tense.since');
 }
 
-/** "If it will rain, …". */
-function futureAfterIf(will) {
-  const { prev, next } = will;
-  const opener = prev.prev;
-  if (will.word !== 'will' || !/^(if|when)$/.test(opener.word) || opener.prev.tag !== 'EDGE' || prev.word === 'you')
-    return undefined;
-  if (next.tag !== 'INF' || next.lemma === 'be') return undefined;
-  const form = /^(he|she|it)$/.test(prev.word) ? 'third' : 'base';
-  return rewrite(will, next, conjugate(next.lemma, form), 'tense.afterIf', { word: opener.word });
-}
-
-export const tenseRules = [finishedTime, pastSequence, sinceThen, futureAfterIf];
+export const tenseRules = [finishedTime, pastSequence, sinceThen];

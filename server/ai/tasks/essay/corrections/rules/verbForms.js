@@ -1,17 +1,7 @@
 import { conjugate } from '../../english/inflect.js';
 import { oftenIs, readingAs } from '../../english/lexicon.js';
 import { setOf } from '../../english/lists.js';
-import {
-  after,
-  before,
-  findAfter,
-  findBefore,
-  isFinite,
-  isSure,
-  isVerb,
-  opensSentence,
-  phraseStart,
-} from '../../english/phrases.js';
+import { before, findBefore, isSure, isVerb, phraseStart } from '../../english/phrases.js';
 import { TAKES_TO } from '../../english/transitions.js';
 import { append, rewrite } from '../edits.js';
 import { isBase, put } from './helperVerbs.js';
@@ -58,9 +48,11 @@ function afterPreposition(verb) {
     return put(verb, 'ing', 'afterPreposition', { word: `${prev.prev.text} to` });
   }
   const governs = prev.tag === 'PREP' && /^(of|for|by|without|about|in|at|from|after|before)$/.test(prev.word);
-  return governs && verb.tag === 'INF' && isSure(verb, 0.4)
-    ? put(verb, 'ing', 'afterPreposition', { word: prev.text })
-    : undefined;
+  const edit =
+    governs && verb.tag === 'INF' && isSure(verb, 0.4) && put(verb, 'ing', 'afterPreposition', { word: prev.text });
+  if (!edit || prev.text !== 'for') return edit;
+  const purpose = rewrite(prev, verb, `to ${verb.text}`, 'verbForm.purpose', { verb: verb.text });
+  return { ...edit, start: prev.start, replacement: `for ${edit.replacement}`, rivals: [{ ...purpose, handicap: 0 }] };
 }
 
 function afterVerb(verb) {
@@ -88,21 +80,4 @@ function afterVerb(verb) {
   return wantsTo && verb.word !== 'like' ? append(prev, ' to', 'verbForm.takesTo', { verb: prev.lemma }) : undefined;
 }
 
-/** "Learn English is hard". */
-function verbAsSubject(verb) {
-  if (!opensSentence(verb) || !readingAs(verb.word, 'INF') || readingAs(verb.word, 'N')?.cost < 0.9) return undefined;
-  const next = findAfter(
-    verb,
-    (token) => isFinite(token) || ['SUB', 'REL', 'SUBJ', 'PRON', 'COMMA', 'MARK'].includes(token.tag),
-  );
-  const isSubject =
-    next.word === 'is' &&
-    after(verb) !== next &&
-    isBase(verb) &&
-    !/^(do|let|say|suppose|imagine|think|remember|note|assume|believe|check|see|ignore|forget|disregard)$/.test(
-      verb.word,
-    );
-  return isSubject ? put(verb, 'ing', 'asSubject') : undefined;
-}
-
-export const verbFormRules = [afterCauser, spentDoing, afterPreposition, afterVerb, verbAsSubject];
+export const verbFormRules = [afterCauser, spentDoing, afterPreposition, afterVerb];
