@@ -6,7 +6,12 @@ import essayTask from './tasks/essay/index.js';
 import { creditsOf, setUp } from './testing/calls.js';
 
 const essayOf = (n) => `I think that students should read every day. I read ${n + 2} books last month.`;
-const send = (user, n) => user.post('/ai/essay', { requestId: randomUUID(), essay: essayOf(n) });
+
+/** As the app does, it asks again while the server is busy, as it may be while a new worker loads. */
+async function send(user, n, requestId = randomUUID()) {
+  const answer = await user.post('/ai/essay', { requestId, essay: essayOf(n) });
+  return answer.body.error?.code === 'busy' ? send(user, n, requestId) : answer;
+}
 
 test('a crash of the essay worker fails only the essay that it was grading, for free', async (t) => {
   let worker;
