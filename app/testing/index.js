@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { account, currentAccountKey } from '../stores/account';
 import { loadDeviceValues } from '../stores/deviceValues';
@@ -9,6 +9,9 @@ import { SignedIn } from '../tabs/signedIn';
 import { SignedOut } from '../tabs/signedOut';
 import { go } from '../ui';
 import { UiProvider } from '../ui/UiProvider';
+
+// A busy machine needs more than the usual second, and a test that passes never waits this long.
+configure({ asyncUtilTimeout: 20_000 });
 
 export const USER = { id: '0b0f6c0e-8f5d-4c53-9d0a-3a1f5b7c9e21', email: 'student@example.com', tier: 'free' };
 

@@ -16,7 +16,7 @@ async function setUpReuse(t, extra) {
     name: 'model',
     id,
     concurrency: 4,
-    run: async () => ({ done: [`run ${++runs}`], ...extra }),
+    run: async () => ({ done: [`run ${++runs}`], open: [], tomorrow: [], ...extra }),
   });
   const call = (id = 'model a') =>
     createPipeline(server.app, engineOf(id)).answer({

@@ -1,7 +1,7 @@
-import { SIGNED_IN } from '../../tabs/table';
+import { tabsOn } from '../../tabs/table';
 
 test('iOS has no focus lock screen', () => {
-  const paths = SIGNED_IN.flatMap(({ routes }) => routes.map(({ path }) => path));
+  const paths = tabsOn('ios').flatMap(({ screens }) => screens.map(({ path }) => path));
   expect(paths).toContain('/settings/import');
   expect(paths).not.toContain('/settings/focus-lock');
 });
