@@ -1,5 +1,8 @@
+import { object } from 'yup';
 import { toInstant } from '../dates.js';
 import { MAX_PAUSED_SEC, MAX_SESSION_SEC } from '../records/session.js';
+import { whole } from '../records/fields.js';
+import { DURATION_LIMITS } from '../sessions/form.js';
 
 const MINUTE = 60_000;
 const EXTRA_MS = 5 * MINUTE;
@@ -164,3 +167,9 @@ export function digitsOf(seconds) {
   const [minutes, rest] = [Math.floor(seconds / 60) % 60, seconds % 60].map((part) => String(part).padStart(2, '0'));
   return seconds < 3600 ? `${minutes}:${rest}` : `${Math.floor(seconds / 3600)}:${minutes}:${rest}`;
 }
+
+const minutes = ({ min, max }) => whole(min, max).required();
+
+export const pomodoroSchema = object({ workMin: minutes(POMODORO), breakMin: minutes(POMODORO) });
+export const limitSchema = object({ limitMin: minutes(DURATION_LIMITS) });
+export const earlierSchema = object({ minutes: minutes(DURATION_LIMITS) });

@@ -1,6 +1,6 @@
 import { findUserRow } from '../auth/users.js';
 import { openExistingDatabase } from '../db/existing.js';
-import { setTier, TIERS } from '../quota/tier.js';
+import { setTier, TIERS } from '../quota/months.js';
 
 export const usage = 'tier EMAIL sub|free';
 export const summary = 'Make an account a subscriber, or a free user';

@@ -43,3 +43,7 @@ export const charge = (trx, terms, cost) => changeMonth(trx, terms, (month) => s
 
 export const addAdCredit = (trx, terms) =>
   changeMonth(trx, terms, (month) => ({ ...month, adBonus: month.adBonus + 1 }));
+
+export const TIERS = ['free', 'sub'];
+
+export const setTier = (db, userId, tier) => db.updateTable('users').set({ tier }).where('id', '=', userId).execute();

@@ -6,8 +6,7 @@ import { readRequestId } from '../ai/request.js';
 import { ApiError } from '../errors.js';
 import { adsLeftToday, rewardAd, showsAds } from './ads.js';
 import { withUserLock } from './lock.js';
-import { readMonth, termsOf } from './months.js';
-import { setTier } from './tier.js';
+import { readMonth, termsOf, setTier } from './months.js';
 
 const purchaseSchema = object({ receipt: requiredText(10000) })
   .strict()

@@ -1,5 +1,7 @@
+import { View } from 'react-native';
 import { POSE_BOX, POSES } from './art/poses';
 import { Picture } from './Picture';
+import { FIRE, SCENE_BOX, SEAT } from './art/fire';
 
 /** At this size or less, as in a list's rows, motion could hardly be seen and would only cost. */
 const AVATAR_SIZE = 48;
@@ -15,5 +17,18 @@ export function Companion({ pose = 'idle', size = 96 }) {
       still={size <= AVATAR_SIZE}
       testID={`companion-${pose}`}
     />
+  );
+}
+
+/** A square night scene whose edges fade out. It wants a dark ground behind it, at best `NIGHT`. */
+export function Campfire({ size = 320 }) {
+  const [left, top, side] = SEAT.map((length) => (length * size) / SCENE_BOX[2]);
+  return (
+    <View style={{ width: size, height: size }}>
+      <Picture drawing={FIRE} box={SCENE_BOX} size={size} testID="campfire" />
+      <View style={{ position: 'absolute', left, top }}>
+        <Companion pose="campfire" size={side} />
+      </View>
+    </View>
   );
 }

@@ -3,8 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { FIRE } from './art/fire';
 import { POSES } from './art/poses';
-import { Campfire } from './Campfire';
-import { Companion } from './Companion';
+import { Campfire, Companion } from './Companion';
 import { MOTIONS } from './motions';
 
 const motionsOf = ({ motion, parts = [] }) => [motion ?? [], parts.map(motionsOf)].flat(Infinity);

@@ -1,6 +1,5 @@
 export { NIGHT } from './art/fire';
-export { Campfire } from './Campfire';
-export { Companion } from './Companion';
+export { Campfire, Companion } from './Companion';
 export { Greeting } from './Greeting';
 export { LiveCompanion, useCompanionReply } from './LiveCompanion';
 export { MemorySwitch } from './MemorySwitch';

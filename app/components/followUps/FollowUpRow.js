@@ -1,13 +1,14 @@
 import { dayOf } from '#domain/dates.js';
-import { keepAsThoughtChange, tickChange } from '#domain/followUps.js';
+import { keepAsThoughtChange, listFollowUps, tickChange } from '#domain/followUps.js';
 import { SESSION_LIMITS } from '#domain/records/session.js';
 import { textLength } from '#domain/text.js';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { haptics } from '../../device/haptics';
-import { records } from '../../stores/records';
+import { records, useRecords } from '../../stores/records';
 import { Icon, IconButton, Row, toast, trySaving, useFormat, useT } from '../../ui';
 import { currentShelf, useShelf } from '../books';
 import { useSubjectName, useSubjects } from '../subjects';
+import { useJournalLocked } from '../privacy';
 
 // The list is worked out anew at each save, and most of it stays as it was.
 const sameRow = ({ followUp: a }, { followUp: b }) =>
@@ -68,3 +69,18 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, onStart, movabl
     />
   );
 }, sameRow);
+
+/**
+ * The open follow-ups, or the `done` ones: all of them, or those in some `sessions` or in the `wanted` ones. Those from
+ * the journal are left out while it is locked.
+ */
+export function useFollowUps({ sessions: some, wanted, done, limit } = {}) {
+  const all = useRecords('session');
+  const followUps = useRecords('followUp');
+  const sessions = some ?? all;
+  const withJournal = !useJournalLocked() && !some && !wanted;
+  return useMemo(
+    () => listFollowUps({ sessions, followUps, wanted, withJournal, done, limit }),
+    [sessions, followUps, wanted, withJournal, done, limit],
+  );
+}

@@ -1,2 +1,1 @@
-export { FollowUpRow } from './FollowUpRow';
-export { useFollowUps } from './useFollowUps';
+export { FollowUpRow, useFollowUps } from './FollowUpRow';

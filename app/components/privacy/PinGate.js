@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDeviceValue } from '../../stores/deviceValues';
 import {
+  lockJournal,
   pinOpensByBiometrics,
   unlockJournal,
   unlockJournalByBiometrics,
   useJournalLocked,
   useSealedPin,
 } from '../../stores/pin';
-import { Button, go, Screen, Stack, useT } from '../../ui';
+import { Button, go, IconButton, Screen, Stack, useT } from '../../ui';
 import { ForgotPin } from './ForgotPin';
 import { PinPrompt } from './PinPrompt';
 
@@ -51,3 +52,9 @@ const styles = StyleSheet.create({
   centre: { flexGrow: 1, justifyContent: 'center' },
   help: { alignSelf: 'flex-end', marginTop: -16, marginBottom: -20, marginRight: -8 },
 });
+
+/** For handing the phone over without leaving the app. It is there only when a PIN is set. */
+export function LockButton() {
+  const t = useT();
+  return useSealedPin() && <IconButton icon="lock-closed-outline" label={t('privacy.lockNow')} onPress={lockJournal} />;
+}

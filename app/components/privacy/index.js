@@ -1,4 +1,3 @@
 export { useJournalLocked } from '../../stores/pin';
-export { LockButton } from './LockButton';
-export { PinGate } from './PinGate';
+export { LockButton, PinGate } from './PinGate';
 export { PinPrompt } from './PinPrompt';

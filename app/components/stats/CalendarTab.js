@@ -5,7 +5,7 @@ import { secondsByDay } from '#domain/stats/totals.js';
 import { useMemo, useState } from 'react';
 import { Card, Columns, MonthGrid, Row, Section, Text, useFormat, useT, useToday } from '../../ui';
 import { SessionRow } from '../sessions';
-import { NoSessions } from './NoSessions';
+import { NoSessions } from './ChartCard';
 
 function DaySessions({ day, sessions }) {
   const t = useT();

@@ -1,5 +1,5 @@
 import { totalSeconds } from '#domain/sessions/range.js';
-import { Card, Stack, Text, useFormat, useT } from '../../ui';
+import { Button, Card, Empty, go, Stack, Text, useFormat, useT } from '../../ui';
 
 /** A chart under its name and the total of the sessions that it draws. */
 export function ChartCard({ title, sessions, children }) {
@@ -17,5 +17,14 @@ export function ChartCard({ title, sessions, children }) {
       </Stack>
       {children}
     </Card>
+  );
+}
+
+export function NoSessions({ icon = 'stats-chart-outline' }) {
+  const t = useT();
+  return (
+    <Empty icon={icon} title={t('stats.empty')} message={t('stats.emptyHint')}>
+      <Button kind="outlined" label={t('stats.openTimer')} onPress={() => go('/timer')} />
+    </Empty>
   );
 }

@@ -6,7 +6,7 @@ import { Screen, Segments, Stack, useT, useToday } from '../../ui';
 import { CalendarTab } from './CalendarTab';
 import { HourlyTab } from './HourlyTab';
 import { MatrixTab } from './MatrixTab';
-import { NoSessions } from './NoSessions';
+import { NoSessions } from './ChartCard';
 import { RadarTab } from './RadarTab';
 import { RangePicker } from './RangePicker';
 import { SubjectsTab } from './SubjectsTab';

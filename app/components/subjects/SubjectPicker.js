@@ -1,10 +1,14 @@
 import { subjectsByUse } from '#domain/sessions/recent.js';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { records } from '../../stores/records';
 import { Chip, Inline, Labelled, useT } from '../../ui';
 import { NewSubjectSheet } from './NewSubjectSheet';
-import { SubjectDot } from './SubjectDot';
 import { useSubjectName, useSubjects } from './useSubjects';
+
+export const SubjectDot = ({ subject, color = subject.color, size = 10 }) => (
+  <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />
+);
 
 const AT_FIRST = 7;
 

@@ -18,7 +18,7 @@ import {
   useT,
 } from '../../ui';
 import { ColorPicker } from './ColorPicker';
-import { SubjectDot } from './SubjectDot';
+import { SubjectDot } from './SubjectPicker';
 import { useSubjects } from './useSubjects';
 
 function SubjectForm({ subject, subjects }) {

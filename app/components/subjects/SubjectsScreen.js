@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, Empty, IconButton, Row, Screen, Section, useT } from '../../ui';
 import { NewSubjectSheet } from './NewSubjectSheet';
-import { SubjectDot } from './SubjectDot';
+import { SubjectDot } from './SubjectPicker';
 import { useSubjects } from './useSubjects';
 
 const rowOf = (subject) => (

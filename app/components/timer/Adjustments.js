@@ -1,6 +1,5 @@
 import { parseMinutes } from '#domain/numbers.js';
-import { earlierSchema } from '#domain/timer/schemas.js';
-import { addFiveMinutes, keptStudying, startedEarlier } from '#domain/timer/timer.js';
+import { earlierSchema, addFiveMinutes, keptStudying, startedEarlier } from '#domain/timer/timer.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimer } from '../../stores/timer';

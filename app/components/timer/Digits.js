@@ -1,4 +1,4 @@
-import { digitsOf, faceSeconds } from '#domain/timer/timer.js';
+import { digitsOf, faceSeconds, isBreakOver, isLongBreak, isOverLimit } from '#domain/timer/timer.js';
 import { useTimer } from '../../stores/timer';
 import { Text } from '../../ui';
 
@@ -10,3 +10,10 @@ export const Digits = (props) => (
     {useTimer(faceOf)}
   </Text>
 );
+
+/** The key, under `timer.phases`, of the words for what the timer is doing. */
+export function phaseOf(timer) {
+  if (timer.status === 'running' && isOverLimit(timer)) return 'timeUp';
+  if (timer.status !== 'break') return timer.status;
+  return isBreakOver(timer) ? 'breakOver' : isLongBreak(timer) ? 'longBreak' : 'break';
+}

@@ -30,7 +30,7 @@ import { useSubjects } from '../subjects';
 import { act, bookIdOf, RECORD_DRAFT, stopTimer } from './actions';
 import { Adjustments } from './Adjustments';
 import { FullScreen } from './FullScreen';
-import { phaseOf } from './phase';
+import { phaseOf } from './Digits';
 import { Stage } from './Stage';
 import { SubjectMemory } from './SubjectMemory';
 

@@ -7,8 +7,7 @@ import { Button, Chip, go, Inline, Stack, Text, useT } from '../../ui';
 import { useShelf } from '../books';
 import { SubjectDot, useSubjects } from '../subjects';
 import { startTimer } from './actions';
-import { Digits } from './Digits';
-import { phaseOf } from './phase';
+import { Digits, phaseOf } from './Digits';
 
 function Start() {
   const t = useT();

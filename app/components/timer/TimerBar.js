@@ -3,8 +3,7 @@ import { useDeviceValue } from '../../stores/deviceValues';
 import { storedTimer, useTimer } from '../../stores/timer';
 import { go, GUTTER, Icon, RADIUS, Tap, Text, TOUCH, useColors, useCurrentPath, useT } from '../../ui';
 import { useSubjects } from '../subjects';
-import { Digits } from './Digits';
-import { phaseOf } from './phase';
+import { Digits, phaseOf } from './Digits';
 
 const SHOW_IT_THEMSELVES = ['/', '/timer', '/record'];
 const ICONS = { running: 'timer-outline', timeUp: 'alarm-outline', paused: 'pause', stopped: 'create-outline' };

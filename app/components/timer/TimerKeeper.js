@@ -10,8 +10,7 @@ import { useDeviceValue } from '../../stores/deviceValues';
 import { useSetting } from '../../stores/settings';
 import { runClock, storedTimer, useTimer } from '../../stores/timer';
 import { useT } from '../../ui';
-import { faceOf } from './Digits';
-import { phaseOf } from './phase';
+import { faceOf, phaseOf } from './Digits';
 import { useLockScreen } from './useLockScreen';
 
 /** Keeps one alert scheduled, `at` a time or `daily`, for as long as it is wanted. */

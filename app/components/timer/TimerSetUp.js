@@ -1,8 +1,7 @@
 import { MODES } from '#domain/records/session.js';
 import { parseMinutes } from '#domain/numbers.js';
 import { lastChoices } from '#domain/sessions/recent.js';
-import { limitSchema, pomodoroSchema } from '#domain/timer/schemas.js';
-import { POMODORO } from '#domain/timer/timer.js';
+import { limitSchema, pomodoroSchema, POMODORO } from '#domain/timer/timer.js';
 import mapValues from 'lodash/mapValues.js';
 import { useState } from 'react';
 import { records } from '../../stores/records';

@@ -8,8 +8,7 @@ import { Screen, Section, useFormat, useT } from '../../ui';
 import { useCompanionName } from '../companion';
 import { PinGate } from '../privacy';
 import { currentAccount } from './account';
-import { ExportRow } from './ExportRow';
-import { ExportSessionsSection } from './ExportSessionsSection';
+import { ExportRow, ExportSessionsSection } from './ExportRow';
 
 function exportEverything(pacer) {
   const user = { ...account.get().user, textScale: settings.get().textScale, locale: currentLanguage() };

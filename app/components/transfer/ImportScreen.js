@@ -1,6 +1,6 @@
 import { useSyncStatus } from '../../api/sync';
 import { Button, go, Notice, Row, Screen, Section, useT } from '../../ui';
-import { ExportSessionsSection } from './ExportSessionsSection';
+import { ExportSessionsSection } from './ExportRow';
 import { JobSheet } from './JobProgress';
 import { Preview } from './preview/Preview';
 import { useImport } from './useImport';
