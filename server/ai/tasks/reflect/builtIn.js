@@ -1,5 +1,5 @@
 import omit from 'lodash/omit.js';
-import { replyToAnswer } from './conversation.js';
+import { answerKindOf, asksOfStep, replyToAnswer } from './conversation.js';
 import { firstReply, isUnderstood, stayBeside } from './firstReply.js';
 import { readHistory } from './memory/history.js';
 import { recallsFor } from './memory/recalls.js';
@@ -26,7 +26,10 @@ async function readWithWorries(input, language, context) {
 
 async function replyTo(input, language, history, voice, context) {
   let entry = await readWithWorries(input, language, context);
-  if (context.concern === 'unclear') return stayBeside(entry, voice);
+  if (context.concern === 'unclear') {
+    const kind = input.thread.length > 0 && answerKindOf(entry, asksOfStep(input.thread.at(-1).question, voice.book));
+    return stayBeside(entry, voice, ['didNotHelp', 'notTried'].includes(kind) && voice.book.answers[kind]);
+  }
 
   const quickly = { ...context, models: omit(context.models, 'large') };
   const earlier = await Promise.all(input.thread.map(({ text }) => readWithWorries({ text }, language, quickly)));

@@ -119,6 +119,12 @@ test('with no models, a feeling that is named or denied is still read', async ()
     assert.equal((await replyTo(written)).feelings[0], feeling, written);
 });
 
+test('an entry that names a good feeling and then a hard one hears both', async () =>
+  assert.deepEqual((await replyTo('I am proud of the essay, but I am too tired to go on.')).feelings, [
+    'tired',
+    'proud',
+  ]));
+
 test('the student’s picks come before what was read', async () =>
   assert.deepEqual((await replyTo('So frustrating', { feelings: ['lonely'] })).feelings, ['lonely', 'frustrated']));
 

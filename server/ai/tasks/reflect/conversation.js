@@ -8,21 +8,27 @@ import { kindOf, pageOf } from './situations.js';
 /** An answer after this many turns gets the closing reply. */
 const TURNS_BEFORE_CLOSING = 2;
 const SURE_OF_ANSWER = 0.6;
+/** For a report on a step that nobody asked about: "it was too hard" is more often about the work. */
+const SURE_UNASKED = 0.85;
+const STEP_KINDS = ['helped', 'didNotHelp', 'notTried'];
 const SURE_OF_NEW_MATTER = 0.7;
 /** Longer than this, an answer says more than "yes", "thanks" or a name. */
 const SHORT = 60;
 const SHORT_KINDS = ['unsure', 'goodbye', 'work', 'person', 'yesOrNo'];
 
 /** What sort of answer a reading is: a label of fitting/data/journal-answers.jsonl. "telling" is any other. */
-export function answerKindOf(answer) {
+export function answerKindOf(answer, wasAskedOfStep) {
   const chances = chancesOf('answer', answer);
   const [kind] = ranked(chances);
   const isRuledOut =
     (SHORT_KINDS.includes(kind) && answer.text.length > SHORT) ||
     (kind === 'helped' && (answer.tone === 'hard' || isLowMood(answer.mood))) ||
     (kind === 'didNotHelp' && answer.tone === 'pleasant');
-  return chances[kind] >= SURE_OF_ANSWER && !isRuledOut ? kind : 'telling';
+  const needed = STEP_KINDS.includes(kind) && !wasAskedOfStep ? SURE_UNASKED : SURE_OF_ANSWER;
+  return chances[kind] >= needed && !isRuledOut ? kind : 'telling';
 }
+
+export const asksOfStep = (question, { memory }) => [...memory.howItWent, ...memory.didItHelp].includes(question);
 
 const needsCare = ({ situation }) => kindOf(situation) === 'care';
 
@@ -47,7 +53,7 @@ function bringsNewMatter(answer, kind, matter) {
 function fittingKind(kind, matter, wasAskedWho) {
   const isStudy = kindOf(matter.situation) === 'study';
   if (['unsure', 'yesOrNo', 'goodbye'].includes(kind)) return kind;
-  if (matter.tone === 'pleasant') return 'shared';
+  if (matter.tone === 'pleasant') return kind === 'person' && wasAskedWho ? 'someoneToTell' : 'shared';
   if (kindOf(matter.situation) === 'choice' && kind !== 'plan') return 'leaning';
   if (kind === 'person' && wasAskedWho) return kind;
   if (needsCare(matter)) return 'confided';
@@ -63,14 +69,15 @@ function closingOf(kind, matter, book) {
 export function replyToAnswer(answer, earlier, voice) {
   const { book, say, sayAgain } = voice;
   const matter = matterOf(earlier, answer);
-  const answerKind = answerKindOf(answer);
+  const { question } = earlier.at(-1);
+  const answerKind = answerKindOf(answer, asksOfStep(question, book));
   const isLast = earlier.length >= TURNS_BEFORE_CLOSING;
   if (bringsNewMatter(answer, answerKind, matter) && (!isLast || needsCare(answer))) {
     const reply = firstReply(answer, voice);
     return { ...reply, lines: [!needsCare(answer) && say(book.answers.newMatter.heard), ...reply.lines] };
   }
 
-  const kind = fittingKind(answerKind, matter, new RegExp(book.patterns.asksWho, 'i').test(earlier.at(-1).question));
+  const kind = fittingKind(answerKind, matter, new RegExp(book.patterns.asksWho, 'i').test(question));
   const close = () => sayAgain(closingOf(kind, matter, book));
   if (kind === 'goodbye') return { lines: [close()], ended: true, free: true };
 
@@ -89,13 +96,14 @@ export function replyToAnswer(answer, earlier, voice) {
   const onlyAsks = ['unsure', 'yesOrNo'].includes(kind);
   const takesStep = matter.tone !== 'pleasant' && !onlyAsks && !['helped', 'notTried'].includes(kind);
   const mayStudy = kindOf(matter.situation) === 'study' && !answer.mayNeedCare && feelings[0] !== 'tired';
-  const deeper = kind === 'telling' || needsCare(matter) ? pages : [pages.at(-1)];
+  // The matter's other questions would ask again what has just been answered.
+  const deeper = needsCare(matter) ? pages : [...fresh, pages.at(-1)];
 
   return {
     situation: matter.situation,
     feelings,
     offeredFeelings: feelings.length > 0 ? answer.offeredFeelings : [],
-    lines: [sayFirst(say, [own, pages.at(-1)], 'heard', values), sayFirst(say, fresh, 'heard')],
+    lines: [sayFirst(say, [...fresh, own, pages.at(-1)], 'heard', values)],
     closing: isLast && close(),
     question: isLast ? '' : sayFirst(say, [own, ...deeper], 'questions'),
     ...(takesStep && stepFrom(say, [own, ...pages], { mayStudy, values })),

@@ -72,11 +72,12 @@ function respond(entry, voice) {
   const pages = pagesFor(entry, book);
   const { inHands, outOfHands } = pages[0] ?? {};
   const needsRest = entry.feelings[0] === 'tired' && [...entry.named, ...entry.picked].includes('tired');
+  const both = kindOf(situation) !== 'care' && bothFeelings(entry, voice);
   return {
     lines: [
       !situation && keyQuote(entry, voice),
-      kindOf(situation) !== 'care' && bothFeelings(entry, voice),
-      sayFirst(say, pages, 'heard'),
+      both,
+      (situation || !both) && sayFirst(say, pages, 'heard'),
       tone === 'hard' && isGoodMood(mood) && !mayNeedCare && say(book.goodMoodAnyway),
     ],
     inHands: inHands ? [inHands] : [],
@@ -87,9 +88,12 @@ function respond(entry, voice) {
   };
 }
 
-/** For an entry that may hint at a crisis: nothing bright, nothing to study, and nothing that shows why. */
-export function stayBeside(entry, { book, say }) {
-  const pages = [kindOf(entry.situation) === 'care' && pageOf(book, entry.situation), book.gentle];
+/**
+ * For an entry that may hint at a crisis: nothing bright, nothing to study, and nothing that shows why. Its words are
+ * never quoted or taken up as a plan. `answerPage` is for an answer that only says how a step went.
+ */
+export function stayBeside(entry, { book, say }, answerPage) {
+  const pages = [answerPage, kindOf(entry.situation) === 'care' && pageOf(book, entry.situation), book.gentle];
   return {
     lines: [sayFirst(say, pages, 'heard')],
     feelings: entry.feelings.filter(isHard),

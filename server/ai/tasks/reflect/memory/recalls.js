@@ -4,6 +4,7 @@ import { quoteOfEntry } from '#domain/journal/memory.js';
 import { closeness } from '../../../models/vectors.js';
 import { answerKindOf } from '../conversation.js';
 import { drawFrom } from '../phrases.js';
+import { ranked } from '../reading/chances.js';
 import { kindOf } from '../situations.js';
 import { readLikely, turnsIn } from './history.js';
 
@@ -43,7 +44,7 @@ function noticing(turn, { stepId, history }, { book, say, seed }) {
 
 /** What a turn says helped: in an answer about this situation, or in an entry of its own that is close to this one. */
 function helpIn({ entry, answered, reading, nearness }, { book, seed }) {
-  const isAnswer = Boolean(answered) && answerKindOf(reading) === 'helped';
+  const isAnswer = Boolean(answered) && answerKindOf(reading, true) === 'helped';
   const asked = isAnswer && answered.data.recalls?.find(({ question }) => question);
   const isTip = reading.situation === 'whatHelps' && (answered ? !asked : nearness >= CLOSE.similar);
   if ((isTip || (isAnswer && reading.text.length >= SAYS_WHAT)) && quoteOfEntry(entry))
@@ -68,18 +69,20 @@ function turning(openers, history, { book, seed }) {
 /** A reflection's `recalls`, for an entry that was understood as `situation`. */
 export async function recallsFor(entry, situation, history, voice, context) {
   const turns = turnsIn(history);
-  const likely = (await readLikely(turns, situation, context)).map((turn) => ({
-    ...turn,
-    nearness: entry.vector && turn.reading.vector && closeness(entry.vector, turn.reading.vector),
-  }));
+  const likely = (await readLikely(turns, situation ?? ranked(entry.chances.situations).find(kindOf), context)).map(
+    (turn) => ({
+      ...turn,
+      nearness: entry.vector && turn.reading.vector && closeness(entry.vector, turn.reading.vector),
+    }),
+  );
   const openers = likely.filter((turn) => !turn.entry.data.replyTo);
   if (entry.tone === 'pleasant') return turning(openers, history, voice);
 
   const isAlike = ({ reading, reflection, nearness = CLOSE.similar }) =>
-    (nearness >= CLOSE.anyway && reading.tone === 'hard') ||
+    (nearness >= (situation ? CLOSE.anyway : CLOSE.same) && reading.tone === 'hard') ||
     (situation && nearness >= CLOSE.similar && [reading.situation, reflection?.data.situation].includes(situation));
   const last = openers.find(isAlike);
-  const mayAdvise = situation && kindOf(situation) !== 'care';
+  const mayAdvise = Boolean(situation ?? last) && !entry.mayNeedCare;
   const unsaid = mayAdvise ? likely.filter((turn) => !wasRecalledLately(turn, history)) : [];
   const helped = unsaid.map((turn) => helpIn(turn, voice)).find(Boolean);
   // Nobody is asked about a step in their grief, or beside their own word on what helped.

@@ -1,7 +1,7 @@
 // From chances to what the companion is sure enough to say.
 import mapValues from 'lodash/mapValues.js';
 import uniq from 'lodash/uniq.js';
-import { FEELINGS, isHard, isPleasant } from '#domain/journal/feelings.js';
+import { isHard, isPleasant } from '#domain/journal/feelings.js';
 import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
 import { isGoodMood, isLowMood } from '../mood.js';
 import { kindOf } from '../situations.js';
@@ -12,8 +12,6 @@ export const SURE = {
   /** Of a side, and of one that the word lists are on too. Without the models it would ask too often at these. */
   side: { hard: [0.8, 0.68], pleasant: [0.86, 0.75] },
   sideByWordsAlone: { hard: [0.76, 0.5], pleasant: [0.74, 0.52] },
-  /** For the hard side of an entry that calls a feeling of each side by name. */
-  mixed: 0.2,
   despiteEnding: 0.92,
   /** That the entry shows any feeling at all. */
   felt: 0.6,
@@ -28,6 +26,8 @@ export const SURE = {
 
 const MOOD_ODDS = 5;
 const OFFERED = 3;
+/** To be offered "happy" after bad news hurts, even as a question. */
+const WORTH_OFFERING = { hard: 0.1, pleasant: 0.35 };
 
 function withMood(feelings, mood) {
   const favoured = (isLowMood(mood) && 'hard') || (isGoodMood(mood) && 'pleasant');
@@ -45,7 +45,8 @@ function toneOf(feelings, { picked, named, hinted, isWordsOnly, ending, mood, ma
   if (hard + pleasant < SURE.felt) return undefined;
   const lean = hard / (hard + pleasant);
   const needed = (side) => (isWordsOnly ? SURE.sideByWordsAlone : SURE.side)[side][hinted === side ? 1 : 0];
-  if (named.some(isHard) && named.some(isPleasant) && lean >= SURE.mixed) return 'hard';
+  // "Proud of it, but too tired to go on": both are true, and the hard one is what needs an answer.
+  if (named.some(isPleasant) && isHard(named.at(-1))) return 'hard';
   // An entry that ends on the other side has turned, and its last word is not to be overruled.
   if (lean >= needed('hard')) return ending === 'pleasant' && lean < SURE.despiteEnding ? undefined : 'hard';
   return mayCheer && ending !== 'hard' && hinted !== 'hard' && 1 - lean >= needed('pleasant') ? 'pleasant' : undefined;
@@ -70,26 +71,31 @@ function situationOf(situations, tone, { graveTopic }) {
 /** The student's picks, or else the likeliest feeling of the tone, and another if it is likely or called by name. */
 function feelingsOf(chances, tone, { picked, named, mood }) {
   // A feeling word may be someone else's, or about the past. One of the other side is bound to get less of a chance.
-  const isOwn = (feeling) => chances[feeling] > (sideOf(feeling) === tone ? 0.05 : 0.02);
+  const ofTone = totalOf(chances, (feeling) => sideOf(feeling) === tone);
+  const isOwn = (feeling) => chances[feeling] > (sideOf(feeling) === tone ? 0.07 * ofTone : 0.02);
   const own = named.filter((feeling) => isOwn(feeling) && !(isLowMood(mood) && isPleasant(feeling)));
   const byTone = (list) => [...list.filter((feeling) => sideOf(feeling) === tone), ...list];
   if (picked.length > 0) return uniq(byTone([...picked, ...own]));
   if (!tone) return [];
 
   const onSide = ranked(chances).filter((feeling) => sideOf(feeling) === tone);
-  const share = (feeling) => chances[feeling] / totalOf(chances, (other) => sideOf(other) === tone);
+  const share = (feeling) => chances[feeling] / ofTone;
   const [first, second] = onSide;
-  const called = onSide.filter((feeling) => own.includes(feeling) && share(feeling) > share(first) / 3);
+  const isMixed = named.some(isHard) && named.some(isPleasant);
+  const called = onSide.filter((feeling) => own.includes(feeling) && (isMixed || share(feeling) > share(first) / 3));
   if (called.length > 0) return uniq([...called, ...own]);
   if (share(first) < SURE.feeling) return [];
   return uniq([first, ...(share(second) >= SURE.secondFeeling ? [second] : []), ...own]);
 }
 
-/** The next likeliest feelings. When the tone is unknown, each side has one at least. */
+/** The next likeliest feelings of the tone. With no tone, of each side that has a fair chance. */
 function offeredOf(chances, tone, feelings) {
-  const others = ranked(chances).filter((feeling) => FEELINGS.includes(feeling) && !feelings.includes(feeling));
-  const opposite = others.find((feeling) => sideOf(feeling) !== sideOf(others[0]));
-  return uniq(tone ? others : [...others.slice(0, OFFERED - 1), opposite, ...others]).slice(0, OFFERED);
+  const [hard, pleasant] = [isHard, isPleasant].map((isOnSide) => totalOf(chances, isOnSide));
+  const isOpen = (side) =>
+    tone ? side === tone : { hard, pleasant }[side] / (hard + pleasant) >= WORTH_OFFERING[side];
+  const others = ranked(chances).filter((feeling) => isOpen(sideOf(feeling)) && !feelings.includes(feeling));
+  const opposite = others.filter((feeling) => sideOf(feeling) !== sideOf(others[0]));
+  return uniq([...others.slice(0, OFFERED - 1), ...opposite, ...others]).slice(0, OFFERED);
 }
 
 /**

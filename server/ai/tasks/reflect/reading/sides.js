@@ -8,22 +8,23 @@ const ASKING =
 const OR = ',? or (?:(?:should|shall|do) i |to |just )?';
 
 const SIDE_JA = '([^、。？?！!]{1,40}?)';
-const WAVERING = '(?:迷|まよ|悩|なや|決め|どっち|どちら|どうしよ|考え)';
+const WAVERING = '(?:迷|まよ|悩|なや|決[めま]|どっち|どちら|どうしよ|考え)';
 
 /** The ways of putting a choice, those with two sides first. */
 const FORMS = [
-  `\\bbetween ${SIDE} and ${SIDE}${END}`,
+  `\\bbetween ${SIDE} and (?!i\\b)${SIDE}${END}`,
   `${ASKING} ${SIDE}${OR}${SIDE}${END}`,
-  `part of me (?:wants to |thinks i should )?${SIDE},? (?:and |but )?part of me (?:wants to )?${SIDE}${END}`,
+  `part of me wants to ${SIDE},? (?:and |but )?part of me wants to ${SIDE}${END}`,
   `(?:^|[,:] )${SIDE}${OR}${SIDE}${END}`,
   `${ASKING} ${SIDE}${END}`,
-  `\\b(?:thinking (?:about|of)|considering|tempted to) ${SIDE}${END}`,
+  `\\b(?:thinking (?:about|of)|considering|tempted to|part of me wants to) ${SIDE}${END}`,
   `${SIDE_JA}(?:べき|の)?か(?!な|ら|っ)、?(?:それとも)?${SIDE_JA}(?:べき|の)?か(?=で?、?(?:ずっと|まだ)?(?:${WAVERING}|[。？?]|$))`,
-  `${SIDE_JA}と${SIDE_JA}(?:で|、|の|なら)?、?${WAVERING}`,
-  `^(.{2,40}?)(?:べき(?:なの)?(?:か|だろうか)|(?<=う)か(?!ら)|ほうがいいの?か|かどうか)`,
+  `${SIDE_JA}(?<!こ)と(?![をがはも思])${SIDE_JA}(?:で|、|の|なら)?、?${WAVERING}`,
+  `^(.{2,40}?)(?:べき(?:なの)?(?:か|だろうか|[？?])|(?<=う)か(?!ら)|(?<=ほうがいい)の?か|かどうか)`,
 ].map((form) => new RegExp(form, 'iu'));
 
-const NOT = /^(?:not|no|don['’]?t|どう|しない)$/i;
+/** What follows "or" and is no side: "or not", "or is that silly?". */
+const NOT = /^(?:not|no|don['’]?t|どう|しない|(?:will|would|is|am|does) .*)$/i;
 
 /** The two sides of a decision in the student's words, or none. `otherSide` stands in for one that is left unsaid. */
 export function sidesIn(text, otherSide) {

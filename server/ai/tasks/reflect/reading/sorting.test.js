@@ -8,6 +8,7 @@ test('a list is cut into its items, however it is written', () => {
     'I have a quiz, two essays and work': ['a quiz', 'two essays', 'work'],
     '- email Sam\n- 1,800 flashcards': ['email Sam', '1,800 flashcards'],
     'Rent is late. Also my boyfriend and I keep arguing.': ['Rent is late', 'my boyfriend and I keep arguing'],
+    '1. essay 2. laundry 3. call home': ['essay', 'laundry', 'call home'],
     数学の宿題とレポートと部活が重なってる: ['数学の宿題', 'レポート', '部活'],
     '彼氏と喧嘩したし、課題もある': ['彼氏と喧嘩した', '課題もある'],
   };
@@ -24,6 +25,8 @@ test('a decision’s sides are the student’s own words', () => {
     就職するか進学するか迷う: ['就職する', '進学する'],
     東京と京都で迷ってる: ['東京', '京都'],
     部活を辞めるべきかな: ['部活を辞める', 'Other'],
+    'Should I ask her or is that weird?': ['Ask her', 'Other'],
+    本当のことを話すべきか悩む: ['本当のことを話す', 'Other'],
     'so hard to choose': [],
   };
   for (const [text, sides] of Object.entries(cases)) assert.deepEqual(sidesIn(text, 'Other'), sides, text);

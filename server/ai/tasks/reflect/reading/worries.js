@@ -1,17 +1,23 @@
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { isHard } from '#domain/journal/feelings.js';
 import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
 import { sentencesOf } from '#domain/sentences.js';
 import { kindOf } from '../situations.js';
-import { chancesOf, passagesOf, ranked } from './chances.js';
+import { chancesOf, passagesOf, ranked, totalOf } from './chances.js';
 import { readPassage } from './index.js';
 
 const MOST_PARTS = 14;
 const LONGEST_PART = 90;
+/** Below even, since to drop one of the student's worries is worse than to list a remark. */
+const LIKELY_MATTER = 0.35;
 
 // "and" joins two people in "my boyfriend and I", and a comma a number's digits in "1,800".
 const BETWEEN =
-  /[;、，・•＋]|,(?!\d{3})|\s[+&/–—-]\s|(?<=\p{L})\+|:\s|(?<!^(?:and |also |plus )?(?:my \w+|me|mum|mom))\s(?:and|plus|but|as well as|on top of)\s|(?<=[だるいゃ])し(?=\p{sc=Han})/iu;
+  /[;、，・•＋]|,(?!\d{3})|\s[+&/–—-]\s|(?<=\p{L})\+|:\s|(?<!(?:^|[,;] )(?:and |also |plus )?(?:my \w+|me|mum|mom))\s(?:and|plus|but|as well as|on top of)\s|(?<=[だるいゃ])し(?=\p{sc=Han})/iu;
+/** One thing that led to another is a story, and no list. */
+const STORY = /\b(?:but|so|because|then|now|when|after)\b|けど|ので|のに|たら|せいで/i;
+const NUMBERED = /(?<=^1\.\s.{1,400})\s(?=\d\.\s)/s;
 const NOUN_AND = /(?<=[\p{sc=Han}\p{sc=Katakana}ーつ\w])と(?=[\p{sc=Han}\p{sc=Katakana}\w])/u;
 const LEAD_IN =
   /^(?:[-*]\s*|\d[.)]\s+|(?:and|also|plus|then|but|oh)\s+|(?:i(?: also| still)? have(?: got)?|i['’]?ve got|i got|got|there['’]?s)\s+(?=an?\s|\d|my\s|two|three|four)|あと(?=\p{sc=Han})|それに)+/iu;
@@ -25,7 +31,9 @@ function splitNouns(part) {
 
 /** An entry cut at the marks and words that separate the items of a list. Each part is in the student's own words. */
 export const partsOf = (text) =>
-  sentencesOf(text)
+  text
+    .split(NUMBERED)
+    .flatMap(sentencesOf)
     .flatMap((sentence) => sentence.text.split(BETWEEN))
     .flatMap(splitNouns)
     .map((part) => part.trim().replace(LEAD_IN, '').replace(TAIL, ''))
@@ -36,13 +44,20 @@ export async function worriesIn(entry, context) {
   const parts = uniqBy(partsOf(entry.text), (part) => part.toLowerCase()).slice(0, MOST_PARTS);
   if (parts.length < 2 || entry.tone === 'pleasant') return [];
 
-  const isMatter = (part) => chancesOf('part', part).matter > 0.5 || ['life', 'care'].includes(kindOf(part.situation));
+  const isMatter = (part) =>
+    chancesOf('part', part).matter > LIKELY_MATTER || ['life', 'care'].includes(kindOf(part.situation));
   const matters = (await passagesOf(parts, context)).map((part) => readPassage(part)).filter(isMatter);
-  const troubles = matters.filter(({ tone }) => tone === 'hard');
+  // Sentences about one thing differ too, so each of several must be clearly about something.
+  const isTrouble = ({ chances, tone, situation }) =>
+    entry.sentences.length > 0 ? tone === 'hard' && situation : totalOf(chances.feelings, isHard) > 0.5;
+  const troubles = matters.filter(isTrouble);
   const apart = uniq(troubles.map(({ chances }) => ranked(chances.situations).find(kindOf))).length;
   const { workload } = entry.chances.situations;
+  const isStory = STORY.test(entry.text);
+  const isOneBreath = entry.sentences.length === 0 && entry.tone === 'hard' && !isStory;
   const isList =
     (matters.length >= 2 && (entry.situation === 'workload' || (workload > 0.15 && apart >= 2))) ||
-    (matters.length >= 3 && (workload > (entry.tone ? 0.12 : 0.35) || apart >= 3));
+    (matters.length >= 3 && (workload > (entry.tone && !entry.situation ? 0.12 : 0.35) || (apart >= 3 && !isStory))) ||
+    (matters.length >= 4 && apart >= 2 && isOneBreath);
   return isList ? matters.slice(0, REFLECTION_LIMITS.worries).map(({ text }) => text) : [];
 }
