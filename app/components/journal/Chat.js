@@ -30,7 +30,7 @@ export function Chat({ query, setQuery, day, setDay }) {
   const todays = entries.findLast((entry) => entryDay(entry) === today);
   const blankPage = !searching && !day && !todays?.data.text;
   const openId = chosen === undefined && !searching ? todays?.id : chosen;
-  const lastReply = !day && openId === entries.at(-1)?.id ? reflectionOf.get(openId) : undefined;
+  const lastReply = !day && openId && openId === entries.at(-1)?.id ? reflectionOf.get(openId) : undefined;
 
   const on = useMemo(
     () => ({
