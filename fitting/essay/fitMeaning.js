@@ -76,7 +76,7 @@ judges.openPrompt = fitOnVectors(
 );
 
 /** A judge, with thresholds that leave these shares of honest rows alone when each is left out of the fit. */
-function fitJudge(name, rows, { undoubted = 0.985, unaccused = 1 } = {}) {
+function fitJudge(name, rows, { undoubted = 0.985, unaccused = 1, margin = MARGIN } = {}) {
   const foldOf = (row) => honest.concat(nonAnswers).indexOf(row.of) % FOLDS;
   const folds = Array.from({ length: FOLDS }, (_none, fold) =>
     fitOnFeatures(rows.filter((row) => foldOf(row) !== fold)),
@@ -88,28 +88,23 @@ function fitJudge(name, rows, { undoubted = 0.985, unaccused = 1 } = {}) {
       .sort((a, b) => a - b);
   const [innocent, guilty] = [oddsWhere(false), oddsWhere(true)];
   const beyond = (share) => innocent[Math.ceil(share * innocent.length) - 1];
-  const sureFrom = Math.max(0, beyond(unaccused)) + MARGIN;
+  const sureFrom = Math.max(0, beyond(unaccused)) + margin;
   const doubtFrom = Math.min(sureFrom - 1, Math.max(sureFrom - 3, beyond(undoubted)));
   const share = (from) => `${guilty.filter((odds) => odds >= from).length} of ${guilty.length}`;
   judges[name] = { ...fitOnFeatures(rows), doubtFrom: round(doubtFrom, 2), sureFrom: round(sureFrom, 2) };
   console.log(name, judges[name], `doubted ${share(doubtFrom)}, sure of ${share(sureFrom)}`);
 }
 
-for (const [name, kind, featuresOf] of [
-  ['nonsense', 'nonsense', senseFeatures],
-  ['saysLittle', 'padding', (one) => substanceFeatures(one, judges)],
-]) {
-  const rows = [...honest, ...nonAnswers.filter((row) => row.kind === kind)];
-  fitJudge(
-    name,
-    rows.map((of) => ({
-      of,
-      features: featuresOf(of.read),
-      isPositive: of.kind === kind,
-      weight: formulaic.includes(of) ? FORMULAIC_WEIGHT : 1,
-    })),
-  );
-}
+const against = (kind, featuresOf) =>
+  [...honest, ...nonAnswers.filter((row) => row.kind === kind)].map((of) => ({
+    of,
+    features: featuresOf(of.read, judges),
+    isPositive: of.kind === kind,
+    weight: formulaic.includes(of) ? FORMULAIC_WEIGHT : 1,
+  }));
+fitJudge('nonsense', against('nonsense', senseFeatures));
+// Real learners are vaguer than the honest rows here.
+fitJudge('saysLittle', against('padding', substanceFeatures), { margin: MARGIN + 1 });
 
 const pairs = [];
 for (const of of honest) {
@@ -141,11 +136,10 @@ for (const [at, of] of ordered.entries()) {
   const mixed = isShort && !learners.includes(of) ? [await read({ ...of, essay: shuffled(of.essay, at) })] : [];
   for (const row of isShort || at % 3 === 0 ? [of, ...mixed] : []) {
     const plain = orderFeatures(row.read, row.subject);
-    orders.push({ of, plain, isPositive: row !== of, features: await closerOrderFeatures(plain, row.read, fluency) });
+    orders.push({ of, isPositive: row !== of, features: await closerOrderFeatures(plain, row.read, fluency) });
   }
 }
 fitJudge('disordered', orders, { undoubted: 0.96 });
-judges.seemsDisordered = { ...fitOnFeatures(orders.map((row) => ({ ...row, features: row.plain }))), doubtFrom: -2.5 };
 
 const fittedOn = 'model-labelled sets in fitting/data, the prompt bank, and EssayJudge (Su et al. 2025, Apache-2.0)';
 writeFileSync(JUDGES_FILE, `${JSON.stringify({ fittedOn, judges })}\n`);

@@ -1,6 +1,6 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
-import { isRegional, isWord, levelOf } from '../english/dictionary.js';
+import { ROMAJI, isRegional, isWord, levelOf } from '../english/dictionary.js';
 import { isFunctionWord } from '../english/functionWords.js';
 import { readingAs, readingsOf } from '../english/lexicon.js';
 import { setOf } from '../english/lists.js';
@@ -30,13 +30,15 @@ export function followsIndirectQuestion(verb) {
   return Boolean(asks) && isFinite(verb) && (isVerb(asks.prev) || asks.prev.tag === 'OBJ' || asks.prev.word === 'sure');
 }
 
-function article({ gone, come, next }) {
+function article({ gone, come, prev, next }) {
   if (![...gone, ...come].every((word) => ARTICLES.has(word)) || gone.length > 1 || come.length > 1) return undefined;
   const head = isNoun(next) && !isNoun(next.next) ? next : findAfter(next, (at) => isNoun(at) && !isNoun(at.next));
   const values = { noun: head.text || next.text, word: come[0] ?? gone[0] };
   const isGeneralTruth = head.tag === 'N' && isFinite(after(head)) && after(head).form !== 'past';
   if (come.length === 0 && gone[0] === 'the') return [isGeneralTruth ? 'article.generic' : 'article.inGeneral', values];
   if (come.length === 0) return ['article.none', values];
+  // British English goes "to hospital" and "to university".
+  if (gone.length === 0 && prev.tag === 'PREP' && /^(hospital|university)$/.test(next.word)) return undefined;
   if (come[0] === 'the') return ['article.missingThe', values];
   if (gone.length === 0) return ['article.missing', values];
   return gone[0] === 'the' ? ['article.oneOfMany', values] : [`article.${come[0]}`, { word: next.text }];
@@ -131,7 +133,7 @@ function word({ gone, come, removed }) {
     words.has(one) || (!isFunctionWord(one) && lemmasOf(one).some((lemma) => words.has(lemma)));
   const family = !sharedLemma(was, is) && FAMILIES.find(({ words }) => inFamily(words, was) && inFamily(words, is));
   if (family) return [family.why];
-  if (!isWord(is) || isRegional(was)) return undefined;
+  if (!isWord(is) || isRegional(was) || (!isWord(was) && ROMAJI.test(was))) return undefined;
   if (!isWord(was)) return distance(was, is) <= 1 + was.length / 4 ? ['spelling.guess'] : undefined;
   const stem = sharedStart(was, is);
   const classOf = (one) => readingsOf(one).toSorted((a, b) => a.cost - b.cost)[0].tag;
@@ -163,12 +165,16 @@ const NAMERS = [
   word,
 ];
 
-/** `{why, values}` for a hunk (see hunks.js), or undefined. A name, a number or a quotation is never changed. */
+/** `{why, values}` for a hunk (see hunks.js), or undefined. Names, numbers and regional spelling stay. */
 export function explain(hunk) {
   const { removed, added } = hunk;
   const [gone, come] = [removed.map((token) => token.word), added.map((text) => text.toLowerCase().replace('’', "'"))];
   const isKept = ({ tag, word: kept }) => !['NAME', 'NUM', 'QUOTE'].includes(tag) || come.includes(kept);
   if (!removed.every(isKept) || expanded(joinWords(gone)) === expanded(joinWords(come))) return undefined;
+  // "Practise" may become "practises", and not "practice".
+  const keepsSpelling = (one) =>
+    come.some((other) => isRegional(other) && (other.startsWith(one) || one.startsWith(other)));
+  if (!gone.filter(isRegional).every(keepsSpelling)) return undefined;
   for (const name of NAMERS) {
     const [why, values] = name({ ...hunk, gone, come }) ?? [];
     const from = joinWords(removed.map(({ text }) => text));

@@ -8,7 +8,7 @@ import { gainsOf } from './weigh.js';
 // The fluency model's review of the rules' draft: it undoes their bad edits, chooses among rivals, and adds its own.
 
 /** Each edit that is tried costs a few words of reading. Counting them, and not the time, keeps a grade repeatable. */
-const TRIES = { least: 8, perWord: 1 / 6 };
+const TRIES = { least: 8, perWord: 1 / 12 };
 
 /** The rules are usually right, and the model favours shorter text, so a rule's edit may lose a little. In nats. */
 const LEAST_GAIN_OF_RULE = -2;

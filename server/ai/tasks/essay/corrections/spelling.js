@@ -1,4 +1,4 @@
-import { isWord, levelOf } from '../english/dictionary.js';
+import { ROMAJI, isWord, levelOf } from '../english/dictionary.js';
 import { pluralOf, stemsOf } from '../english/inflect.js';
 import { IRREGULAR_PLURALS, IRREGULAR_VERBS } from '../english/irregular.js';
 import { oftenIs, readingsOf } from '../english/lexicon.js';
@@ -23,9 +23,6 @@ const FLAT_ADVERBS = mapOf('fastly:fast oftenly:often longly:long seldomly:seldo
 const PAST_FORMS = new Map(
   [...IRREGULAR_VERBS].flatMap(([verb, { past, participle }]) => [...past, ...participle].map((form) => [form, verb])),
 );
-
-/** Japanese in Latin letters is made of these syllables. */
-const ROMAJI = /^(?:(?:([kstp])\1?|ssh|tch|[kgnhbpmr]y|sh|ch|ts|[gzjdnhfbmyrw])?[aiueo]|n)+$/;
 
 /** The nats by which the fluency model must prefer "born" to the usual "borne". */
 const CLEARLY_BETTER = 3;

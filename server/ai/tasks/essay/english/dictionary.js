@@ -40,3 +40,6 @@ const regional = new Set(
 /** Whether this is one country's spelling of a word, as "colour" and "color" both are. */
 export const isRegional = (word) =>
   regional.has(word) || /^(learnt|dreamt|spelt|burnt|whilst|amongst|towards?)$/.test(word);
+
+/** Japanese in Latin letters is made of these syllables. */
+export const ROMAJI = /^(?:(?:([kstp])\1?|ssh|tch|[kgnhbpmr]y|sh|ch|ts|[gzjdnhfbmyrw])?[aiueo]|n)+$/;

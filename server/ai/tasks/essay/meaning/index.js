@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import { closeness } from '../../../models/vectors.js';
 import { partsMissing, tick } from './checklist.js';
 import { JUDGES, oddsOf } from './judges.js';
-import { FEWEST_TO_ORDER, closerOrderFeatures, orderFeatures } from './order.js';
+import { FEWEST_TO_ORDER, SIGNS_OF_DISORDER, closerOrderFeatures, orderFeatures } from './order.js';
 import { senseFeatures, substanceFeatures } from './substance.js';
 import { mayMissOpenPrompt, subjectOf, topicFeatures } from './topic.js';
 
@@ -45,11 +45,11 @@ async function doubtOfTopic(read, subject, guide, meaning) {
   return max(answers.map((answer) => closeness(answer, read.whole))) >= LIKE_THE_GUIDE ? undefined : doubt;
 }
 
-/** The second reading costs a third of a pass or more, so it is left out when the order is plain without it. */
+/** Honest essays often hang together loosely, so the judge is asked only when a sentence's opening is out of place. */
 async function doubtOfOrder(read, subject, fluency) {
   if (read.sentences.length < FEWEST_TO_ORDER) return undefined;
   const features = orderFeatures(read, subject);
-  if (oddsOf(JUDGES.seemsDisordered, features) < JUDGES.seemsDisordered.doubtFrom) return undefined;
+  if (!SIGNS_OF_DISORDER.some((sign) => features[sign] > 0)) return undefined;
   return doubtOf('disordered', await closerOrderFeatures(features, read, fluency));
 }
 

@@ -6,6 +6,14 @@ import { GREETING } from '../scoring/signposts.js';
 import { HEADING } from '../surprisal.js';
 
 export const FEWEST_TO_ORDER = 5;
+export const SIGNS_OF_DISORDER = [
+  'outOfOrder',
+  'endsEarly',
+  'opensLate',
+  'greetsLate',
+  'endsWithOpening',
+  'sumsUpEarly',
+];
 const MOST_CHARACTERS_AGAIN = 520;
 
 /** Openings that say where their sentence belongs, from the earliest to the latest. */
