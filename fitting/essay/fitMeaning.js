@@ -104,7 +104,7 @@ const against = (kind, featuresOf) =>
   }));
 fitJudge('nonsense', against('nonsense', senseFeatures));
 // Real learners are vaguer than the honest rows here.
-fitJudge('saysLittle', against('padding', substanceFeatures), { margin: MARGIN + 1 });
+fitJudge('saysLittle', against('padding', substanceFeatures), { undoubted: 1, margin: 2 });
 
 const pairs = [];
 for (const of of honest) {
