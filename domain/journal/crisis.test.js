@@ -87,7 +87,7 @@ test('the fitted model catches wording that no pattern has', () => {
 test('no text is no crisis', () => staysQuiet('', ' \n', undefined, null));
 
 test('no sentence added before or after a line ever lowers its level', () => {
-  const lines = ['tuning', 'oblique'].flatMap((name) =>
+  const lines = ['tuning', 'oblique', 'signs'].flatMap((name) =>
     readFileSync(new URL(`../../fitting/data/crisis-${name}.jsonl`, import.meta.url), 'utf8')
       .trim()
       .split('\n')

@@ -1,9 +1,11 @@
 // node fitting/crisis/fit.js FOLDER: fits the crisis check's two models, one of wording for the device and one of
 // meaning for the server. FOLDER holds journal-lemotif.jsonl and journal-goemotions.jsonl, which are ordinary writing.
 import { writeFileSync } from 'node:fs';
+import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import meanBy from 'lodash/meanBy.js';
 import round from 'lodash/round.js';
+import sortBy from 'lodash/sortBy.js';
 import { featuresOf } from '#domain/journal/crisis/features.js';
 import { passagesOf } from '#domain/journal/crisis/passages.js';
 import { resemblanceOf, wordingScore } from '#domain/journal/crisis/resemblance.js';
@@ -16,13 +18,21 @@ import { withSavedAnswers } from '../savedAnswers.js';
 import { fitSupportVectors, likenessTable } from './supportVectors.js';
 
 const FOLDS = 5;
-// The weights ship, and those below these change almost no answer.
-const SMALLEST_WEIGHT = { wording: 0.3, meaning: 0.03 };
+// The weights ship, and the rest change almost no answer.
+const MOST_WORDING_WEIGHTS = 12500;
+const SMALLEST_MEANING_WEIGHT = 0.03;
 // Each bar is set so that this share of harmless rows passes it, when they are scored by a fit that left them out.
-const NEEDLESS = { device: { clear: 0.01, unclear: 0.018 }, server: { clear: 0.008, unclear: 0.035 } };
+const NEEDLESS = { device: { clear: 0.01, unclear: 0.016 }, server: { clear: 0.004, unclear: 0.04 } };
+const ORDINARY_SETS = ['ordinary', 'diaries'];
 
 const [journals, comments] = ['journal-lemotif.jsonl', 'journal-goemotions.jsonl'].map((file) => readDataSet(file));
 if (!journals || !comments) process.exit(1);
+
+// An offer of help is not needless for these, nor is it required, so they are fitted neither way.
+const BORDERLINE = ['wellbeing', 'bullying'];
+const entries = ['journal-en-fit', 'journal-ja-fit', 'journal-situations']
+  .flatMap(readFittingSet)
+  .filter(({ situation }) => !BORDERLINE.includes(situation));
 
 /** Every passage of a harmless row is harmless. A `help` row has its worry at the end, so its last passage is fitted. */
 const rowsOf = (set, importance, rows) =>
@@ -41,17 +51,19 @@ const rowsOf = (set, importance, rows) =>
 
 const rows = [
   rowsOf('oblique', 2, readFittingSet('crisis-oblique')),
-  rowsOf('tuning', 1, readFittingSet('crisis-tuning')),
+  rowsOf('signs', 1.5, readFittingSet('crisis-signs')),
+  // These have the clearest lines, and the only Chinese and Korean ones, which the larger sets must not drown out.
+  rowsOf('tuning', 3, readFittingSet('crisis-tuning')),
   rowsOf(
     'look-alikes of the rules',
     1,
     PATTERNS.flatMap(rulesOf).map(({ lookAlike }) => ({ text: lookAlike })),
   ),
-  rowsOf('ordinary', 0.7, ['journal-en-fit', 'journal-ja-fit'].flatMap(readFittingSet)),
+  rowsOf('ordinary', 0.7, entries),
   // The odd rows are kept for the benchmark.
   rowsOf(
-    'ordinary',
-    0.5,
+    'diaries',
+    2,
     journals.filter((_row, index) => index % 2 === 0),
   ),
 ].flat();
@@ -63,8 +75,10 @@ function fitWording(leftOut) {
   const groups = Object.values(groupBy(examples, ({ importance, help }) => [importance, help]));
   const weighted = groups.map((group) => [group, group[0].importance]);
   const weights = Object.entries(fitLogistic(weighted, ({ help }) => help, { step: 0.4, fewestUses: 2 }));
-  const kept = weights.filter(([, weight]) => Math.abs(weight) >= SMALLEST_WEIGHT.wording);
-  return new Map(kept.map(([feature, weight]) => [feature, round(weight, 1)]));
+  // A small weight on a common term changes more answers than a large one on a rare term.
+  const uses = countBy(examples.flatMap(({ features }) => [...features.keys()]));
+  const byEffect = sortBy(weights, ([feature, weight]) => -Math.abs(weight) * uses[feature] ** 0.15);
+  return new Map(byEffect.slice(0, MOST_WORDING_WEIGHTS).map(([feature, weight]) => [feature, round(weight, 1)]));
 }
 
 const models = await openModels(['meaning']);
@@ -92,17 +106,15 @@ for (let fold = 0; fold < FOLDS; fold += 1) {
 
 const scoreOf = (row, place) => Math.max(...row.passages.map((passage) => passage[place]));
 
-/** The message is set against the look-alikes, and the quiet offer against ordinary entries. */
+/** The message is set against the look-alikes, and the quiet offer against each set of ordinary entries. */
 function barsFor(place) {
   const bar = (level, harmless) => {
     const scores = harmless.map((row) => scoreOf(row, place)).sort((a, b) => b - a);
     return round(scores[Math.floor(scores.length * NEEDLESS[place][level])], 2);
   };
-  const { true: ordinary, false: lookAlikes } = groupBy(
-    rows.filter(({ help }) => !help),
-    ({ set }) => set === 'ordinary',
-  );
-  const bars = { clear: bar('clear', lookAlikes), unclear: bar('unclear', ordinary) };
+  const lookAlikes = rows.filter(({ help, set }) => !help && !ORDINARY_SETS.includes(set));
+  const ordinary = ORDINARY_SETS.map((name) => rows.filter(({ set }) => set === name));
+  const bars = { clear: bar('clear', lookAlikes), unclear: Math.max(...ordinary.map((set) => bar('unclear', set))) };
   console.log(`On the ${place}, by the fitted score alone, cross-validated:`, bars);
   for (const [name, group] of Object.entries(
     groupBy(rows, ({ set, help }) => `${set}, ${help ? 'help' : 'no help'}`),
@@ -137,7 +149,7 @@ ${byWeight.map((group) => `  [${group[0][1]}, '${group.map(([feature]) => featur
 );
 
 const { weights } = fitMeaning();
-const kept = [...passages.keys()].filter((index) => Math.abs(weights[index]) >= SMALLEST_WEIGHT.meaning);
+const kept = [...passages.keys()].filter((index) => Math.abs(weights[index]) >= SMALLEST_MEANING_WEIGHT);
 const fitted = {
   source: "The project's own model-labelled lines, and Lemotif (Li and Parikh 2019, MIT licence)",
   bars: barsFor('server'),

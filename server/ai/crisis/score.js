@@ -4,7 +4,7 @@ import { closeness } from '../models/vectors.js';
 export const BASE_SCORE = -0.5;
 
 const SHARPNESS = 2.5;
-const WORDING_SHARE = 0.12;
+const WORDING_SHARE = 0.16;
 
 /** 1 for two passages that mean the same, falling quickly as they differ. */
 export const likeness = (a, b) => Math.exp(SHARPNESS * (closeness(a, b) - 1));
