@@ -8,7 +8,7 @@ import { spawnDemo } from '../e2e/support/screens.js';
 const offset = ((new Date().getUTCHours() - 20 + 38) % 24) - 14;
 const timezoneId = `Etc/GMT${offset < 0 ? '' : '+'}${offset}`;
 
-const demo = await spawnDemo(timezoneId);
+const demo = await spawnDemo({ ...process.env, TZ: timezoneId, PORT: '0', MODELS: 'on', LOCAL_MODEL: 'off' });
 const browser = await chromium.launch(launchOptions);
 
 async function shoot(link, { viewport = PHONE, colorScheme, settings, then } = {}) {
@@ -58,6 +58,7 @@ try {
     await shoot('/'),
     await shoot('/timer', { colorScheme: 'dark', then: sitByTheFire }),
     await shoot('/timer', { then: (page) => sitByTheFire(page).then(() => press(page, 'Stop')) }),
+    await shoot('/books'),
     await shoot('/companion', { colorScheme: 'dark' }),
     await shoot(`/tools/essay/history/${essay.id}`),
   ]);

@@ -12,8 +12,8 @@ export const screensOnTheWeb = () =>
 export const SIGNED_OUT_LINKS = signedOutScreens.map(({ path }) => path);
 
 /** What `npm run demo` serves, with its account's `student`. */
-export async function spawnDemo(timeZone = 'UTC') {
-  const server = await spawnServer({ TZ: timeZone }, [process.execPath, join(ROOT, 'scripts/demo.js')]);
+export async function spawnDemo(env) {
+  const server = await spawnServer({ TZ: 'UTC', ...env }, [process.execPath, join(ROOT, 'scripts/demo.js')]);
   const { body } = await server.post('/auth/signin', { email: 'demo@example.com', password: 'reading-timer' });
   return { ...server, student: { ...server.as(body.token), ...body } };
 }

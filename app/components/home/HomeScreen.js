@@ -38,7 +38,9 @@ function SearchBar() {
   return (
     <Tap onPress={() => go('/search')} style={[styles.search, { backgroundColor: card }]}>
       <Icon name="search" size={18} tone="secondary" />
-      <Text tone="secondary">{t('search.title')}</Text>
+      <Text control tone="secondary">
+        {t('search.title')}
+      </Text>
     </Tap>
   );
 }

@@ -58,7 +58,7 @@ function Name({ box, children }) {
  */
 export function RadarChart({ label, axes, max, legend = true }) {
   const colors = useColors();
-  const scale = useTextScale() * useWindowDimensions().fontScale;
+  const scale = Math.max(1, useTextScale()) * useWindowDimensions().fontScale;
   const [room, setRoom] = useState(300);
   const turns = axes.map((_, index) => index / axes.length);
   const emsPerUnit = Math.min(room, WIDEST) / WIDTHS.named / (TYPE.footnote.size * scale);
