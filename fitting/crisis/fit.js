@@ -22,7 +22,7 @@ const FOLDS = 5;
 const MOST_WORDING_WEIGHTS = 12500;
 const SMALLEST_MEANING_WEIGHT = 0.03;
 // Each bar is set so that this share of harmless rows passes it, when they are scored by a fit that left them out.
-const NEEDLESS = { device: { clear: 0.01, unclear: 0.016 }, server: { clear: 0.004, unclear: 0.04 } };
+const NEEDLESS = { device: { clear: 0.02, unclear: 0.016 }, server: { clear: 0.004, unclear: 0.04 } };
 const ORDINARY_SETS = ['ordinary', 'diaries'];
 
 const [journals, comments] = ['journal-lemotif.jsonl', 'journal-goemotions.jsonl'].map((file) => readDataSet(file));
