@@ -14,6 +14,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   // An acknowledged write survives a power cut.
   'synchronous = FULL',
+  // A large push touches a page of the index for each record. With the usual 1,000, each would bring a checkpoint.
+  'wal_autocheckpoint = 16000',
   'foreign_keys = ON',
   // Deleted text is overwritten, not left in the file's free pages.
   'secure_delete = ON',
