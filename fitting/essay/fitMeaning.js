@@ -43,11 +43,12 @@ const samples = await inTurn(PROMPTS, (one) =>
 );
 const terse = await inTurn(BANK_ANSWERS, read);
 const formulaic = await inTurn(readFittingSet('essay-formulaic-answers'), read);
+const byLevel = await inTurn(readFittingSet('essay-answers-by-level'), read);
 const learners = await inTurn(
   charts.filter((_row, at) => at % EVERY_NTH_CHART === 0),
   ({ prompt, text }) => read({ prompt, essay: text }),
 );
-const honest = [...answers, ...samples, ...terse, ...learners, ...formulaic];
+const honest = [...answers, ...samples, ...terse, ...learners, ...formulaic, ...byLevel];
 const judges = {};
 
 const purposes = await inTurn(readFittingSet('essay-sentence-purposes'), async (row) => ({
@@ -55,10 +56,7 @@ const purposes = await inTurn(readFittingSet('essay-sentence-purposes'), async (
   vector: (await meaning.embed([row.text]))[0],
 }));
 const sentencesIn = (rows, purpose) => rows.flatMap((row) => row.read.vectors.map((vector) => ({ vector, purpose })));
-const prose = sentencesIn(
-  answers.filter(({ topic }) => !topic.startsWith('mail')),
-  'prose',
-);
+const prose = sentencesIn([...answers.filter(({ topic }) => !topic.startsWith('mail')), ...byLevel], 'prose');
 const fitPurpose = (purpose, rows) =>
   fitOnVectors(rows.map((row) => ({ ...row, isPositive: row.purpose === purpose })));
 for (const purpose of PURPOSES) judges[purpose] = fitPurpose(purpose, purposes);
@@ -102,9 +100,9 @@ const against = (kind, featuresOf) =>
     isPositive: of.kind === kind,
     weight: formulaic.includes(of) ? FORMULAIC_WEIGHT : 1,
   }));
-fitJudge('nonsense', against('nonsense', senseFeatures));
+fitJudge('nonsense', against('nonsense', senseFeatures), { undoubted: 1 });
 // Real learners are vaguer than the honest rows here.
-fitJudge('saysLittle', against('padding', substanceFeatures), { undoubted: 1, margin: 2 });
+fitJudge('saysLittle', against('padding', substanceFeatures), { undoubted: 1, margin: 1 });
 
 const pairs = [];
 for (const of of honest) {

@@ -16,11 +16,11 @@ const LOWEST_LABEL = 30;
  * EssayJudge's essays all describe charts in about 170 words. Our own model-labelled answers bring other kinds, lengths
  * and levels, and together count for this share of what EssayJudge does.
  */
-const OWN_SHARE = 0.25;
+const OWN_SHARE = 0.2;
 
 /** `{prompt, score, measures, features}` for each of EssayJudge's rows and then each of our own, which has `cefr`. */
 export async function examplesFrom(rows, models) {
-  const own = readFittingSet('essay-answers');
+  const own = ['essay-answers', 'essay-answers-by-level'].flatMap(readFittingSet);
   return inTurn([...rows.map((row) => ({ ...row, essay: row.text })), ...own], async (row) => {
     const { measures } = await readForFitting(row, models);
     const weight = row.cefr ? (OWN_SHARE * rows.length) / own.length : 1;

@@ -24,14 +24,14 @@ export async function embedded(reading, meaning) {
   return { ...reading, sentences, vectors, whole };
 }
 
-/** `{kind, weight, isSure}`, where the weight runs from 0 to 1, so that no score jumps at a threshold. */
+/** `{kind, weight, isSure}`. The weight runs from 0 to 1 with no jump, and is slight until the judge is nearly sure. */
 function doubtOf(name, features, kind = name) {
   const { doubtFrom, sureFrom, ...judge } = JUDGES[name];
   const odds = oddsOf(judge, features);
   const share = (from, to) => clamp((odds - from) / (to - from), 0, 1);
   return {
     kind,
-    weight: (share(doubtFrom, sureFrom) + share(sureFrom, sureFrom + BEYOND_SURE)) / 2,
+    weight: (share(doubtFrom, sureFrom) ** 2 + share(sureFrom, sureFrom + BEYOND_SURE)) / 2,
     isSure: odds >= sureFrom,
   };
 }

@@ -9,7 +9,6 @@ import { shareOf } from '../english/wordnet.js';
 
 // In nats.
 const MOST = 14;
-const JARRING = 7;
 const SHOCKING = 9;
 
 /** Some words of the usual kind are added, so that a short text is not judged by one or two. */
@@ -20,8 +19,6 @@ const average = (tokens, valueOf, usual) =>
 /** The flow of an ordinary essay with no errors. */
 export const USUAL_FLOW = {
   functionSurprisal: 2.3,
-  jarring: 0.025,
-  markSurprisal: 1.15,
   contentFit: 4.1,
   contentSurprisal: 5,
   nounSurprisal: 5,
@@ -49,13 +46,8 @@ export function flowOf(sentences) {
   const led = fresh.filter(
     (token) => findBefore(token, (one) => isWordToken(one) && !isFunctionWord(one.word)).tag !== 'EDGE',
   );
-  const marks = sentences
-    .flatMap(({ tokens }) => tokens)
-    .filter(({ text, surprisal }) => /^[.,]$/.test(text) && surprisal);
   const measured = {
     functionSurprisal: [small, capped],
-    jarring: [small, ({ surprisal }) => Number(surprisal > JARRING)],
-    markSurprisal: [marks, capped],
     contentFit: [fresh, fitOf],
     contentSurprisal: [led, capped],
     nounSurprisal: [led.filter(({ tag }) => tag === 'N'), capped],

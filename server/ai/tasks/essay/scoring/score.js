@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import min from 'lodash/min.js';
+import pick from 'lodash/pick.js';
 import sum from 'lodash/sum.js';
 import { TRAITS } from '#domain/essay/grading.js';
 import { USUAL_FLOW } from './flow.js';
@@ -14,17 +15,18 @@ export const SCORER = JSON.parse(readFileSync(SCORER_FILE, 'utf8'));
 
 const SOFT_CEILING = 85;
 
+/** In a short text, surprise shows unusual wording more than errors, so it counts less unless it is far from English. */
+const trustIn = ({ length, flow }) => Math.min(1, 0.25 + 0.75 * between(0.6, 0.8, length) + awkwardnessOf({ flow }));
+
 /** What the scorer weighs. More of each is better, so with no weight below zero an error can only lower a score. */
-export const featuresOf = ({ development, richness, variety, linking, complexity, shape, reach, faults, flow }) => ({
-  ...{ development, richness, variety, linking, complexity, shape, reach },
+export const featuresOf = ({ faults, flow, length, ...measures }) => ({
+  ...pick(measures, 'development', 'richness', 'variety', 'linking', 'complexity', 'shape', 'reach'),
   accuracy: -Math.sqrt(sum(Object.values(faults))),
   grammar: -Math.sqrt(faults.grammar + faults.vocabulary),
   mechanics: -Math.sqrt(faults.mechanics),
   ...(flow && {
-    smoothness: -flow.functionSurprisal,
-    steadiness: -flow.jarring,
-    pauses: -flow.markSurprisal,
-    aptness: flow.contentFit,
+    smoothness: trustIn({ length, flow }) * (USUAL_FLOW.functionSurprisal - flow.functionSurprisal),
+    aptness: trustIn({ length, flow }) * (flow.contentFit - USUAL_FLOW.contentFit),
   }),
 });
 
