@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import { openAt } from './support/clock.js';
 import { button, expect, pull, push, record, session, shown, subject, test } from './support/index.js';
 
@@ -124,7 +125,7 @@ test('a book is made in Quick Record, and the next session needs none', async ({
   await page.getByRole('radio', { name: 'No book' }).click();
   await button(page, 'Save').click();
   await expect
-    .poll(() => pull(student, 'session'))
+    .poll(async () => sortBy(await pull(student, 'session'), 'data.startAt'))
     .toMatchObject([{ data: { content: 'Kokoro', page: 12 } }, { data: { content: '', bookId: false } }]);
 });
 test('two devices that edit one old title offline end with one book and both edits', async ({

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import chunk from 'lodash/chunk.js';
-import sortBy from 'lodash/sortBy.js';
 
 export const record = (type, data, id = randomUUID()) => ({ type, id, data });
 
@@ -27,14 +26,11 @@ export async function push(student, records) {
   }
 }
 
-/** The live records of one type that the server has, by the time of their last edit: a device sends a batch in order of id. */
+/** The live records of one type that the server holds. */
 export async function pull(student, type) {
   const all = [];
   for (let page = { cursor: '', more: true }; page.more; all.push(...page.changes)) {
     page = (await student.get(`/sync?since=${encodeURIComponent(page.cursor)}`)).body;
   }
-  return sortBy(
-    all.filter((change) => change.type === type && !change.deleted),
-    'updatedAt',
-  );
+  return all.filter((change) => change.type === type && !change.deleted);
 }
