@@ -2,7 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import mapValues from 'lodash/mapValues.js';
 import { dayOf, toInstant } from './dates.js';
 import { planStatus } from './plans/progress.js';
-import { RECORD_TYPES } from './records/index.js';
+import { orderOf, RECORD_TYPES } from './records/index.js';
 
 export const EXPORT_FORMAT = 'reading-timer';
 export const EXPORT_VERSION = 1;
@@ -20,13 +20,6 @@ export const SHOWN_ON_SOURCE = {
   },
   review: { name: 'aiSummary', type: 'reviewSummary', fields: ['done', 'open', 'tomorrow'] },
 };
-
-const compare = (a, b) => (a > b) - (a < b);
-
-function orderOf(type) {
-  const field = RECORD_TYPES[type]?.orderBy;
-  return (a, b) => compare(a.data[field] ?? '', b.data[field] ?? '') || compare(a.id, b.id);
-}
 
 /** The JSON file of every record: a list for each type, and a line for each record, with its fields beside its `id`. */
 export async function exportRecords({ user, records, now }, { each }) {

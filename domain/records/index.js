@@ -45,3 +45,11 @@ export const RECORD_TYPES = {
   savedCorrection,
   keptText,
 };
+
+const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Compares two records of a type: by its `orderBy`, and then by id. */
+export function orderOf(type) {
+  const field = RECORD_TYPES[type]?.orderBy;
+  return (a, b) => (field && compare(a.data[field] ?? '', b.data[field] ?? '')) || compare(a.id, b.id);
+}

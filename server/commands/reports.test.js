@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
-import { CLI, createTestServer } from '../testing/index.js';
+import { cli, createTestServer } from '../testing/index.js';
 
 const reportOn = (sourceId, day, reason) => ({
   type: 'resultReport',
@@ -16,7 +14,7 @@ const reportOn = (sourceId, day, reason) => ({
 test('reports lists date, reason and engine, and nothing that a student wrote', async (t) => {
   const server = await createTestServer({ env: { AI_ENGINE: 'standin' } });
   t.after(() => server.close());
-  const list = async () => (await promisify(execFile)(process.execPath, [CLI, 'reports'], { env: server.env })).stdout;
+  const list = async () => (await cli(['reports'], server.env)).stdout;
   assert.equal(await list(), 'No reflection has been reported.\n');
 
   const [student, other] = [await server.signUp(), await server.signUp()];
@@ -31,5 +29,5 @@ test('reports lists date, reason and engine, and nothing that a student wrote', 
 
 test('a wrong DATA_DIR is named, and does not pass for a server with no reports', async () => {
   const env = { DATA_DIR: join(import.meta.dirname, randomUUID()) };
-  await assert.rejects(promisify(execFile)(process.execPath, [CLI, 'reports'], { env }), { stderr: /no database at/ });
+  await assert.rejects(cli(['reports'], env), { stderr: /no database at/ });
 });

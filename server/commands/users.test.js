@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { after, test } from 'node:test';
-import { promisify } from 'node:util';
 import { entry } from '../sync/testing/records.js';
-import { CLI, createTestServer, PASSWORD } from '../testing/index.js';
+import { cli, createTestServer, PASSWORD } from '../testing/index.js';
 
 const server = await createTestServer();
 after(() => server.close());
 
-const users = async (...args) =>
-  (await promisify(execFile)(process.execPath, [CLI, 'users', ...args], { env: server.env })).stdout;
+const users = async (...args) => (await cli(['users', ...args], server.env)).stdout;
 const signIn = ({ email }, password = PASSWORD) => server.post('/auth/signin', { email, password });
 
 test('users lists size and last use, and nothing that a student wrote', async () => {

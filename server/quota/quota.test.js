@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
 import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
 import { TEST_RECEIPT } from '#domain/quota.js';
 import { creditsOf, organize, outcomeOf, setUp, setUpWithModel, watchAd } from '../ai/testing/calls.js';
-import { CLI } from '../testing/index.js';
+import { cli } from '../testing/index.js';
 
 const buy = (user, receipt = TEST_RECEIPT) => user.post('/account/subscription', { receipt });
 
@@ -71,7 +69,7 @@ test('a test purchase gives 200 credits and no ads; after it ends, an ad still g
 
 test('reading-timer tier changes an account on a running server', async (t) => {
   const { server, user } = await setUp(t);
-  const tier = (...args) => promisify(execFile)(process.execPath, [CLI, 'tier', ...args], { env: server.env });
+  const tier = (...args) => cli(['tier', ...args], server.env);
   await tier(user.email.toUpperCase(), 'sub');
   assert.equal(await creditsOf(user), 200);
   await assert.rejects(tier('nobody@example.com', 'sub'), /No account has the email/);

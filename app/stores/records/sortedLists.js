@@ -1,14 +1,7 @@
-import { RECORD_TYPES } from '#domain/records/index.js';
+import { orderOf } from '#domain/records/index.js';
 
 // Past this many changes at once, one sort beats a search and a splice for each.
 const FEW = 32;
-
-const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
-
-function orderOf(type) {
-  const field = RECORD_TYPES[type]?.orderBy;
-  return (a, b) => (field && compare(a.data[field] ?? '', b.data[field] ?? '')) || compare(a.id, b.id);
-}
 
 function placeOf(list, record, order) {
   let [low, high] = [0, list.length];
