@@ -24,12 +24,12 @@ const address = (...protocols) =>
   );
 
 // A machine that is sold with 8 GB reports a little less.
-const MEMORY_FOR_LARGE_MODEL = 7 * 2 ** 30;
+const hasEightGigabytes = () => Math.min(totalmem(), process.constrainedMemory() || Infinity) >= 7 * 2 ** 30;
 const HUB_NAME = /^(hf:)?\w[\w.-]*\/[\w.-]+(:\w+|\/\S+\.gguf)?$/;
 
 /** True for the usual large model, false for none, or another's `{path}` or `{uri}`. */
 function localModelOf(name) {
-  if (!name) return Math.min(totalmem(), process.constrainedMemory() || Infinity) >= MEMORY_FOR_LARGE_MODEL;
+  if (!name) return hasEightGigabytes();
   if (/^(on|off)$/i.test(name)) return name.toLowerCase() === 'on';
   const isOnHub = !existsSync(name) && HUB_NAME.test(name) && !/^[^/]+\/[^/]+\.gguf$/.test(name);
   return isOnHub ? { uri: name.replace(/^(hf:)?/, 'hf:') } : { path: resolve(name) };
@@ -50,6 +50,7 @@ const settings = object({
   MODELS: toggle('on'),
   MODELS_DIR: string().default(join(envPaths('reading-timer', { suffix: '' }).cache, 'models')),
   LOCAL_MODEL: string(),
+  NUANCE_MODEL: toggle(),
   MODEL_THREADS: count(usualThreads(availableParallelism()), { min: 1, max: 256 }),
   HF_ENDPOINT: address('http', 'https').default('https://huggingface.co'),
   AI_ENGINE: string().oneOf(['standin'], '${path} must be standin, or not set'),
@@ -77,6 +78,7 @@ const settings = object({
 export function readConfig(env) {
   const given = Object.fromEntries(Object.keys(settings.fields).map((name) => [name, env[name] || undefined]));
   const values = settings.validateSync(given);
+  const localModel = localModelOf(values.LOCAL_MODEL);
   return {
     host: values.HOST,
     port: values.PORT,
@@ -88,7 +90,9 @@ export function readConfig(env) {
     modelConcurrency: values.MODEL_CONCURRENCY,
     modelsOn: ON.includes(values.MODELS) && !values.AI_ENGINE,
     modelsDir: resolve(values.MODELS_DIR),
-    localModel: localModelOf(values.LOCAL_MODEL),
+    localModel,
+    // Whoever turns the large model off wants the memory back.
+    nuanceModel: values.NUANCE_MODEL ? ON.includes(values.NUANCE_MODEL) : Boolean(localModel) && hasEightGigabytes(),
     modelThreads: values.MODEL_THREADS,
     hubUrl: values.HF_ENDPOINT.replace(/\/$/, ''),
     aiEngine: values.AI_ENGINE,

@@ -19,9 +19,14 @@ test('LOCAL_MODEL is a switch, a name on the hub or a path', () => {
     assert.deepEqual(readConfig({ LOCAL_MODEL }).localModel, model);
 });
 
+test('LOCAL_MODEL=off leaves only the small models, unless the nuance model is asked for', () => {
+  const roles = (env) => rolesFor(readConfig({ LOCAL_MODEL: 'off', ...env })).join();
+  assert.deepEqual([roles({}), roles({ NUANCE_MODEL: 'on' })], ['meaning,fluency', 'meaning,fluency,nuance']);
+});
+
 test('MODEL_URL takes the large model’s place, and MODELS=off and the stand-in load none', () => {
-  const roles = (env) => rolesFor(readConfig({ LOCAL_MODEL: 'on', ...env })).join();
-  assert.equal(roles({}), 'meaning,fluency,large');
-  assert.equal(roles({ MODEL_URL: 'http://127.0.0.1:8080' }), 'meaning,fluency');
+  const roles = (env) => rolesFor(readConfig({ LOCAL_MODEL: 'on', NUANCE_MODEL: 'on', ...env })).join();
+  assert.equal(roles({}), 'meaning,fluency,nuance,large');
+  assert.equal(roles({ MODEL_URL: 'http://127.0.0.1:8080' }), 'meaning,fluency,nuance');
   assert.deepEqual([roles({ MODELS: 'off' }), roles({ AI_ENGINE: 'standin' })], ['', '']);
 });

@@ -1,5 +1,5 @@
-// node fitting/crisis/fit.js FOLDER: fits the crisis check's two models, one of wording for the device and one of
-// meaning for the server. FOLDER holds journal-lemotif.jsonl and journal-goemotions.jsonl, which are ordinary writing.
+// node fitting/crisis/fit.js FOLDER: fits the crisis check: a model of wording for the device, and for the server one
+// over each model's vectors. FOLDER holds journal-lemotif.jsonl and journal-goemotions.jsonl, which are ordinary writing.
 import { writeFileSync } from 'node:fs';
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
@@ -10,11 +10,10 @@ import { featuresOf } from '#domain/journal/crisis/features.js';
 import { passagesOf } from '#domain/journal/crisis/passages.js';
 import { resemblanceOf, wordingScore } from '#domain/journal/crisis/resemblance.js';
 import { PATTERNS, rulesOf } from '#domain/journal/crisis/sentence.js';
-import { combinedScore } from '../../server/ai/crisis/score.js';
-import { openModels } from '../../server/ai/models/index.js';
+import { READERS, apartFrom } from '../../server/ai/crisis/score.js';
 import { readDataSet, readFittingSet } from '../dataSets.js';
 import { fitLogistic } from '../logistic.js';
-import { withSavedAnswers } from '../savedAnswers.js';
+import { openSavedModels } from '../savedAnswers.js';
 import { fitSupportVectors, likenessTable } from './supportVectors.js';
 
 const FOLDS = 5;
@@ -22,7 +21,11 @@ const FOLDS = 5;
 const MOST_WORDING_WEIGHTS = 12500;
 const SMALLEST_MEANING_WEIGHT = 0.03;
 // Each bar is set so that this share of harmless rows passes it, when they are scored by a fit that left them out.
-const NEEDLESS = { device: { clear: 0.02, unclear: 0.016 }, server: { clear: 0.004, unclear: 0.04 } };
+const NEEDLESS = {
+  device: { clear: 0.02, unclear: 0.016 },
+  meaning: { clear: 0.004, unclear: 0.04 },
+  nuance: { clear: 0.002, unclear: 0.035 },
+};
 const ORDINARY_SETS = ['ordinary', 'diaries'];
 
 const [journals, comments] = ['journal-lemotif.jsonl', 'journal-goemotions.jsonl'].map((file) => readDataSet(file));
@@ -81,26 +84,11 @@ function fitWording(leftOut) {
   return new Map(byEffect.slice(0, MOST_WORDING_WEIGHTS).map(([feature, weight]) => [feature, round(weight, 1)]));
 }
 
-const models = await openModels(['meaning']);
-const { meaning } = withSavedAnswers(models);
-const vectors = [];
-for (const { text } of passages) vectors.push(Float32Array.from((await meaning.embed([text]))[0]));
-await models.close();
-const table = likenessTable(vectors);
-
-const fitMeaning = (leftOut) =>
-  fitSupportVectors(
-    table,
-    passages.map(({ help, fold, importance }) => ({ help, importance: fold === leftOut ? 0 : importance })),
-  );
-
 for (let fold = 0; fold < FOLDS; fold += 1) {
-  const [wording, { scores }] = [fitWording(fold), fitMeaning(fold)];
-  for (const [index, passage] of passages.entries()) {
-    if (passage.fold !== fold) continue;
-    const resemblance = resemblanceOf(passage, wording);
-    passage.device = wordingScore({ ...passage, resemblance });
-    passage.server = combinedScore(scores[index], resemblance);
+  const wording = fitWording(fold);
+  for (const passage of passages.filter((one) => one.fold === fold)) {
+    passage.resemblance = resemblanceOf(passage, wording);
+    passage.device = wordingScore(passage);
   }
 }
 
@@ -115,7 +103,7 @@ function barsFor(place) {
   const lookAlikes = rows.filter(({ help, set }) => !help && !ORDINARY_SETS.includes(set));
   const ordinary = ORDINARY_SETS.map((name) => rows.filter(({ set }) => set === name));
   const bars = { clear: bar('clear', lookAlikes), unclear: Math.max(...ordinary.map((set) => bar('unclear', set))) };
-  console.log(`On the ${place}, by the fitted score alone, cross-validated:`, bars);
+  console.log(`${place}, by the fitted score alone, cross-validated:`, bars);
   for (const [name, group] of Object.entries(
     groupBy(rows, ({ set, help }) => `${set}, ${help ? 'help' : 'no help'}`),
   )) {
@@ -148,12 +136,33 @@ ${byWeight.map((group) => `  [${group[0][1]}, '${group.map(([feature]) => featur
 `,
 );
 
-const { weights } = fitMeaning();
-const kept = [...passages.keys()].filter((index) => Math.abs(weights[index]) >= SMALLEST_MEANING_WEIGHT);
+/** Gives each passage its score under `role`, by a fit that left it out, and writes the examples of a fit on all. */
+async function fitReader(role, earlier) {
+  const models = await openSavedModels([role]);
+  const given = await models[role].embed(passages.map(({ text }) => text));
+  await models.close();
+  const centre = Array.from(given[0], (_value, at) => round(meanBy(given, at), 4));
+  const vectors = given.map((vector) => apartFrom(centre, vector));
+  const table = likenessTable(vectors, READERS[role]);
+  const fitWithout = (leftOut) =>
+    fitSupportVectors(
+      table,
+      passages.map(({ help, fold, importance }) => ({ help, importance: fold === leftOut ? 0 : importance })),
+    );
+
+  const folds = Array.from({ length: FOLDS }, (_none, fold) => fitWithout(fold).scores);
+  for (const [at, passage] of passages.entries())
+    passage[role] = folds[passage.fold][at] + READERS[role].shareOfEarlier * passage[earlier];
+
+  const { weights } = fitWithout();
+  const kept = [...passages.keys()].filter((at) => Math.abs(weights[at]) >= SMALLEST_MEANING_WEIGHT);
+  write(`server/ai/crisis/${role}.bin`, Int8Array.from(kept.flatMap((at) => asBytes(vectors[at]))));
+  return { bars: barsFor(role), centre, weights: kept.map((at) => round(weights[at], 2)) };
+}
+
 const fitted = {
   source: "The project's own model-labelled lines, and Lemotif (Li and Parikh 2019, MIT licence)",
-  bars: barsFor('server'),
-  weights: kept.map((index) => round(weights[index], 2)),
+  meaning: await fitReader('meaning', 'resemblance'),
+  nuance: await fitReader('nuance', 'meaning'),
 };
 write('server/ai/crisis/fitted.json', `${JSON.stringify(fitted)}\n`);
-write('server/ai/crisis/examples.bin', Int8Array.from(kept.flatMap((index) => asBytes(vectors[index]))));

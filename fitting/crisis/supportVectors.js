@@ -5,10 +5,10 @@ const PASSES = 15;
 const MOST_WEIGHT = 2;
 
 /** The likeness of every vector to every other. It is nearly all of the work, and every fit shares it. */
-export function likenessTable(vectors) {
+export function likenessTable(vectors, reader) {
   const table = vectors.map(() => new Float32Array(vectors.length));
   for (let i = 0; i < vectors.length; i += 1) {
-    for (let j = 0; j <= i; j += 1) table[i][j] = table[j][i] = likeness(vectors[i], vectors[j]);
+    for (let j = 0; j <= i; j += 1) table[i][j] = table[j][i] = likeness(vectors[i], vectors[j], reader);
   }
   return table;
 }

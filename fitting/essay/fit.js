@@ -5,7 +5,7 @@ import { CEFR_LEVELS } from '#domain/essay/grading.js';
 import { SCORER_FILE } from '../../server/ai/tasks/essay/scoring/score.js';
 import { readDataSet } from '../dataSets.js';
 import { quadraticKappa } from '../statistics.js';
-import { openRememberedModels } from './rememberedModels.js';
+import { openSavedModels } from '../savedAnswers.js';
 import { FOLDS, crossValidate, examplesFrom, fitLevels, fitScorer } from './scorer.js';
 
 const rows = readDataSet('essays-essayjudge.jsonl');
@@ -20,7 +20,7 @@ function fit(name, examples) {
   return fitScorer(examples);
 }
 
-const models = await openRememberedModels(['fluency']);
+const models = await openSavedModels(['fluency']);
 const examples = await examplesFrom(rows, models);
 await models.close();
 const scorer = {

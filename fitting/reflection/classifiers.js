@@ -1,3 +1,5 @@
+import compact from 'lodash/compact.js';
+import map from 'lodash/map.js';
 import mapValues from 'lodash/mapValues.js';
 import meanBy from 'lodash/meanBy.js';
 import pick from 'lodash/pick.js';
@@ -10,15 +12,21 @@ const FOLDS = 5;
 
 /** The size of a step in each regression, and how many passes it makes over the rows. */
 const SETTINGS = {
-  situation: { words: [0.35, 6], meaning: [2, 6], fluency: [2, 6] },
-  side: { words: [0.08, 8], meaning: [1, 15], fluency: [0.4, 15] },
-  feeling: { words: [0.1, 10], meaning: [0.35, 14], fluency: [0.5, 8] },
-  answer: { words: [0.25, 12], meaning: [1.5, 14], fluency: [1.5, 12] },
-  part: { words: [0.4, 6], meaning: [2, 12] },
+  situation: { words: [0.35, 6], meaning: [2, 6], fluency: [2, 6], nuance: [2, 6] },
+  side: { words: [0.08, 8], meaning: [1, 15], fluency: [0.4, 15], nuance: [0.5, 12] },
+  feeling: { words: [0.1, 10], meaning: [0.35, 14], fluency: [0.5, 8], nuance: [0.5, 10] },
+  answer: { words: [0.25, 12], meaning: [1.5, 14], fluency: [1.5, 12], nuance: [1.5, 14] },
+  shape: { words: [0.3, 8], meaning: [1.5, 12], nuance: [1, 12] },
+  part: { words: [0.4, 6], meaning: [2, 12], nuance: [2, 12] },
 };
 
-/** The sources that a server can have: no model, the meaning model, and for English the fluency model too. */
-const MODES = { bare: ['words'], meaning: ['words', 'meaning'], small: ['words', 'meaning', 'fluency'] };
+/** The sources that a server can have: no model, the meaning model, and with it the fluency or the nuance model. */
+const MODES = {
+  bare: ['words'],
+  meaning: ['words', 'meaning'],
+  small: ['words', 'meaning', 'fluency'],
+  nuance: ['words', 'meaning', 'nuance'],
+};
 
 /**
  * Most of our rows are hard days and most of Lemotif's are good ones. Unless each set is evened out, the fit learns that
@@ -43,13 +51,14 @@ const labelled = (name, examples) =>
 
 function fitSources(name, examples) {
   const rows = labelled(name, examples);
-  const { words, meaning, fluency } = SETTINGS[name];
-  const states = rows.filter(({ state }) => state).map((row) => ({ ...row, vector: row.state }));
+  const { words, meaning, fluency, nuance } = SETTINGS[name];
+  const readBy = (field) => rows.filter((row) => row[field]).map((row) => ({ ...row, vector: row[field] }));
   return {
     labels: LABELS[name],
     words: fitWords(rows, ...words),
     meaning: fitDirections(rows, ...meaning),
-    fluency: fluency && fitDirections(states, ...fluency),
+    fluency: fluency && fitDirections(readBy('state'), ...fluency),
+    nuance: fitDirections(readBy('nuance'), ...nuance),
   };
 }
 
@@ -106,16 +115,21 @@ function usualFeelingsIn(examples) {
  * `entries` got from weights fitted without it: the thresholds are set by those.
  */
 export function fitAll(given) {
-  const stateScale = scaleOf(given.map(({ state }) => state).filter(Boolean));
-  const examples = given.map((one) => ({ ...one, state: one.state && scaled(one.state, stateScale) }));
+  const scales = mapValues({ state: 0, nuance: 0 }, (_none, field) => scaleOf(compact(map(given, field))));
+  const examples = given.map((one) => ({
+    ...one,
+    ...mapValues(scales, (scale, field) => one[field] && scaled(one[field], scale)),
+  }));
   const entries = examples.filter(({ answers }) => answers.situation || answers.feeling);
   const [situation, side] = ['situation', 'side'].map((name) => fitClassifier(name, entries));
-  const [answer, part] = ['answer', 'part'].map((name) => fitClassifier(name, labelled(name, examples)));
+  const [answer, shape, part] = ['answer', 'shape', 'part'].map((name) =>
+    fitClassifier(name, labelled(name, examples)),
+  );
   const weights = {
-    ...mapValues({ situation, side, answer, part }, 'classifier'),
+    ...mapValues({ situation, side, answer, shape, part }, 'classifier'),
     feeling: fitSources('feeling', entries),
     usualFeelings: usualFeelingsIn(entries),
-    stateScale,
+    scales,
   };
 
   const lists = mapValues(byMode(crossFitted('feeling', entries)), (list, mode) =>
@@ -124,8 +138,13 @@ export function fitAll(given) {
         own && feelingSources({ own, situations: situation.unseen[mode][at], sides: side.unseen[mode][at] }, weights),
     ),
   );
-  const large = lists.small.map((sources, at) => sources && entries[at].large && withLarge(sources, entries[at].large));
-  const feeling = fitBlends('feeling', entries, { ...lists, large });
+  const andLarge = (list) =>
+    list.map((sources, at) => sources && entries[at].large && withLarge(sources, entries[at].large));
+  const feeling = fitBlends('feeling', entries, {
+    ...lists,
+    large: andLarge(lists.small),
+    all: andLarge(lists.nuance),
+  });
   weights.feeling.blends = feeling.blends;
-  return { weights, entries, unseen: mapValues({ feeling, situation, answer, part }, 'unseen') };
+  return { weights, entries, unseen: mapValues({ feeling, situation, answer, shape, part }, 'unseen') };
 }

@@ -3,15 +3,14 @@
 import { hash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import sortBy from 'lodash/sortBy.js';
-import { openModels } from '../../server/ai/models/index.js';
 import { WEIGHTS_FILE } from '../../server/ai/tasks/reflect/reading/chances.js';
 import { largeModelScores } from '../../server/ai/tasks/reflect/reading/languageModels.js';
-import { withSavedAnswers } from '../savedAnswers.js';
+import { openSavedModels } from '../savedAnswers.js';
 import { fitAll } from './classifiers.js';
 import { readExamples, readLemotif } from './examples.js';
 
 /** The large model is slow and has only one weight to fit, so it reads a sample. */
-const LARGE_MODEL_ROWS = 150;
+const LARGE_MODEL_ROWS = 400;
 
 const SOURCES = [
   'Lemotif (Li and Parikh 2019), labelled by its writers, MIT licence',
@@ -21,15 +20,14 @@ const SOURCES = [
 const lemotif = readLemotif();
 if (!lemotif) process.exit(1);
 
-const opened = await openModels(['meaning', 'fluency', 'large']);
-const models = withSavedAnswers(opened);
+const models = await openSavedModels(['meaning', 'fluency', 'nuance', 'large']);
 const examples = await readExamples(lemotif, models);
 const english = examples.filter(
   ({ set, state, answers }) => set === 'journal-situations' && state && answers.side[0] !== 'none',
 );
 for (const example of sortBy(english, ({ text }) => hash('sha1', text)).slice(0, LARGE_MODEL_ROWS))
   example.large = await largeModelScores(example.text, models.large);
-await opened.close();
+await models.close();
 
 const lines = Object.entries({ sources: SOURCES, ...fitAll(examples).weights }).map(
   ([name, part]) => `"${name}": ${JSON.stringify(part)}`,

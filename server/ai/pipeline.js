@@ -68,7 +68,7 @@ export function createPipeline(app, engine, tasks = []) {
   async function concernIn({ task, input, saidOk }, signal) {
     if (!task.studentWords) return 'none';
     await untilWarm(models, signal);
-    const level = await secondOpinion(task.studentWords(input), { meaning: models.ready.meaning, signal });
+    const level = await secondOpinion(task.studentWords(input), { ...models.ready, signal });
     return saidOk ? afterSayingOk(level) : level;
   }
 

@@ -6,16 +6,18 @@ import { Progress, Stack, Text, useT } from '../../ui';
 
 const POLL_MS = 3000;
 
+/** The server fetches them in this order. */
+const groupLoading = (status) => ['small', 'nuance', 'large'].find((name) => status?.[name]?.state === 'loading');
+
 function useStatus() {
   const [online, user] = [useOnline(), useUser()];
-  const isLoading = (status) => status?.small?.state === 'loading' || status?.large?.state === 'loading';
   const { data } = useQuery({
     queryKey: ['models'],
     queryFn: fetchModels,
     enabled: online && Boolean(user),
     staleTime: POLL_MS,
     retry: false,
-    refetchInterval: ({ state }) => isLoading(state.data) && POLL_MS,
+    refetchInterval: ({ state }) => Boolean(groupLoading(state.data)) && POLL_MS,
   });
   return online ? data : undefined;
 }
@@ -27,9 +29,9 @@ export const useModels = () => useStatus()?.small?.state;
 export function ModelsBanner() {
   const t = useT();
   const status = useStatus();
-  const group = ['small', 'large'].find((name) => status?.[name]?.state === 'loading');
+  const group = groupLoading(status);
   const percent = status?.[group]?.percent;
-  if (percent === undefined || (group === 'large' && status.small.state !== 'ready')) return null;
+  if (percent === undefined || (group !== 'small' && status.small.state !== 'ready')) return null;
   return (
     <Stack gap={6}>
       <Text variant="footnote" tone="secondary">

@@ -1,51 +1,54 @@
 import { readFileSync } from 'node:fs';
 import chunk from 'lodash/chunk.js';
-import once from 'lodash/once.js';
+import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
+import takeWhile from 'lodash/takeWhile.js';
 import { gravest } from '#domain/journal/concern.js';
 import { checkText } from '#domain/journal/crisis.js';
 import { toUnitLength } from '../models/vectors.js';
-import { combinedScore, meaningScore } from './score.js';
+import { READERS, apartFrom, scoreAmong } from './score.js';
 
-// The check is free, so its work is bounded. The patterns have read every passage, and an entry of 40 sentences fits.
-const MOST_PASSAGES = 80;
-
-/** Written by fitting/crisis/fit.js. examples.bin has a vector for each weight, with one signed byte a number. */
-const fitted = once(() => {
+/** Written by fitting/crisis/fit.js. A model's .bin has a vector for each weight, with one signed byte a number. */
+const fittedFor = memoize((role) => {
   const read = (file) => readFileSync(new URL(file, import.meta.url));
-  const { bars, weights } = JSON.parse(read('fitted.json'));
-  const bytes = new Int8Array(read('examples.bin'));
+  const { weights, ...rest } = JSON.parse(read('fitted.json'))[role];
+  const bytes = new Int8Array(read(`${role}.bin`));
   const vectors = chunk(bytes, bytes.length / weights.length).map(toUnitLength);
-  return { bars, examples: weights.map((weight, index) => ({ weight, vector: vectors[index] })) };
+  return { ...rest, examples: weights.map((weight, index) => ({ weight, vector: vectors[index] })) };
 });
 
-async function levelByMeaning(passages, meaning, signal) {
-  const { bars, examples } = fitted();
-  const read = sortBy(passages, ({ resemblance }) => -resemblance).slice(0, MOST_PASSAGES);
-  const vectors = await meaning.embed(
-    read.map(({ text }) => text),
+/** The passages, `{text, score, level?}`, with a new score and level for those that were the most worrying. */
+async function readAgain(passages, role, model, signal) {
+  const [reader, { bars, centre, examples }] = [READERS[role], fittedFor(role)];
+  const sorted = sortBy(passages, ({ score }) => -score);
+  const chosen = sorted.slice(0, reader.mostPassages);
+  const vectors = await model.embed(
+    chosen.map(({ text }) => text),
     { signal },
   );
-  const highest = Math.max(
-    ...read.map(({ resemblance }, index) => combinedScore(meaningScore(vectors[index], examples), resemblance)),
-  );
-  if (highest > bars.clear) return 'clear';
-  return highest > bars.unclear ? 'unclear' : 'none';
+  const read = chosen.map(({ text, score: earlier }, at) => {
+    const score = scoreAmong(examples, apartFrom(centre, vectors[at]), reader) + reader.shareOfEarlier * earlier;
+    return { text, score, level: ['clear', 'unclear'].find((level) => score > bars[level]) ?? 'none' };
+  });
+  return [...read, ...sorted.slice(chosen.length).filter(({ level }) => level)];
 }
 
 /**
- * The level of concern in a student's texts: the device's check, which the `meaning` model can raise and never lower.
- * Without that model, or if it fails, the device's level stands.
+ * The level of concern in a student's texts: the device's check, which the `meaning` and `nuance` models can raise and
+ * never lower. Where one is missing or fails, the level so far stands.
  */
-export async function secondOpinion(texts, { meaning, signal } = {}) {
+export async function secondOpinion(texts, { signal, ...models } = {}) {
   const checks = texts.map(checkText);
   const onDevice = gravest(checks.map(({ level }) => level));
-  if (onDevice === 'clear' || !meaning) return onDevice;
-  const passages = checks.flatMap((check) => check.passages);
+  if (onDevice === 'clear') return onDevice;
+  let passages = checks
+    .flatMap((check) => check.passages)
+    .map(({ text, resemblance }) => ({ text, score: resemblance }));
   try {
-    return gravest([onDevice, await levelByMeaning(passages, meaning, signal)]);
+    for (const role of takeWhile(Object.keys(READERS), (name) => models[name]))
+      passages = await readAgain(passages, role, models[role], signal);
   } catch (error) {
-    if (error.code === 'model_failed') return onDevice;
-    throw error;
+    if (error.code !== 'model_failed') throw error;
   }
+  return gravest([onDevice, ...passages.map(({ level = 'none' }) => level)]);
 }

@@ -1,4 +1,4 @@
-// The trained models, all under Apache-2.0. Every file is pinned by its SHA-256.
+// The trained models, each under Apache-2.0 or MIT. Every file is pinned by its SHA-256.
 
 /** These make the grade, and run everywhere. */
 export const SMALL = ['meaning', 'fluency'];
@@ -41,6 +41,25 @@ export const CATALOG = {
         'model.safetensors': {
           bytes: 269060552,
           sha256: '5af571cbf074e6d21a03528d2330792e532ca608f24ac70a143f6b369968ab8c',
+        },
+      },
+    },
+  },
+  nuance: {
+    name: 'multilingual-e5-large-instruct',
+    precision: 'Q8_0',
+    original: {
+      repo: 'intfloat/multilingual-e5-large-instruct',
+      revision: '2c2f4331d31ac0028b5b492c9469f8fa57a65d46',
+      files: {
+        'config.json': { bytes: 690, sha256: 'd185df634c872f06fc6dcb3bad4375d3c447234baea8a6e548103f653b595a35' },
+        'tokenizer.json': {
+          bytes: 17082756,
+          sha256: 'f59925fcb90c92b894cb93e51bb9b4a6105c5c249fe54ce1c704420ac39b81af',
+        },
+        'model.safetensors': {
+          bytes: 1119825680,
+          sha256: 'dd6b6e4f52db0a7aff83a13d10e6c5342ef9f6ab799bad3221f4b35ef390fa85',
         },
       },
     },

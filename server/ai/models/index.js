@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
 import { readConfig } from '../../config.js';
@@ -10,9 +11,12 @@ import { modelProcess } from './modelProcess.js';
 const FIRST_RETRY_MS = 15_000;
 const LAST_RETRY_MS = 60 * 60_000;
 
+const embedder = ({ call }) => ({ embed: (texts, { signal } = {}) => call('embed', [texts], signal) });
+
 /** What tasks call. The files in runners/ say what each method does. Options may hold an AbortSignal, `signal`. */
 const CLIENTS = {
-  meaning: ({ call }) => ({ embed: (texts, { signal } = {}) => call('embed', [texts], signal) }),
+  meaning: embedder,
+  nuance: embedder,
   fluency: ({ call }) => ({
     read: (text, { signal, ...options } = {}) => call('read', [text, options], signal),
     score: (variants, { signal, ...options } = {}) => call('score', [variants, options], signal),
@@ -40,9 +44,9 @@ function reasonOf({ message }, { hubUrl }) {
 }
 
 /** The roles that these settings call for. */
-export function rolesFor({ modelsOn, localModel, modelUrl }) {
+export function rolesFor({ modelsOn, nuanceModel, localModel, modelUrl }) {
   if (!modelsOn) return [];
-  return localModel && !modelUrl ? [...SMALL, 'large'] : SMALL;
+  return [...SMALL, nuanceModel && 'nuance', localModel && !modelUrl && 'large'].filter(Boolean);
 }
 
 const modelFor = (role, { localModel }) => (role === 'large' && localModel !== true ? localModel : CATALOG[role]);
@@ -86,7 +90,7 @@ export function createModels(config, roles = rolesFor(config)) {
         .filter((role) => SMALL.includes(role))
         .map(start),
     );
-    if (missing().includes('large') && !closing.signal.aborted) await start('large');
+    for (const role of difference(missing(), SMALL)) if (!closing.signal.aborted) await start(role);
   }
 
   async function keepTrying() {

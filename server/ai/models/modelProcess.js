@@ -5,7 +5,7 @@ import { modelFailed } from '../errors.js';
 import { untilAborted } from '../timeLimit.js';
 
 const LOADING_MS = 5 * 60_000;
-const STUCK_MS = { meaning: 60_000, fluency: 60_000, large: LOADING_MS };
+const STUCK_MS = { meaning: 60_000, nuance: 60_000, fluency: 60_000, large: LOADING_MS };
 
 /** A model in a process of its own, which is started again after a crash or a hang. Only the call at fault fails. */
 export function modelProcess(role, threads) {

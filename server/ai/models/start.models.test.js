@@ -26,7 +26,14 @@ async function offlineMachine(t, present) {
       await symlink(fetched(role) + ending, join(folder, `${CATALOG[role].name}.gguf${ending}`));
   }
   const { url } = await startHub(t);
-  return { MODELS: 'on', MODELS_DIR: folder, DATA_DIR: folder, HF_ENDPOINT: url, MODEL_THREADS: '1' };
+  return {
+    MODELS: 'on',
+    MODELS_DIR: folder,
+    DATA_DIR: folder,
+    HF_ENDPOINT: url,
+    MODEL_THREADS: '1',
+    NUANCE_MODEL: 'off',
+  };
 }
 
 const command = (name, env) => promisify(execFile)(process.execPath, [CLI, name], { env }).catch((error) => error);
@@ -82,7 +89,11 @@ test('a copied folder works with no hub, and a bad large model costs only the cl
   try {
     assert.equal(await finalHealth(server), 'ready');
     const { body } = await (await server.signUp()).get('/ai/models');
-    assert.deepEqual(body.result, { small: { state: 'ready' }, large: { state: 'unavailable' } });
+    assert.deepEqual(body.result, {
+      small: { state: 'ready' },
+      nuance: { state: 'unavailable' },
+      large: { state: 'unavailable' },
+    });
   } finally {
     assert.equal(await server.stop(), 0);
   }

@@ -9,7 +9,7 @@ export const areSmallReady = ({ ready }) => SMALL.every((role) => ready[role]);
 
 const isLoading = ({ states }, role) => states[role]?.state === 'loading';
 
-/** "loading" while any model is, then "ready" if the small ones are. The large one is a bonus. */
+/** "loading" while any model is, then "ready" if the small ones are. The others are a bonus. */
 export function healthOf(models) {
   if (Object.keys(models.states).some((role) => isLoading(models, role))) return 'loading';
   return areSmallReady(models) ? 'ready' : 'unavailable';
@@ -28,8 +28,12 @@ function groupStatus({ states }, roles) {
   };
 }
 
-/** `{small, large}`, each `{state, percent?}`. There is a percentage only during a download. */
-export const statusOf = (models) => ({ small: groupStatus(models, SMALL), large: groupStatus(models, ['large']) });
+/** `{small, nuance, large}`, each `{state, percent?}`. There is a percentage only during a download. */
+export const statusOf = (models) => ({
+  small: groupStatus(models, SMALL),
+  nuance: groupStatus(models, ['nuance']),
+  large: groupStatus(models, ['large']),
+});
 
 /** Small models that are on disk load within seconds of a start, which is worth waiting for. A download is not. */
 export async function untilWarm(models, signal) {

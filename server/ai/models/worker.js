@@ -2,6 +2,8 @@
 import { worker, workerEmit } from 'workerpool';
 import { obtain } from './files/obtain.js';
 
+const RUNNERS = { meaning: 'meaning', nuance: 'meaning', fluency: 'fluency', large: 'large' };
+
 let runner;
 
 async function load({ role, path, threads }) {
@@ -13,7 +15,7 @@ async function load({ role, path, threads }) {
     logLevel: 'disabled',
     maxThreads: threads,
   });
-  const { [role]: makeRunner } = await import(`./runners/${role}.js`);
+  const { [RUNNERS[role]]: makeRunner } = await import(`./runners/${RUNNERS[role]}.js`);
   return makeRunner(await llama.loadModel({ modelPath: path }), threads);
 }
 

@@ -117,5 +117,12 @@ const bert = {
   },
 };
 
+/** The same, but its places are numbered from 2, and llama.cpp's from 0. */
+const roberta = {
+  ...bert,
+  rowOrder: (name, config) =>
+    name === 'position_embd.weight' ? (row) => (row + 2) % config.max_position_embeddings : undefined,
+};
+
 /** By the `model_type` of a model's config.json. `#` in a name is a layer's number. */
-export const ARCHITECTURES = { llama, bert };
+export const ARCHITECTURES = { llama, bert, 'xlm-roberta': roberta };

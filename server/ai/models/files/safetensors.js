@@ -1,4 +1,6 @@
 import { open } from 'node:fs/promises';
+import { getFloat16 } from '@petamoriken/float16';
+import once from 'lodash/once.js';
 
 /** BF16 is the upper half of a 32-bit float. */
 function fromBrainFloats(buffer) {
@@ -8,8 +10,22 @@ function fromBrainFloats(buffer) {
   return new Float32Array(whole.buffer);
 }
 
+/** Every half-precision number, by its bits. Looking one up is many times faster than working it out. */
+const halfFloats = once(() => {
+  const all = new DataView(Uint16Array.from({ length: 2 ** 16 }, (_none, bits) => bits).buffer);
+  return Float32Array.from({ length: 2 ** 16 }, (_none, bits) => getFloat16(all, 2 * bits, true));
+});
+
+function fromHalfFloats(buffer) {
+  const [halves, values] = [new Uint16Array(buffer), halfFloats()];
+  const whole = new Float32Array(halves.length);
+  for (let i = 0; i < halves.length; i += 1) whole[i] = values[halves[i]];
+  return whole;
+}
+
 const TYPES = {
   F32: { bytes: 4, decode: (buffer) => new Float32Array(buffer) },
+  F16: { bytes: 2, decode: fromHalfFloats },
   BF16: { bytes: 2, decode: fromBrainFloats },
 };
 

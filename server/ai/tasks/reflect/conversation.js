@@ -85,8 +85,8 @@ export function replyToAnswer(answer, earlier, voice) {
   const quote = quoteOf(answer.text);
   const isName = ['work', 'person'].includes(kind);
   const values = { quote: isName ? quote?.replace(new RegExp(book.patterns.hedge, 'gi'), '') : quote };
-  // A few words out of their context show little, unless they name a feeling or a situation.
-  const isClear = answer.named.length > 0 || Boolean(answer.situation);
+  // A few words out of their context show little, unless they name a feeling or a situation, or were read closely.
+  const isClear = answer.named.length > 0 || Boolean(answer.situation) || Boolean(answer.nuance);
   const showsFeeling = isClear && ['telling', 'confided', 'shared'].includes(kind) && answer.tone === matter.tone;
   const feelings = showsFeeling || answer.picked.length > 0 ? answer.feelings : [];
   // What the answer itself is about comes first, so that the second step is not just another for the first entry.

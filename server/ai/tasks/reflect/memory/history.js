@@ -1,6 +1,7 @@
 // The companion keeps nothing of its own. Each time, it reads the student's live records.
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
+import pick from 'lodash/pick.js';
 import uniq from 'lodash/uniq.js';
 import { concernOf } from '#domain/journal/crisis.js';
 import { entryDay } from '#domain/journal/entries.js';
@@ -87,7 +88,7 @@ export async function readLikely(turns, situation, context) {
   const chosen = turns.filter((turn) => likely.includes(turn) && concernOf(turn.entry.data.text) === 'none');
   const passages = await passagesOf(
     chosen.map(({ entry }) => entry.data.text),
-    context,
+    { ...context, models: pick(context.models, 'meaning') },
   );
   return chosen.map((turn, at) => ({ ...turn, reading: readPassage(passages[at], { mood: turn.entry.data.mood }) }));
 }

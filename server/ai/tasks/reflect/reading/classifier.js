@@ -38,15 +38,16 @@ export function blend(blends, sources) {
   return softmax(lists[0].map((_, label) => lists.reduce((sum, scores, at) => sum + weights[at] * scores[label], 0)));
 }
 
-/** The fluency model's state with each number on one scale, and a length of about one, as a meaning vector has. */
+/** A model's numbers, each on one scale, and with a length of about one, as a meaning vector has. */
 export const scaled = (state, { means, spreads }) =>
   Float32Array.from(state, (value, at) => (value - means[at]) / spreads[at] / Math.sqrt(state.length));
 
-/** What a fitted classifier's own sources make of a passage, `{terms, vector?, state?}`. Its state is `scaled`. */
-export const sourcesOf = ({ labels, words, meaning, fluency }, { terms, vector, state }) => ({
-  words: byWords(words, terms, labels.length),
-  ...(vector && { meaning: byCloseness(meaning, vector) }),
-  ...(vector && state && fluency && { fluency: byCloseness(fluency, state) }),
+/** What a fitted classifier's own sources make of a passage, `{terms, vector?, state?, nuance?}`. The last two are `scaled`. */
+export const sourcesOf = (classifier, { terms, vector, state, nuance }) => ({
+  words: byWords(classifier.words, terms, classifier.labels.length),
+  ...(vector && { meaning: byCloseness(classifier.meaning, vector) }),
+  ...(vector && state && classifier.fluency && { fluency: byCloseness(classifier.fluency, state) }),
+  ...(vector && nuance && { nuance: byCloseness(classifier.nuance, nuance) }),
 });
 
 /** The log chance of each feeling, going by the situations' chances and the feelings that usually come with each. */

@@ -13,6 +13,8 @@ export const SURE = {
   side: { hard: [0.8, 0.68], pleasant: [0.86, 0.75] },
   sideByWordsAlone: { hard: [0.76, 0.5], pleasant: [0.74, 0.52] },
   despiteEnding: 0.92,
+  /** Only with the nuance model, which knows that "laughed until it hurt" is a good day. */
+  despiteHardWords: 0.9,
   /** That the entry shows any feeling at all. */
   felt: 0.6,
   feeling: 0.15,
@@ -37,7 +39,7 @@ function withMood(feelings, mood) {
 }
 
 /** "hard", "pleasant", or undefined when it cannot tell. The student's own picks settle it. */
-function toneOf(feelings, { picked, named, hinted, isWordsOnly, ending, mood, mayBeGrave }) {
+function toneOf(feelings, { picked, named, hinted, isWordsOnly, hasNuance, ending, mood, mayBeGrave }) {
   if (picked.some(isHard)) return 'hard';
   const [hard, pleasant] = [isHard, isPleasant].map((isOnSide) => totalOf(feelings, isOnSide));
   const mayCheer = !isLowMood(mood) && !mayBeGrave;
@@ -49,7 +51,10 @@ function toneOf(feelings, { picked, named, hinted, isWordsOnly, ending, mood, ma
   if (named.some(isPleasant) && isHard(named.at(-1))) return 'hard';
   // An entry that ends on the other side has turned, and its last word is not to be overruled.
   if (lean >= needed('hard')) return ending === 'pleasant' && lean < SURE.despiteEnding ? undefined : 'hard';
-  return mayCheer && ending !== 'hard' && hinted !== 'hard' && 1 - lean >= needed('pleasant') ? 'pleasant' : undefined;
+  const isClear = [ending, hinted].includes('hard')
+    ? hasNuance && 1 - lean >= SURE.despiteHardWords
+    : 1 - lean >= needed('pleasant');
+  return mayCheer && isClear ? 'pleasant' : undefined;
 }
 
 /** The likeliest situation on the tone's side, if it stands out there. A decision needs no tone. */

@@ -1,10 +1,9 @@
-import maxBy from 'lodash/maxBy.js';
 import { isHard } from '#domain/journal/feelings.js';
 import { sentencesOf } from '#domain/sentences.js';
 import { kindOf } from '../situations.js';
 import { entryChances, passagesOf, ranked, totalOf, withState } from './chances.js';
 import { conclude } from './conclusions.js';
-import { largeModelScores } from './languageModels.js';
+import { isEnglishScript, largeModelScores } from './languageModels.js';
 
 const MOST_SENTENCES = 16;
 const LARGE_MODEL_WAIT_MS = 8000;
@@ -14,20 +13,29 @@ const SETTLED = 0.7;
 const MAY_NEED_CARE = 0.3;
 /** The word lists alone may call for care where the meaning model gives their topic this chance. */
 const BACKS_THE_LIST = 0.03;
+const WORTH_BACKING = 0.3;
 
 const needsCare = (situation) => kindOf(situation) === 'care';
 
 /** A passage with its `chances`, and what they show by themselves. */
 export function readPassage(passage, known = {}, large = undefined) {
   const chances = entryChances(passage, large);
-  const { named, hinted, graveTopic, vector } = passage;
-  return { ...passage, chances, ...conclude(chances, { named, hinted, graveTopic, isWordsOnly: !vector, ...known }) };
+  const { named, hinted, graveTopic, vector, nuance } = passage;
+  const signs = { named, hinted, graveTopic, isWordsOnly: !vector, hasNuance: Boolean(nuance) };
+  return { ...passage, chances, ...conclude(chances, { ...signs, ...known }) };
 }
 
-async function askLargeModel({ text, state, chances }, language, { models, signal }) {
+async function askLargeModel({ text, state, nuance, chances }, language, { models, signal }) {
   const large = models?.large;
   const isOpen = Math.max(...Object.values(chances.feelings)) < SETTLED;
-  if (!state || !isOpen || !large?.passed('feelings', language) || large.isBusy?.()) return undefined;
+  if (
+    !(state || nuance) ||
+    !isEnglishScript(text) ||
+    !isOpen ||
+    !large?.passed('feelings', language) ||
+    large.isBusy?.()
+  )
+    return undefined;
   const limit = AbortSignal.any([signal, AbortSignal.timeout(LARGE_MODEL_WAIT_MS)].filter(Boolean));
   return largeModelScores(text, large, limit).catch(() => undefined);
 }
@@ -49,12 +57,11 @@ function withCare(whole, care, known) {
   return { ...whole, tone: 'hard', situation: care.situation, feelings, offeredFeelings };
 }
 
-/** A long entry's vector is a blur, so the sentence that is surest of its situation, on the entry's side, may speak. */
+/** A long entry's vector is a blur, so its likeliest situation stands if one of its sentences is sure of it. */
 function situationAmong(sentences, whole) {
-  const agreeing = sentences.filter(
-    ({ tone, situation }) => situation && tone === whole.tone && whole.chances.situations[situation] > 0.15,
-  );
-  return maxBy(agreeing, ({ situation }) => whole.chances.situations[situation])?.situation;
+  const likeliest = ranked(whole.chances.situations).find(kindOf);
+  const isBacked = sentences.some(({ tone, situation }) => tone === whole.tone && situation === likeliest);
+  return isBacked && whole.chances.situations[likeliest] > WORTH_BACKING ? likeliest : undefined;
 }
 
 /**

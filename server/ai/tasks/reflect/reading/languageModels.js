@@ -50,8 +50,10 @@ export async function largeModelScores(text, large, signal) {
   return surprisals.map((value) => average - value);
 }
 
+export const isEnglishScript = (text) => !/\p{L}{2}/u.test(text.replace(/\p{sc=Latin}/gu, ' '));
+
 /** The fluency model's state when it is about to name the entry's feeling. Undefined for an entry in another script. */
 export async function fluencyState(text, fluency, signal) {
-  if (/\p{L}{2}/u.test(text.replace(/\p{sc=Latin}/gu, ' '))) return undefined;
+  if (!isEnglishScript(text)) return undefined;
   return fluency.stateAfter(`Diary: "${shortened(text)}"\nThis made me feel so`, { signal });
 }

@@ -1,27 +1,27 @@
-import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { isHard } from '#domain/journal/feelings.js';
 import { REFLECTION_LIMITS } from '#domain/records/reflection.js';
 import { sentencesOf } from '#domain/sentences.js';
 import { kindOf } from '../situations.js';
-import { chancesOf, passagesOf, ranked, totalOf } from './chances.js';
+import { chancesOf, passagesOf } from './chances.js';
 import { readPassage } from './index.js';
 
 const MOST_PARTS = 14;
 const LONGEST_PART = 90;
 /** Below even, since to drop one of the student's worries is worse than to list a remark. */
 const LIKELY_MATTER = 0.35;
+/** The chance of several things that is needed, and where the entry is surely about a workload. */
+const SEVERAL = { usual: 0.5, inWorkload: 0.2, workload: 0.8 };
+/** Above this chance of a plain log, "maths, English, chemistry" is a timetable. */
+const PLAIN_LOG = 0.5;
 
 // "and" joins two people in "my boyfriend and I", and a comma a number's digits in "1,800".
 const BETWEEN =
-  /[;、，・•＋]|,(?!\d{3})|\s[+&/–—-]\s|(?<=\p{L})\+|:\s|(?<!(?:^|[,;] )(?:and |also |plus )?(?:my \w+|me|mum|mom))\s(?:and|plus|but|as well as|on top of)\s|(?<=[だるいゃ])し(?=\p{sc=Han})/iu;
-/** One thing that led to another is a story, and no list. */
-const STORY = /\b(?:but|so|because|then|now|when|after)\b|けど|ので|のに|たら|せいで/i;
-const NUMBERED = /(?<=^1\.\s.{1,400})\s(?=\d\.\s)/s;
+  /[;、，・•＋：\u3000①-⑨]|,(?!\d{3})|\s[+&/–—-]\s|(?<=\p{L})\+|:\s|(?<!(?:^|[,;] )(?:and |also |plus )?(?:my \w+|me|mum|mom))\s(?:and|plus|but|as well as|on top of)\s|(?<=[だるいゃ])し(?=\p{sc=Han})/iu;
+const NUMBERED = /(?<=^1[.)]\s.{1,400})\s(?=\d[.)]\s)/s;
 const NOUN_AND = /(?<=[\p{sc=Han}\p{sc=Katakana}ーつ\w])と(?=[\p{sc=Han}\p{sc=Katakana}\w])/u;
 const LEAD_IN =
   /^(?:[-*]\s*|\d[.)]\s+|(?:and|also|plus|then|but|oh)\s+|(?:i(?: also| still)? have(?: got)?|i['’]?ve got|i got|got|there['’]?s)\s+(?=an?\s|\d|my\s|two|three|four)|あと(?=\p{sc=Han})|それに)+/iu;
-const TAIL = /(?:だし|(?<=[るいたゃ])し)?[\s.。!！…]*$/u;
+const TAIL = /(?:だし|(?<=[るいたゃ])し|(?<=こと)と)?[\s.。!！…]*$/u;
 
 /** 「AとBとCが重なった」 is a list. One と alone is as often "with". */
 function splitNouns(part) {
@@ -42,22 +42,13 @@ export const partsOf = (text) =>
 /** The separate things that weigh on the writer, or none when the entry is about one thing. */
 export async function worriesIn(entry, context) {
   const parts = uniqBy(partsOf(entry.text), (part) => part.toLowerCase()).slice(0, MOST_PARTS);
-  if (parts.length < 2 || entry.tone === 'pleasant') return [];
+  const { workload, none } = entry.chances.situations;
+  const needed = workload > SEVERAL.workload ? SEVERAL.inWorkload : SEVERAL.usual;
+  if (parts.length < 2 || entry.tone === 'pleasant' || none > PLAIN_LOG) return [];
+  if (chancesOf('shape', entry).several < needed) return [];
 
   const isMatter = (part) =>
     chancesOf('part', part).matter > LIKELY_MATTER || ['life', 'care'].includes(kindOf(part.situation));
   const matters = (await passagesOf(parts, context)).map((part) => readPassage(part)).filter(isMatter);
-  // Sentences about one thing differ too, so each of several must be clearly about something.
-  const isTrouble = ({ chances, tone, situation }) =>
-    entry.sentences.length > 0 ? tone === 'hard' && situation : totalOf(chances.feelings, isHard) > 0.5;
-  const troubles = matters.filter(isTrouble);
-  const apart = uniq(troubles.map(({ chances }) => ranked(chances.situations).find(kindOf))).length;
-  const { workload } = entry.chances.situations;
-  const isStory = STORY.test(entry.text);
-  const isOneBreath = entry.sentences.length === 0 && entry.tone === 'hard' && !isStory;
-  const isList =
-    (matters.length >= 2 && (entry.situation === 'workload' || (workload > 0.15 && apart >= 2))) ||
-    (matters.length >= 3 && (workload > (entry.tone && !entry.situation ? 0.12 : 0.35) || (apart >= 3 && !isStory))) ||
-    (matters.length >= 4 && apart >= 2 && isOneBreath);
-  return isList ? matters.slice(0, REFLECTION_LIMITS.worries).map(({ text }) => text) : [];
+  return matters.length < 2 ? [] : matters.slice(0, REFLECTION_LIMITS.worries).map(({ text }) => text);
 }
