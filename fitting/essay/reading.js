@@ -1,6 +1,20 @@
 import { asTyped } from '#domain/essay/pasted.js';
 import { isWord } from '../../server/ai/tasks/essay/english/dictionary.js';
 import { readEssay } from '../../server/ai/tasks/essay/read.js';
+import { readFittingSet } from '../dataSets.js';
+
+/** Most students write to a formula, and few of the other rows do. */
+const FORMULAIC_WEIGHT = 10;
+
+/** Our own honest answers, as `{prompt, essay, weight}`. Most have a `score` and a `cefr`, and many `nearMisses`. */
+export const ownAnswers = () => [
+  ...[
+    ...['essay-answers', 'essay-answers-by-level'].flatMap(readFittingSet),
+    ...readFittingSet('essay-open-answers').map((row) => ({ ...row, open: true })),
+    ...readFittingSet('essay-contrasts').map((row) => ({ ...row, essay: row.real })),
+  ].map((row) => ({ weight: 1, ...row })),
+  ...readFittingSet('essay-formulaic-answers').map((row) => ({ ...row, weight: FORMULAIC_WEIGHT })),
+];
 
 export async function inTurn(items, work) {
   const results = [];

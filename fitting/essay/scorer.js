@@ -3,9 +3,8 @@ import sum from 'lodash/sum.js';
 import uniq from 'lodash/uniq.js';
 import { forLevel } from '../../server/ai/tasks/essay/scoring/cefr.js';
 import { featuresOf, predict } from '../../server/ai/tasks/essay/scoring/score.js';
-import { readFittingSet } from '../dataSets.js';
 import { spread } from '../statistics.js';
-import { inTurn, readForFitting } from './reading.js';
+import { inTurn, ownAnswers, readForFitting } from './reading.js';
 
 export const FOLDS = 5;
 const SHRINKAGE = 1.04;
@@ -20,10 +19,10 @@ const OWN_SHARE = 0.2;
 
 /** `{prompt, score, measures, features}` for each of EssayJudge's rows and then each of our own, which has `cefr`. */
 export async function examplesFrom(rows, models) {
-  const own = ['essay-answers', 'essay-answers-by-level'].flatMap(readFittingSet);
+  const own = ownAnswers().filter(({ cefr }) => cefr);
   return inTurn([...rows.map((row) => ({ ...row, essay: row.text })), ...own], async (row) => {
     const { measures } = await readForFitting(row, models);
-    const weight = row.cefr ? (OWN_SHARE * rows.length) / own.length : 1;
+    const weight = row.cefr ? (row.weight * OWN_SHARE * rows.length) / own.length : 1;
     return { ...row, weight, measures, features: featuresOf(measures) };
   });
 }

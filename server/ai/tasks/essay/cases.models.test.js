@@ -76,6 +76,14 @@ test('a letter of praise is told that it describes no problem and makes no reque
   assert.match(notices.find(({ kind }) => kind === 'partMissing').text, /the problem and a request/);
 });
 
+test('a correct start of a sentence is left alone, however much it surprises', async () => {
+  for (const essay of [
+    'Could I give you a piece of advice?',
+    'Biodiversity, once lost, is almost impossible to restore.',
+  ])
+    assert.deepEqual((await gradeEssay({ essay }, 'en', models)).corrections, [], essay);
+});
+
 test('an indirect question is put in order', async () => {
   const { revision, notices } = await grade('meeting-email');
   assert.match(revision, /know when the deadline (of the report )?is/);

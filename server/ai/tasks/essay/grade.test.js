@@ -97,9 +97,13 @@ test('outside the word range the score falls, and a notice says by how much it i
 
 test('a range that the prompt states counts as the word range', async () => {
   const { essay } = CLEAN.short;
-  const given = await scoreOf({ essay, wordRange: { min: 60, max: 100 } });
-  for (const prompt of ['Write 60-100 words.', '６０～１００語の英語で書きなさい。', '80語程度で書きなさい。']) {
-    assert.equal(await scoreOf({ essay, prompt }), given, prompt);
+  const stated = [
+    ['Write 60-100 words.', 60, 100],
+    ['６０～１００語の英語で書きなさい。', 60, 100],
+    ['80語程度で書きなさい。', 68, 92],
+  ];
+  for (const [prompt, min, max] of stated) {
+    assert.equal(await scoreOf({ essay, prompt }), await scoreOf({ essay, wordRange: { min, max } }), prompt);
   }
 });
 

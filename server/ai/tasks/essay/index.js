@@ -8,7 +8,7 @@ import { sentencesToRead, withCloseReading } from './closeReading/steps.js';
 import { gradeWithModel } from './connected.js';
 
 /** Change this when scores stop being comparable with those that students have saved. */
-const GRADER = '2';
+const GRADER = '3';
 
 /** Whether words of two letters or more make up a third of what is written, as they do not in "a, a, a". */
 function hasWords(essay) {

@@ -51,6 +51,29 @@ test('restyling, respelling, a changed sense and a worse sentence are not kept',
   for (const [essay, rewritten] of rewrites) assert.deepEqual((await read(essay, rewritten)).corrections, [], essay);
 });
 
+test('a correct sentence that the model misread is left alone', async () => {
+  const rewrites = [
+    ['I do think that schools could do more.', 'I think that schools could do more.'],
+    ['Fluid drifts towards the head in space.', 'Fluids drift towards the head in space.'],
+    [
+      'Staff say that people who rarely left their rooms now get up early.',
+      'The staff say that people who rarely leave their rooms are now getting up early.',
+    ],
+  ];
+  for (const [essay, rewritten] of rewrites) assert.deepEqual((await read(essay, rewritten)).corrections, [], essay);
+});
+
+test('in an essay with other errors, a missing comma is marked too', async () => {
+  const essay = 'If we study only one field it is hard to find a job. My friend have none.';
+  const corrections = [{ start: essay.indexOf('have'), end: essay.indexOf(' none'), replacement: 'has' }];
+  const [sentence] = sentencesToRead({ essay }, { corrections });
+  const found = await correctionsFromRewrite(sentence, sentence.text.replace('field', 'field,'), 'en', models);
+  assert.deepEqual(
+    found.map(({ replacement }) => replacement),
+    ['field,'],
+  );
+});
+
 test('the close reading joins the saved grade for free, and leaves its corrections and score as they were', async (t) => {
   const large = {
     passed: () => true,

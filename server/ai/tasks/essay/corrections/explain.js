@@ -20,7 +20,8 @@ const FAMILIES = Object.entries({
   'grammar.relative': 'who which that whom whose where what',
   'grammar.pronoun':
     'i me my, he him his, she her, we us our, they them their, you your, it its, it they, it them, its their',
-  'nounNumber.general': 'many much, few little, fewer less, this these, that those, other another others',
+  'nounNumber.general':
+    'many much, few little, fewer less, this these, that those, persons people, other another others',
   'wordChoice.partner': 'make do take have, say tell, borrow lend, learn teach, good well, too very so, hear listen',
 }).flatMap(([why, lists]) => lists.split(',').map((words) => ({ why, words: setOf(words) })));
 
@@ -77,6 +78,7 @@ function order({ gone, come, removed, prev, next }) {
   const asks = [prev, prev.prev].find((token) => QUESTION_WORDS.has(token.word));
   if (followsIndirectQuestion(removed[0])) return ['grammar.indirectQuestion'];
   const isQuestion = [next, findAfter(next, ({ text }) => text === '?')].some(({ text }) => text === '?');
+  if (isQuestion && prev.tag === 'EDGE' && isFinite(removed[0])) return undefined;
   return [isQuestion && asks ? 'grammar.question' : 'grammar.wordOrder'];
 }
 
@@ -127,6 +129,9 @@ function sharedStart(one, other) {
 function word({ gone, come, removed }) {
   if (gone.length === 2 && come.length === 1 && gone.join('') === come[0] && come[0] !== 'cannot')
     return ['spelling.oneWord'];
+  const letters = (words) => words.join('').replace(/[-']/g, '');
+  if (gone.length === 1 && come.length > 0 && !isWord(gone[0]) && letters(gone) === letters(come))
+    return ['spelling.general'];
   if (gone.length !== 1 || come.length !== 1 || !/^[a-z']+$/.test(gone[0] + come[0])) return undefined;
   const [[was], [is]] = [gone, come];
   const inFamily = (words, one) =>

@@ -64,6 +64,8 @@ export function verbPhrase(hunk) {
   if (BE.has(gone[0]) && come.length === gone.length - 1 && !/ing$/.test(gone[1] ?? next.word)) {
     return ['verbForm.noBe', { verb: come[0] ?? next.text }];
   }
+  // "I do think so" is emphatic.
+  if (come.length === 0 && /^(do|does|did)$/.test(String(gone)) && next.tag === 'INF') return undefined;
   if (come.length === 0 && !isModal(gone[0])) return gone.length === 1 ? ['verbForm.extraHelper'] : undefined;
   if (isVerb(prev) && (gone[0] === 'to' || come[0] === 'to') && lemma) {
     return [come[0] === 'to' ? 'verbForm.takesTo' : 'verbForm.takesIng', { verb: prev.text }];

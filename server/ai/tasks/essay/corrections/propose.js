@@ -35,7 +35,8 @@ function ideasAt(tokens, at) {
   return [
     ...others.map(([other, odds]) => [surprisal - odds + Math.max(0, (next.surprisal ?? 0) - 5) / 2, 1, [other]]),
     ...others
-      .filter(([other]) => isInsertable(other))
+      // Any rare word surprises at the start of a sentence, and less so after "The".
+      .filter(([other]) => isInsertable(other) && !(at === 0 && ARTICLES.has(other)))
       .map(([other, odds]) => [surprisal - odds - COST_OF_INSERTING, 0, [other]]),
     ...(expected.has(next.word)
       ? [

@@ -7,11 +7,11 @@ import { meaningValues } from './summary.js';
 
 function noticeSteps(reading, voice) {
   const { notices, words, meaning } = reading;
-  // A doubt that is too weak for a notice still costs a few points, so the student is told how to clear it.
-  const doubts = (meaning?.doubts ?? []).filter(({ kind, isSure }) => !isSure && kind !== 'nonsense');
+  // A doubt that is too weak for a notice still costs points, so the student is told how to clear it.
+  const doubts = (meaning?.doubts ?? []).filter(({ isSure }) => !isSure);
   return [...notices, ...doubts].map(({ kind, min, max, weight, isSure = true }) => {
-    const key = kind === 'tooShort' && !min ? 'develop' : kind;
-    const worth = isSure ? ({ tooLong: 8, tooShort: 30 }[kind] ?? 50) : 30 * weight;
+    const key = (kind === 'tooShort' && !min && 'develop') || (kind === 'nonsense' && !isSure && 'connect') || kind;
+    const worth = isSure ? ({ tooLong: 8, tooShort: 30 }[kind] ?? 50) : 100 * weight;
     const count = kind === 'tooLong' ? words - max : min - words;
     return [worth, voice.say(`steps.${key}`, { count, ...meaningValues(reading, voice) })];
   });

@@ -4,17 +4,19 @@ import maxBy from 'lodash/maxBy.js';
 import { closeness } from '../../../models/vectors.js';
 import { partsMissing, tick } from './checklist.js';
 import { JUDGES, oddsOf } from './judges.js';
-import { FEWEST_TO_ORDER, SIGNS_OF_DISORDER, closerOrderFeatures, orderFeatures } from './order.js';
+import { FEWEST_TO_ORDER, closerOrderFeatures, orderFeatures } from './order.js';
 import { senseFeatures, substanceFeatures } from './substance.js';
 import { mayMissOpenPrompt, subjectOf, topicFeatures } from './topic.js';
 
 const FEWEST_WORDS = 20;
 const FEWEST_TO_REPEAT = 4;
-const FEWEST_FOR_TOPIC = 35;
+export const FEWEST_FOR_TOPIC = 35;
+/** A beginner's few short sentences are a list, which may come in any order. */
+const FEWEST_FOR_ORDER = 50;
 const MOST_SENTENCES = 60;
 /** An essay this near the bank's own answers to its prompt is on the subject, whatever its words. */
 const LIKE_THE_GUIDE = 0.55;
-/** In log odds. A doubt grows to half of its weight where it becomes sure, and to all of it this much further on. */
+/** In log odds. A doubt grows to half of its weight where it is likely, and to all of it this far past where it is sure. */
 const BEYOND_SURE = 2;
 
 /** The reading with the meaning model's `vectors` for its sentences, and `whole` for all of them. */
@@ -24,14 +26,14 @@ export async function embedded(reading, meaning) {
   return { ...reading, sentences, vectors, whole };
 }
 
-/** `{kind, weight, isSure}`. The weight runs from 0 to 1 with no jump, and is slight until the judge is nearly sure. */
+/** `{kind, weight, isSure}`. The weight runs from 0 to 1 with no jump, and is slight until the fault is nearly likely. */
 function doubtOf(name, features, kind = name) {
-  const { doubtFrom, sureFrom, ...judge } = JUDGES[name];
+  const { doubtFrom, likelyFrom, sureFrom, ...judge } = JUDGES[name];
   const odds = oddsOf(judge, features);
   const share = (from, to) => clamp((odds - from) / (to - from), 0, 1);
   return {
     kind,
-    weight: (share(doubtFrom, sureFrom) ** 2 + share(sureFrom, sureFrom + BEYOND_SURE)) / 2,
+    weight: (share(doubtFrom, likelyFrom) ** 2 + share(sureFrom, sureFrom + BEYOND_SURE)) / 2,
     isSure: odds >= sureFrom,
   };
 }
@@ -45,11 +47,11 @@ async function doubtOfTopic(read, subject, guide, meaning) {
   return max(answers.map((answer) => closeness(answer, read.whole))) >= LIKE_THE_GUIDE ? undefined : doubt;
 }
 
-/** Honest essays often hang together loosely, so the judge is asked only when a sentence's opening is out of place. */
+/** A second reading takes time, so an essay is spared it when it looks in order without one. */
 async function doubtOfOrder(read, subject, fluency) {
-  if (read.sentences.length < FEWEST_TO_ORDER) return undefined;
+  if (read.sentences.length < FEWEST_TO_ORDER || read.words < FEWEST_FOR_ORDER) return undefined;
   const features = orderFeatures(read, subject);
-  if (!SIGNS_OF_DISORDER.some((sign) => features[sign] > 0)) return undefined;
+  if (doubtOf('disordered', features).weight === 0) return undefined;
   return doubtOf('disordered', await closerOrderFeatures(features, read, fluency));
 }
 

@@ -38,6 +38,21 @@ for (const [kind, essay] of Object.entries(NON_ANSWERS)) {
   });
 }
 
+test('a story told out of order trails it, with no signpost to go by, and is told to check its order', async () => {
+  const story = [
+    'Last winter I decided to learn how to bake bread.',
+    'My first loaf was as hard as a stone.',
+    'I showed it to my neighbour, who used to be a baker.',
+    'She laughed and explained that the water had been too hot.',
+    'The next loaf rose beautifully.',
+    'Since then, I have never been afraid to ask for help.',
+  ];
+  const told = (order) => grade({ essay: order.map((at) => story[at]).join(' ') });
+  const [inOrder, mixed] = [await told([0, 1, 2, 3, 4, 5]), await told([3, 5, 4, 2, 0, 1])];
+  assert.ok(mixed.score + 10 <= inOrder.score, `${mixed.score} and ${inOrder.score}`);
+  assert.match(mixed.nextSteps[0], /Check the order/);
+});
+
 test('honest answers that avoid their prompt’s words are accused of nothing', async () => {
   for (const [prompt, essay] of ON_TOPIC) {
     const kinds = kindsOf(await grade({ prompt, essay }));

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import max from 'lodash/max.js';
 import mean from 'lodash/mean.js';
 import { sentencesOf } from '#domain/sentences.js';
-import { closeness, toUnitLength } from '../../../models/vectors.js';
+import { closeness } from '../../../models/vectors.js';
 import { ASKS_FOR_LETTER, GREETING } from '../scoring/signposts.js';
 import { JUDGES, chanceOf } from './judges.js';
 
@@ -34,8 +34,6 @@ let directions;
 const segmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 const wordsIn = (text) => [...segmenter.segment(text)].filter(({ isWordLike }) => isWordLike).length;
 
-export const centreOf = (vectors) => toUnitLength(vectors[0].map((_value, at) => mean(vectors.map((one) => one[at]))));
-
 /** What a prompt is about, as `{text, vector, whole}`, where `whole` takes in its directions. Undefined if nothing. */
 export async function subjectOf(prompt, meaning) {
   const sentences = sentencesOf(prompt)
@@ -54,6 +52,10 @@ export async function subjectOf(prompt, meaning) {
 
 /** A prompt counts as a set question only when the judge is fairly sure, since that asks more of an answer. */
 const MOST_OPEN = 0.3;
+/** The best of many sentences is nearer by luck alone: by this much for each e times as many. */
+const LUCK = 0.06;
+/** A long essay has had room to come to the point, so more is asked of it. */
+const DUE_TO_LENGTH = 0.05;
 
 /**
  * `[judge, features]`: how near an essay comes to its prompt's subject. A set question is answered in its own terms,
@@ -61,15 +63,17 @@ const MOST_OPEN = 0.3;
  * so only an essay of another kind altogether can be told from an answer.
  */
 export function topicFeatures({ vectors, whole, words, text, prompt }, subject, judges = JUDGES) {
-  const toSubject = (vector) => closeness(vector, subject.vector);
-  const near = mean([toSubject(centreOf(vectors)), toSubject(whole), max(vectors.map(toSubject))]);
-  if (chanceOf(judges.openPrompt, subject.whole) < MOST_OPEN) {
-    return ['offQuestion', { near, length: Math.log(clamp(words, 40, 250) / 80) }];
-  }
+  const each = vectors.map((vector) => closeness(vector, subject.vector));
+  const near = {
+    whole: closeness(whole, subject.vector),
+    usual: mean(each) - DUE_TO_LENGTH * Math.log(clamp(words, 40, 250) / 80),
+    best: max(each) - LUCK * Math.log(each.length),
+  };
+  if (chanceOf(judges.openPrompt, subject.whole) < MOST_OPEN) return ['offQuestion', near];
   const isLetter = ASKS_FOR_LETTER.test(prompt);
   return [
     'offOpenPrompt',
-    { near, isLetter: Number(isLetter), lacksGreeting: Number(isLetter && !GREETING.test(text)) },
+    { ...near, isLetter: Number(isLetter), lacksGreeting: Number(isLetter && !GREETING.test(text)) },
   ];
 }
 

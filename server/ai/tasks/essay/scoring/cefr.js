@@ -9,8 +9,13 @@ const NO_SIGN_OF_LEVEL = ['scrambled', 'wordList', 'nonsense', 'saysLittle'];
 /** The credit for about a hundred words. Writing more than that is no sign of a higher level. */
 const ENOUGH_LENGTH = 0.72;
 
-/** The measures of the language alone, whatever word range was asked for. */
-export const forLevel = (measures) => ({ ...measures, development: Math.min(ENOUGH_LENGTH, measures.length) });
+/** The measures of the language alone, whatever its paragraphs and the word range that was asked for. */
+export const forLevel = (measures) => ({
+  ...measures,
+  shape: 1,
+  brevity: 1,
+  development: Math.min(ENOUGH_LENGTH, measures.length),
+});
 
 const levelAt = (score) => CEFR_LEVELS[SCORER.level.levelsFrom.findLastIndex((from) => score >= from) + 1];
 

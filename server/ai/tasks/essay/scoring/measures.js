@@ -7,6 +7,8 @@ import sumBy from 'lodash/sumBy.js';
 import { TRAIT_OF_KIND } from '#domain/essay/grading.js';
 import { contentWords } from '../english/contentWords.js';
 import { levelOf } from '../english/dictionary.js';
+import { isFunctionWord } from '../english/functionWords.js';
+import { setOf } from '../english/lists.js';
 import { CLAUSE_OPENERS, LINKS, found } from './signposts.js';
 
 /*
@@ -17,7 +19,9 @@ import { CLAUSE_OPENERS, LINKS, found } from './signposts.js';
 const WORDS_PER_CONTENT_WORD = 2.2;
 const SHORTEST_FULL_ANSWER = 60;
 const WITHIN_RANGE = 0.85;
-const VARIETY_WINDOW = 20;
+/** The number of different words grows as this power of a text's length. */
+const VOCABULARY_GROWTH = 0.8;
+const EASILY_SWAPPED = setOf('a an the in on at for of to am is are was were be this these that those');
 
 export const LONG_SENTENCE = 40;
 export const LONG_PARAGRAPH = 130;
@@ -56,12 +60,20 @@ export const richnessOf = ({ root }) =>
 /** The prompt's own words count too, or an essay could earn more under a prompt that it does not answer. */
 const richness = ({ content }) => (content.length ? between(0.15, 0.55, mean(content.map(richnessOf))) : 0);
 
-/** The share of different words in each stretch of the essay, which unlike the share in the whole does not fall with length. */
-function variety({ content }) {
-  const roots = content.filter(isKnown).map(({ root }) => root);
-  const starts = Array.from({ length: Math.max(1, roots.length - VARIETY_WINDOW + 1) }, (_none, at) => at);
-  const different = mean(starts.map((at) => new Set(roots.slice(at, at + VARIETY_WINDOW)).size));
-  return between(0.55, 0.95, different / VARIETY_WINDOW);
+/** Small words are counted too, since a beginner has few of them, but not those that a slip swaps for one another. */
+const isCountedSmall = ({ word }) => isFunctionWord(word) && !EASILY_SWAPPED.has(word);
+
+/** How many different words it has, for its length. */
+function variety({ content, sentences, size }) {
+  const small = sentences.flatMap(({ tokens }) => tokens.filter(isCountedSmall)).map(({ word }) => word);
+  const different = new Set([...content.filter(isKnown).map(({ root }) => root), ...small]).size;
+  return between(0.7, 1.8, different / size ** VOCABULARY_GROWTH);
+}
+
+/** 1 for a short answer and 0 for a full essay. With a word range, it is the range that says which this is. */
+function brevity({ size, wordRange }) {
+  const words = wordRange ? Math.min(wordRange.max, 1.5 * wordRange.min) : size;
+  return 1 - between(Math.log(70), Math.log(160), Math.log(words));
 }
 
 /** Uses in each hundred words. Saying one of them again and again earns nothing more. */
@@ -92,7 +104,7 @@ export function weightOf({ why }) {
 export const kindOf = ({ why }) => why.split('.')[0];
 
 /**
- * The numbers that the score is made from. The first eight run from 0 to 1. `faults` are the rules' and `additions` the
+ * The numbers that the score is made from. The first nine run from 0 to 1. `faults` are the rules' and `additions` the
  * fluency model's, per hundred words, by trait. `flow` (see flow.js) needs that model.
  */
 export function measure(reading) {
@@ -108,12 +120,13 @@ export function measure(reading) {
   return {
     development: development(sized),
     length: lengthCredit(sized.size),
+    brevity: brevity(sized),
     richness: richness(sized),
     variety: variety(sized),
     linking: between(0, 4, rateOf(LINKS, sized)),
     complexity: between(0, 4, rateOf(CLAUSE_OPENERS, sized)),
     shape: shape(sized),
-    reach: between(7, 22, sized.size / Math.max(1, reading.sentences.length)),
+    reach: between(Math.log(5), Math.log(17), Math.log(sized.size / Math.max(1, reading.sentences.length))),
     faults,
     additions,
     flow: reading.flow,

@@ -16,17 +16,25 @@ export const SCORER = JSON.parse(readFileSync(SCORER_FILE, 'utf8'));
 const SOFT_CEILING = 85;
 
 /** In a short text, surprise shows unusual wording more than errors, so it counts less unless it is far from English. */
-const trustIn = ({ length, flow }) => Math.min(1, 0.25 + 0.75 * between(0.6, 0.8, length) + awkwardnessOf({ flow }));
+const trustIn = ({ brevity, flow }) => Math.min(1, 1 - 0.6 * brevity + awkwardnessOf({ flow }));
+
+/** Of a middling short answer. A short answer shows its writer's level mostly by these, so there they count again. */
+const USUAL_RANGE = { variety: 0.7, complexity: 0.5, richness: 0.4 };
+
+const rangeIfBrief = (measures) =>
+  Object.entries(USUAL_RANGE).map(([name, usual]) => [`${name}IfBrief`, measures.brevity * (measures[name] - usual)]);
 
 /** What the scorer weighs. More of each is better, so with no weight below zero an error can only lower a score. */
-export const featuresOf = ({ faults, flow, length, ...measures }) => ({
+export const featuresOf = ({ faults, flow, ...measures }) => ({
   ...pick(measures, 'development', 'richness', 'variety', 'linking', 'complexity', 'shape', 'reach'),
+  ...Object.fromEntries(rangeIfBrief(measures)),
   accuracy: -Math.sqrt(sum(Object.values(faults))),
   grammar: -Math.sqrt(faults.grammar + faults.vocabulary),
   mechanics: -Math.sqrt(faults.mechanics),
   ...(flow && {
-    smoothness: trustIn({ length, flow }) * (USUAL_FLOW.functionSurprisal - flow.functionSurprisal),
-    aptness: trustIn({ length, flow }) * (flow.contentFit - USUAL_FLOW.contentFit),
+    smoothness: trustIn({ ...measures, flow }) * (USUAL_FLOW.functionSurprisal - flow.functionSurprisal),
+    clarity: -awkwardnessOf({ flow }),
+    aptness: trustIn({ ...measures, flow }) * (flow.contentFit - USUAL_FLOW.contentFit),
   }),
 });
 
