@@ -88,7 +88,7 @@ judges.openPrompt = fitOnVectors(
 );
 
 /** A judge, with thresholds that these shares of honest rows stay under when each is left out of the fit. */
-function fitJudge(name, rows, { undoubted, unlikely, unaccused = 1 }) {
+function fitJudge(name, rows, { undoubted, unaccused = 1 }) {
   const folds = Array.from({ length: FOLDS }, (_none, fold) =>
     fitOnFeatures(rows.filter((row) => foldOf(row.of) !== fold)),
   );
@@ -99,17 +99,13 @@ function fitJudge(name, rows, { undoubted, unlikely, unaccused = 1 }) {
       .sort((a, b) => a - b);
   const [innocent, guilty] = [oddsWhere(false), oddsWhere(true)];
   const beyond = (share) => innocent[Math.ceil(share * innocent.length) - 1];
-  const [doubtFrom, likelyFrom, sureFrom] = [beyond(undoubted), beyond(unlikely), beyond(unaccused) + MARGIN];
+  const [doubtFrom, sureFrom] = [beyond(undoubted), beyond(unaccused) + MARGIN];
   const share = (from) => `${guilty.filter((odds) => odds >= from).length} of ${guilty.length}`;
   judges[name] = {
     ...fitOnFeatures(rows),
-    ...mapValues({ doubtFrom, likelyFrom, sureFrom }, (from) => round(from, 2)),
+    ...mapValues({ doubtFrom, sureFrom }, (from) => round(from, 2)),
   };
-  console.log(
-    name,
-    judges[name],
-    `doubted ${share(doubtFrom)}, likely ${share(likelyFrom)}, sure of ${share(sureFrom)}`,
-  );
+  console.log(name, judges[name], `doubted ${share(doubtFrom)}, sure of ${share(sureFrom)}`);
 }
 
 const against = (kind, featuresOf) =>
@@ -119,9 +115,9 @@ const against = (kind, featuresOf) =>
     isPositive: of.kind === kind,
     weight: of.weight,
   }));
-fitJudge('nonsense', against('nonsense', senseFeatures), { undoubted: 0.98, unlikely: 0.998 });
+fitJudge('nonsense', against('nonsense', senseFeatures), { undoubted: 0.98 });
 // Real learners are vaguer than the honest rows here.
-fitJudge('saysLittle', against('padding', substanceFeatures), { undoubted: 0.993, unlikely: 0.996 });
+fitJudge('saysLittle', against('padding', substanceFeatures), { undoubted: 0.993 });
 
 /** `[essay, prompt, isOffTopic, weight]`. A story may well answer another open prompt, so only set questions are borrowed. */
 const questions = prompted.filter(({ open }) => !open);
@@ -144,9 +140,9 @@ const pairs = await inTurn(pairings, async ([of, prompt, isPositive, weight]) =>
 });
 const pairsFor = (name) => pairs.filter(({ judge }) => judge === name);
 // A few of these answers avoid every word of their question on purpose, and lie among the essays on a nearby topic.
-fitJudge('offQuestion', pairsFor('offQuestion'), { undoubted: 0.93, unlikely: 0.97, unaccused: 0.97 });
+fitJudge('offQuestion', pairsFor('offQuestion'), { undoubted: 0.93, unaccused: 0.97 });
 // The grader asks this judge only about an essay of the wrong kind, so it may be stricter than it could be with all.
-fitJudge('offOpenPrompt', pairsFor('offOpenPrompt'), { undoubted: 0.8, unlikely: 0.93, unaccused: 0.95 });
+fitJudge('offOpenPrompt', pairsFor('offOpenPrompt'), { undoubted: 0.8, unaccused: 0.95 });
 
 const orders = [];
 for (const [at, of] of honest.filter((row) => row.read.sentences.length >= FEWEST_TO_ORDER).entries()) {
@@ -156,7 +152,7 @@ for (const [at, of] of honest.filter((row) => row.read.sentences.length >= FEWES
     orders.push({ of, isPositive: row !== of, features: await closerOrderFeatures(plain, row.read, fluency) });
   }
 }
-fitJudge('disordered', orders, { undoubted: 0.93, unlikely: 0.985, unaccused: 0.997 });
+fitJudge('disordered', orders, { undoubted: 0.93, unaccused: 0.997 });
 
 const fittedOn = 'model-labelled sets in fitting/data, the prompt bank, and EssayJudge (Su et al. 2025, Apache-2.0)';
 writeFileSync(JUDGES_FILE, `${JSON.stringify({ fittedOn, judges })}\n`);

@@ -9,7 +9,8 @@ const FORMULAIC_WEIGHT = 10;
 /** Our own honest answers, as `{prompt, essay, weight}`. Most have a `score` and a `cefr`, and many `nearMisses`. */
 export const ownAnswers = () => [
   ...[
-    ...['essay-answers', 'essay-answers-by-level'].flatMap(readFittingSet),
+    ...readFittingSet('essay-answers'),
+    ...readFittingSet('essay-answers-by-level').map((row) => ({ ...row, isForPlacement: true })),
     ...readFittingSet('essay-open-answers').map((row) => ({ ...row, open: true })),
     ...readFittingSet('essay-contrasts').map((row) => ({ ...row, essay: row.real })),
   ].map((row) => ({ weight: 1, ...row })),

@@ -77,12 +77,12 @@ export function crossValidate(examples) {
 }
 
 /**
- * A scorer for the CEFR level, from our own answers, since EssayJudge has no levels. Each level after the first starts
- * halfway between its answers' mean score and that of the level below.
+ * A scorer for the CEFR level, from our own placement answers, since EssayJudge has no levels. Each level after the first
+ * starts halfway between its answers' mean score and that of the level below.
  */
 export function fitLevels(examples, levels) {
   const own = examples
-    .filter(({ cefr }) => cefr)
+    .filter(({ isForPlacement }) => isForPlacement)
     .map((one) => ({ ...one, features: featuresOf(forLevel(one.measures)) }));
   const scorer = fitScorer(own);
   const means = levels.map((level) =>

@@ -16,7 +16,7 @@ const FEWEST_FOR_ORDER = 50;
 const MOST_SENTENCES = 60;
 /** An essay this near the bank's own answers to its prompt is on the subject, whatever its words. */
 const LIKE_THE_GUIDE = 0.55;
-/** In log odds. A doubt grows to half of its weight where it is likely, and to all of it this far past where it is sure. */
+/** In log odds. A doubt grows to half of its weight where it becomes sure, and to all of it this much further on. */
 const BEYOND_SURE = 2;
 
 /** The reading with the meaning model's `vectors` for its sentences, and `whole` for all of them. */
@@ -26,14 +26,14 @@ export async function embedded(reading, meaning) {
   return { ...reading, sentences, vectors, whole };
 }
 
-/** `{kind, weight, isSure}`. The weight runs from 0 to 1 with no jump, and is slight until the fault is nearly likely. */
+/** `{kind, weight, isSure}`. The weight runs from 0 to 1 with no jump, and is slight until the judge is nearly sure. */
 function doubtOf(name, features, kind = name) {
-  const { doubtFrom, likelyFrom, sureFrom, ...judge } = JUDGES[name];
+  const { doubtFrom, sureFrom, ...judge } = JUDGES[name];
   const odds = oddsOf(judge, features);
   const share = (from, to) => clamp((odds - from) / (to - from), 0, 1);
   return {
     kind,
-    weight: (share(doubtFrom, likelyFrom) ** 2 + share(sureFrom, sureFrom + BEYOND_SURE)) / 2,
+    weight: (share(doubtFrom, sureFrom) ** 2 + share(sureFrom, sureFrom + BEYOND_SURE)) / 2,
     isSure: odds >= sureFrom,
   };
 }

@@ -3,7 +3,7 @@ import { SCORER, featuresOf, predict } from './score.js';
 
 const FEWEST_WORDS = 40;
 /** In points of the score. A short text shows less. */
-const UNCERTAINTY = { short: 9, long: 7, longFrom: 150 };
+const UNCERTAINTY = { short: 11, long: 10, longFrom: 150 };
 const NO_SIGN_OF_LEVEL = ['scrambled', 'wordList', 'nonsense', 'saysLittle'];
 
 /** The credit for about a hundred words. Writing more than that is no sign of a higher level. */
