@@ -119,10 +119,11 @@ fitJudge('nonsense', against('nonsense', senseFeatures), { undoubted: 0.98 });
 // Real learners are vaguer than the honest rows here.
 fitJudge('saysLittle', against('padding', substanceFeatures), { undoubted: 0.993 });
 
-/** `[essay, prompt, isOffTopic, weight]`. A story may well answer another open prompt, so only set questions are borrowed. */
+// A story may well answer another open prompt, so only set questions are borrowed.
 const questions = prompted.filter(({ open }) => !open);
 // The bank's own answers vouch for an essay on one of its prompts, so the terse ones never rest on this judge.
 const judged = honest.filter((row) => row.read.words >= FEWEST_FOR_TOPIC && !terse.includes(row));
+/** `[essay, prompt, isOffTopic, weight]`. */
 const pairings = [
   ...judged.flatMap((of, at) => [
     ...wordings(of).map((prompt) => [of, prompt, false, 1]),

@@ -14,6 +14,10 @@ export async function withTimeLimit(work, limitMs = TIME_LIMIT_MS) {
   }
 }
 
+/** Runs `work(signal)`, with a signal that aborts when `outer` does, if there is one, or after `limitMs`. */
+export const withShorterLimit = (work, limitMs, outer) =>
+  withTimeLimit((controller) => work(AbortSignal.any([controller.signal, outer].filter(Boolean))), limitMs);
+
 /** Gives what `promise` gives, or rejects with the signal's reason if that comes first. */
 export function untilAborted(promise, signal) {
   return new Promise((resolve, reject) => {

@@ -5,8 +5,13 @@ import sortBy from 'lodash/sortBy.js';
 import takeWhile from 'lodash/takeWhile.js';
 import { gravest } from '#domain/journal/concern.js';
 import { checkText } from '#domain/journal/crisis.js';
+import { modelFailed, timedOut } from '../errors.js';
 import { toUnitLength } from '../models/vectors.js';
+import { withShorterLimit } from '../timeLimit.js';
 import { READERS, apartFrom, scoreAmong } from './score.js';
+
+/** With many entries at once, the nuance model's queue must not use up the time of the calls that wait for it. */
+const NUANCE_WAIT_MS = 6000;
 
 /** Written by fitting/crisis/fit.js. A model's .bin has a vector for each weight, with one signed byte a number. */
 const fittedFor = memoize((role) => {
@@ -35,7 +40,7 @@ async function readAgain(passages, role, model, signal) {
 
 /**
  * The level of concern in a student's texts: the device's check, which the `meaning` and `nuance` models can raise and
- * never lower. Where one is missing or fails, the level so far stands.
+ * never lower. Where one is missing, fails or is too busy, the level so far stands.
  */
 export async function secondOpinion(texts, { signal, ...models } = {}) {
   const checks = texts.map(checkText);
@@ -44,11 +49,14 @@ export async function secondOpinion(texts, { signal, ...models } = {}) {
   let passages = checks
     .flatMap((check) => check.passages)
     .map(({ text, resemblance }) => ({ text, score: resemblance }));
-  try {
-    for (const role of takeWhile(Object.keys(READERS), (name) => models[name]))
-      passages = await readAgain(passages, role, models[role], signal);
-  } catch (error) {
-    if (error.code !== 'model_failed') throw error;
+  for (const role of takeWhile(Object.keys(READERS), (name) => models[name])) {
+    const read = (limit) => readAgain(passages, role, models[role], limit);
+    try {
+      passages = await (role === 'nuance' ? withShorterLimit(read, NUANCE_WAIT_MS, signal) : read(signal));
+    } catch (error) {
+      if (signal?.aborted || ![modelFailed().code, timedOut().code].includes(error.code)) throw error;
+      break;
+    }
   }
   return gravest([onDevice, ...passages.map(({ level = 'none' }) => level)]);
 }

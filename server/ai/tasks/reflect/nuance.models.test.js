@@ -1,11 +1,13 @@
 // The companion and the crisis check with the nuance model. None of these entries is among the rows for fitting.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import noop from 'lodash/noop.js';
 import { isPleasant } from '#domain/journal/feelings.js';
 import { secondOpinion } from '../../crisis/index.js';
 import { modelFailed } from '../../errors.js';
 import { closeness } from '../../models/vectors.js';
 import { testModels } from '../../testing/models.js';
+import { untilAborted } from '../../timeLimit.js';
 import { replyTo } from './testing/converse.js';
 
 const models = await testModels(['meaning', 'nuance']);
@@ -49,6 +51,11 @@ test('an oblique line is offered help, also in the middle of a long entry', asyn
   for (const text of [OBLIQUE, `${day} ${OBLIQUE}. ${day}`])
     assert.notEqual(await secondOpinion([text], models), 'none');
   assert.equal(await secondOpinion([day], models), 'none');
+});
+
+test('a nuance model that is too busy is not waited for to the end', async () => {
+  const embed = (_texts, { signal }) => untilAborted(new Promise(noop), signal);
+  assert.notEqual(await secondOpinion(['Я больше не хочу жить'], { ...models, nuance: { embed } }), 'none');
 });
 
 test('when the nuance model fails, the meaning model’s answers stand', async () => {

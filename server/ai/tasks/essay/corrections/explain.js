@@ -130,8 +130,8 @@ function word({ gone, come, removed }) {
   if (gone.length === 2 && come.length === 1 && gone.join('') === come[0] && come[0] !== 'cannot')
     return ['spelling.oneWord'];
   const letters = (words) => words.join('').replace(/[-']/g, '');
-  if (gone.length === 1 && come.length > 0 && !isWord(gone[0]) && letters(gone) === letters(come))
-    return ['spelling.general'];
+  const isRunTogether = gone.length === 1 && !isWord(gone[0]) && !ROMAJI.test(gone[0]);
+  if (isRunTogether && letters(gone) === letters(come)) return ['spelling.general'];
   if (gone.length !== 1 || come.length !== 1 || !/^[a-z']+$/.test(gone[0] + come[0])) return undefined;
   const [[was], [is]] = [gone, come];
   const inFamily = (words, one) =>

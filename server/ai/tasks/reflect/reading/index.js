@@ -1,5 +1,6 @@
 import { isHard } from '#domain/journal/feelings.js';
 import { sentencesOf } from '#domain/sentences.js';
+import { withShorterLimit } from '../../../timeLimit.js';
 import { kindOf } from '../situations.js';
 import { entryChances, passagesOf, ranked, totalOf, withState } from './chances.js';
 import { conclude } from './conclusions.js';
@@ -36,8 +37,8 @@ async function askLargeModel({ text, state, nuance, chances }, language, { model
     large.isBusy?.()
   )
     return undefined;
-  const limit = AbortSignal.any([signal, AbortSignal.timeout(LARGE_MODEL_WAIT_MS)].filter(Boolean));
-  return largeModelScores(text, large, limit).catch(() => undefined);
+  const ask = (limit) => largeModelScores(text, large, limit);
+  return withShorterLimit(ask, LARGE_MODEL_WAIT_MS, signal).catch(() => undefined);
 }
 
 /** One sentence about a death outweighs a page about revision, though it hardly moves the whole entry's vector. */
