@@ -86,6 +86,12 @@ test('the download of the models shows beside the balance', async () => {
   await screen.findByText(/downloading its AI models: 42%/);
 });
 
+test('once the small models are ready, the download of the next one shows', async () => {
+  const models = { small: { state: 'ready' }, nuance: { state: 'loading', percent: 7 }, large: { state: 'loading' } };
+  await open('/tools', { models });
+  await screen.findByText(/reads journal entries more closely: 7%/);
+});
+
 test('a different input after a failure gets a new id', async () => {
   await open('/tools/weekly-report', { replies: ['ERR_NETWORK', 'ERR_NETWORK'] });
   await press('Generate · 1 credit');
