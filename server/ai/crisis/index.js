@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import chunk from 'lodash/chunk.js';
 import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import takeWhile from 'lodash/takeWhile.js';
@@ -18,8 +17,9 @@ const fittedFor = memoize((role) => {
   const read = (file) => readFileSync(new URL(file, import.meta.url));
   const { weights, ...rest } = JSON.parse(read('fitted.json'))[role];
   const bytes = new Int8Array(read(`${role}.bin`));
-  const vectors = chunk(bytes, bytes.length / weights.length).map(toUnitLength);
-  return { ...rest, examples: weights.map((weight, index) => ({ weight, vector: vectors[index] })) };
+  const width = bytes.length / weights.length;
+  const vectorAt = (index) => toUnitLength(bytes.subarray(index * width, (index + 1) * width));
+  return { ...rest, examples: weights.map((weight, index) => ({ weight, vector: vectorAt(index) })) };
 });
 
 /** The passages, `{text, score, level?}`, with a new score and level for those that were the most worrying. */

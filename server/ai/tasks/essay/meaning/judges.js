@@ -15,7 +15,9 @@ export const oddsOf = ({ bias, weights }, features) =>
     ? closeness(weights, features)
     : sum(Object.entries(weights).map(([name, weight]) => weight * features[name])));
 
-export const chanceOf = (judge, features) => 1 / (1 + Math.exp(-oddsOf(judge, features)));
+export const asChance = (odds) => 1 / (1 + Math.exp(-odds));
+
+export const chanceOf = (judge, features) => asChance(oddsOf(judge, features));
 
 /** A Map of amounts: a sentence's words, its pairs of words, and above all how it starts. */
 export function termsOf(text) {

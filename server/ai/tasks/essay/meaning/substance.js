@@ -4,7 +4,7 @@ import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import { closeness } from '../../../models/vectors.js';
 import { between } from '../scoring/measures.js';
-import { JUDGES, oddsOfSentence } from './judges.js';
+import { JUDGES, asChance, oddsOfSentence } from './judges.js';
 
 /** In tokens. A greeting or a name is neither filler nor a point. */
 const SHORTEST_SENTENCE = 5;
@@ -27,7 +27,7 @@ export function substanceFeatures({ sentences, measures, vectors: all }, judges 
     .map((sentence, at) => ({ ...sentence, vector: all[at] }))
     .filter(({ tokens }) => tokens.length >= SHORTEST_SENTENCE);
   const vectors = full.map(({ vector }) => vector);
-  const filler = full.map((sentence) => 1 / (1 + Math.exp(-oddsOfSentence(judges.filler, sentence))));
+  const filler = full.map((sentence) => asChance(oddsOfSentence(judges.filler, sentence)));
   const echoes = vectors.map((vector, at) => max(vectors.slice(0, at).map((one) => closeness(one, vector))) ?? 0);
   const emptiness = filler.map((chance, at) => Math.max(chance, between(0.45, 0.95, echoes[at]))).slice(1);
   return {

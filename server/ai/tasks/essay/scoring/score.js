@@ -16,7 +16,15 @@ export const SCORER = JSON.parse(readFileSync(SCORER_FILE, 'utf8'));
 const SOFT_CEILING = 85;
 
 /** In a short text, surprise shows unusual wording more than errors, so it counts less unless it is far from English. */
-const trustIn = ({ brevity, flow }) => Math.min(1, 1 - 0.6 * brevity + awkwardnessOf({ flow }));
+function flowFeatures(flow, brevity) {
+  const awkwardness = awkwardnessOf({ flow });
+  const trust = Math.min(1, 1 - 0.6 * brevity + awkwardness);
+  return {
+    smoothness: trust * (USUAL_FLOW.functionSurprisal - flow.functionSurprisal),
+    clarity: -awkwardness,
+    aptness: trust * (flow.contentFit - USUAL_FLOW.contentFit),
+  };
+}
 
 /** Of a middling short answer. A short answer shows its writer's level mostly by these, so there they count again. */
 const USUAL_RANGE = { variety: 0.7, complexity: 0.5, richness: 0.4 };
@@ -31,11 +39,7 @@ export const featuresOf = ({ faults, flow, ...measures }) => ({
   accuracy: -Math.sqrt(sum(Object.values(faults))),
   grammar: -Math.sqrt(faults.grammar + faults.vocabulary),
   mechanics: -Math.sqrt(faults.mechanics),
-  ...(flow && {
-    smoothness: trustIn({ ...measures, flow }) * (USUAL_FLOW.functionSurprisal - flow.functionSurprisal),
-    clarity: -awkwardnessOf({ flow }),
-    aptness: trustIn({ ...measures, flow }) * (flow.contentFit - USUAL_FLOW.contentFit),
-  }),
+  ...(flow && flowFeatures(flow, measures.brevity)),
 });
 
 /** The scorer is linear in the logarithm of the score, so errors take a share of what the essay would otherwise earn. */
